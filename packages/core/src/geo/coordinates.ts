@@ -1,0 +1,18 @@
+/** A WGS84 position in degrees. */
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+export const MEAN_EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Returns the equivalent angle in [0, 360). */
+export function normalizeBearingDeg(angleDeg: number): number {
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Returns the shortest rotation from fromDeg to toDeg, in [-180, 180); clockwise is positive. */
+export function getAngleDifferenceDeg(fromDeg: number, toDeg: number): number {
+  return normalizeBearingDeg(toDeg - fromDeg + 180) - 180;
+}

@@ -1,0 +1,1 @@
+export type { TimeRange, TrackPoint } from './trackPoint';
