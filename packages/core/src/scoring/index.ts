@@ -1,1 +1,4 @@
-export {};
+export { findFreeDistance, FreeDistanceSearch } from './freeDistanceSearch';
+export type { FreeDistance, TriangleClosing, XcScore } from './results';
+export { ROUTE_TYPES, XCONTEST_RULES, type RouteType, type ScoringRules } from './rules';
+export { ScoreSearch, scoreTrack } from './scoreSearch';
