@@ -1,0 +1,54 @@
+import { AltitudeFilter } from './altitudeFilter';
+import type { TrackPoint } from './trackPoint';
+import { isAltitudeJump, isPositionJump } from './trackStep';
+
+// A receiver's first fix is its least reliable, so the track starts once several fixes agree.
+const ANCHOR_FIX_COUNT = 3;
+// This many fixes that agree with each other outweigh the track that they jumped from.
+const REANCHOR_FIX_COUNT = 10;
+
+/** Removes position jumps and altitude spikes from a stream, at constant cost per fix. */
+export class TrackFilter {
+  private readonly altitudeFilter = new AltitudeFilter();
+  private lastAcceptedPoint?: TrackPoint;
+  private lastTimeMs = -Infinity;
+  private candidates: TrackPoint[] = [];
+
+  /** Returns the points that this fix releases: itself, none, or a run that it confirms. */
+  addPoint(point: TrackPoint): TrackPoint[] {
+    if (point.timeMs <= this.lastTimeMs) {
+      return [];
+    }
+    this.lastTimeMs = point.timeMs;
+    if (this.lastAcceptedPoint && !isPositionJump(this.lastAcceptedPoint, point)) {
+      return [this.acceptPoint(point)];
+    }
+
+    this.addCandidate(point);
+    const requiredCount = this.lastAcceptedPoint ? REANCHOR_FIX_COUNT : ANCHOR_FIX_COUNT;
+    if (this.candidates.length < requiredCount) {
+      return [];
+    }
+    return this.candidates.map((candidate) => this.acceptPoint(candidate));
+  }
+
+  private addCandidate(point: TrackPoint): void {
+    const previous = this.candidates.at(-1);
+    if (previous && (isPositionJump(previous, point) || isAltitudeJump(previous, point))) {
+      this.candidates = [];
+    }
+    this.candidates.push(point);
+  }
+
+  private acceptPoint(point: TrackPoint): TrackPoint {
+    this.lastAcceptedPoint = point;
+    this.candidates = [];
+    return this.altitudeFilter.correctPoint(point);
+  }
+}
+
+/** Returns the plausible points in strictly increasing time; none if no fixes agree. */
+export function filterTrack(points: TrackPoint[]): TrackPoint[] {
+  const filter = new TrackFilter();
+  return points.flatMap((point) => filter.addPoint(point));
+}
