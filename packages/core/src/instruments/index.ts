@@ -1,1 +1,12 @@
-export {};
+export type { AltimeterReading } from './altimeter';
+export type { AltitudeSource } from './altitudeChannel';
+export { decodeVarioLine, type VarioLineResult } from './bluetooth/decodeVarioLine';
+export { VarioLineBuffer } from './bluetooth/lineBuffer';
+export type { VarioSentence } from './bluetooth/varioSentence';
+export * from './finalGlide';
+export * from './flightInstruments';
+export { getPressureAltitudeM } from './pressureAltitude';
+export type { ThermalReading, ThermalSample } from './thermalAssistant';
+export * from './varioTone';
+export type { WindReading } from './windEstimator';
+export type { Wind } from './windFit';
