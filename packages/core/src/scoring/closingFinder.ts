@@ -2,8 +2,8 @@ import type { FixRange } from './fixRange';
 import { getArcM, getLegM } from './positions';
 import type { TriangleClosing } from './results';
 
-/** A query ends at a pair this close, about the resolution of an IGC file. */
-export const NEGLIGIBLE_CLOSING_M = 2;
+/** A query ends at a pair this close, which is below the resolution of an IGC file. */
+export const NEGLIGIBLE_CLOSING_M = 1;
 const CACHE_SIZE = 64;
 // Bounds one query on a track whose ranges all overlap, where it would be quadratic.
 const MAX_VISITS_PER_QUERY = 10_000;
@@ -21,6 +21,14 @@ export function isClosingWithin(
 ): boolean {
   return closing.startIndex <= maxStartIndex && closing.endIndex >= minEndIndex;
 }
+
+export type ClosingSource = Pick<ClosingFinder, 'findClosing' | 'visitCount'>;
+
+/** Makes a triangle search treat every triangle as perfectly closed. */
+export const PERFECT_CLOSING_SOURCE: ClosingSource = {
+  visitCount: 0,
+  findClosing: (startIndex, endIndex) => ({ startIndex, endIndex, distanceM: 0 }),
+};
 
 /** Answers closest-pair queries between the beginning and the end of a track. */
 export class ClosingFinder {

@@ -6,16 +6,15 @@ interface Deviation {
 }
 
 /**
- * Returns how far the fixes firstIndex to lastIndex deviate from the axis, which is the segment
- * from fix startIndex to fix endIndex. Each fix is matched to the nearest point of the axis that
+ * Returns how far every stride-th fix between startIndex and endIndex deviates from the axis, the
+ * segment that joins those two fixes. Each fix is matched to the nearest point of the axis that
  * is not behind the previous match, so flying backwards counts as deviation too.
  */
 export function measureDeviation(
   positions: Positions,
   startIndex: number,
   endIndex: number,
-  firstIndex = startIndex + 1,
-  lastIndex = endIndex - 1,
+  stride = 1,
 ): Deviation {
   const startX = positions[3 * startIndex];
   const startY = positions[3 * startIndex + 1];
@@ -29,7 +28,7 @@ export function measureDeviation(
   let axisFraction = 0;
   let maxSquared = 0;
   let farthestIndex = (startIndex + endIndex) >> 1;
-  for (let index = firstIndex; index <= lastIndex; index++) {
+  for (let index = startIndex + stride; index < endIndex; index += stride) {
     const x = positions[3 * index] - startX;
     const y = positions[3 * index + 1] - startY;
     const z = positions[3 * index + 2] - startZ;

@@ -1,10 +1,5 @@
-import type { LatLon } from '../geo';
 import { measureDeviation } from './deviation';
-import { createPositions, getChordM, setPosition, type Positions } from './positions';
-import type { Steps } from './stepwiseSearch';
-
-// Only ranges up to this many fixes are scanned, which bounds the cost of any one split.
-const BLOCK_FIX_COUNT = 128;
+import { getChordM, type Positions } from './positions';
 
 /**
  * A node of a binary tree over the track: the fixes startIndex to endIndex, inclusive. They lie
@@ -15,8 +10,11 @@ export class FixRange {
   private readonly centreX: number;
   private readonly centreY: number;
   private readonly centreZ: number;
+  private readonly halfAxisX: number;
+  private readonly halfAxisY: number;
+  private readonly halfAxisZ: number;
 
-  private constructor(
+  constructor(
     readonly positions: Positions,
     readonly startIndex: number,
     readonly endIndex: number,
@@ -28,22 +26,14 @@ export class FixRange {
     this.centreX = (positions[3 * startIndex] + positions[3 * endIndex]) / 2;
     this.centreY = (positions[3 * startIndex + 1] + positions[3 * endIndex + 1]) / 2;
     this.centreZ = (positions[3 * startIndex + 2] + positions[3 * endIndex + 2]) / 2;
+    this.halfAxisX = positions[3 * endIndex] - this.centreX;
+    this.halfAxisY = positions[3 * endIndex + 1] - this.centreY;
+    this.halfAxisZ = positions[3 * endIndex + 2] - this.centreZ;
   }
 
   static scanFixes(positions: Positions, startIndex: number, endIndex: number): FixRange {
     const { deviationM, farthestIndex } = measureDeviation(positions, startIndex, endIndex);
     return new FixRange(positions, startIndex, endIndex, deviationM, farthestIndex);
-  }
-
-  /** Returns the parent of two ranges that share a fix, without scanning their fixes again. */
-  static joinRanges(left: FixRange, right: FixRange): FixRange {
-    const { positions, startIndex, endIndex: jointIndex } = left;
-    const joint = measureDeviation(positions, startIndex, right.endIndex, jointIndex, jointIndex);
-    const deviationM = joint.deviationM + Math.max(left.deviationM, right.deviationM);
-    return new FixRange(positions, startIndex, right.endIndex, deviationM, jointIndex, [
-      left,
-      right,
-    ]);
   }
 
   /**
@@ -62,37 +52,19 @@ export class FixRange {
     return this.children;
   }
 
-  /** Returns a lower bound of the chord to any fix of other; negative if the spheres overlap. */
+  /**
+   * Returns a lower bound of the chord to any fix of other: the ranges' separation along the line
+   * between their centres, which is negative if they overlap on it.
+   */
   getGapM(other: FixRange): number {
     const x = other.centreX - this.centreX;
     const y = other.centreY - this.centreY;
     const z = other.centreZ - this.centreZ;
-    return Math.sqrt(x * x + y * y + z * z) - this.radiusM - other.radiusM;
+    const centresM = Math.sqrt(x * x + y * y + z * z);
+    const axisProducts =
+      Math.abs(x * this.halfAxisX + y * this.halfAxisY + z * this.halfAxisZ) +
+      Math.abs(x * other.halfAxisX + y * other.halfAxisY + z * other.halfAxisZ);
+    const axesM = centresM > 0 ? centresM - axisProducts / centresM : 0;
+    return axesM - this.deviationM - other.deviationM;
   }
-}
-
-function joinBlocks(blocks: FixRange[], firstIndex: number, lastIndex: number): FixRange {
-  if (firstIndex === lastIndex) {
-    return blocks[firstIndex];
-  }
-  const middleIndex = (firstIndex + lastIndex) >> 1;
-  return FixRange.joinRanges(
-    joinBlocks(blocks, firstIndex, middleIndex),
-    joinBlocks(blocks, middleIndex + 1, lastIndex),
-  );
-}
-
-/** Projects one block of points per step and returns the root range. Requires at least 1 point. */
-export function* buildRangeTree(points: readonly LatLon[]): Steps<FixRange> {
-  const positions = createPositions(points.length);
-  const blocks: FixRange[] = [];
-  for (let startIndex = 0; startIndex < points.length; startIndex += BLOCK_FIX_COUNT) {
-    const endIndex = Math.min(startIndex + BLOCK_FIX_COUNT, points.length - 1);
-    for (let index = startIndex; index <= endIndex; index++) {
-      setPosition(positions, index, points[index]);
-    }
-    blocks.push(FixRange.scanFixes(positions, startIndex, endIndex));
-    yield endIndex / points.length;
-  }
-  return joinBlocks(blocks, 0, blocks.length - 1);
 }

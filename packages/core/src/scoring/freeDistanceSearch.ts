@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo';
-import { buildRangeTree } from './fixRange';
+import { buildRangeTree } from './rangeTree';
 import { FreeDistanceOptimizer } from './freeDistanceOptimizer';
 import type { FreeDistance } from './results';
 import { scaleProgress, StepwiseSearch, type Steps } from './stepwiseSearch';

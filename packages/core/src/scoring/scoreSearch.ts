@@ -1,14 +1,20 @@
 import type { LatLon } from '../geo';
-import { ClosingFinder } from './closingFinder';
-import { buildRangeTree } from './fixRange';
+import { ClosingFinder, NEGLIGIBLE_CLOSING_M } from './closingFinder';
+import type { FixRange } from './fixRange';
 import { FreeDistanceOptimizer } from './freeDistanceOptimizer';
-import { scoreFreeFlight, type FreeDistance, type XcScore } from './results';
-import type { ScoringRules } from './rules';
+import { findLargestTriangle } from './largestTriangle';
+import { buildRangeTree } from './rangeTree';
+import { scoreFreeFlight, SEARCH_TOLERANCE_M, type FreeDistance, type XcScore } from './results';
+import { getScore, type ScoringRules } from './rules';
 import { scaleProgress, StepwiseSearch, type Steps } from './stepwiseSearch';
 import { TriangleOptimizer } from './triangleOptimizer';
 
-const PROGRESS_AFTER_TREE = 0.3;
-const PROGRESS_AFTER_FREE_DISTANCE = 0.6;
+// Most flights need less work than this, and would only be slowed by computing the convex hull.
+const WORK_BEFORE_HULL = 3000;
+const MAX_TRIANGLE_WORK = 100_000;
+
+/** The progress reported at the end of each phase. */
+const PROGRESS = { tree: 0.3, freeDistance: 0.6, firstTriangles: 0.8, hull: 0.85 };
 
 /** The stepwise form of scoreTrack. points must not change until the search is done. */
 export class ScoreSearch extends StepwiseSearch {
@@ -40,23 +46,37 @@ export class ScoreSearch extends StepwiseSearch {
     if (points.length === 0) {
       return;
     }
-    const root = yield* scaleProgress(buildRangeTree(points), 0, PROGRESS_AFTER_TREE);
+    const root = yield* scaleProgress(buildRangeTree(points), 0, PROGRESS.tree);
     const freeDistanceSteps = this.freeDistanceOptimizer.searchTree(root);
-    yield* scaleProgress(freeDistanceSteps, PROGRESS_AFTER_TREE, PROGRESS_AFTER_FREE_DISTANCE);
+    yield* scaleProgress(freeDistanceSteps, PROGRESS.tree, PROGRESS.freeDistance);
+    this.hasReachedWorkLimit = this.freeDistanceOptimizer.hasReachedWorkLimit;
+    yield* this.searchTriangles(points, root);
+  }
 
+  private *searchTriangles(points: readonly LatLon[], root: FixRange): Steps {
     const closingFinder = new ClosingFinder(root);
-    const freeFlightScore = this.getScore().score;
-    this.triangleOptimizer = new TriangleOptimizer(
-      this.rules.triangles,
-      closingFinder,
-      freeFlightScore,
-    );
-    yield* scaleProgress(this.triangleOptimizer.searchTree(root), PROGRESS_AFTER_FREE_DISTANCE, 1);
+    const optimizer = new TriangleOptimizer(root, {
+      rules: this.rules.triangles,
+      closingSource: closingFinder,
+      minScore: this.getScore().score,
+      scoreTolerance: getScore(SEARCH_TOLERANCE_M - NEGLIGIBLE_CLOSING_M, 1),
+    });
+    this.triangleOptimizer = optimizer;
+    const firstSteps = optimizer.searchUntil(WORK_BEFORE_HULL);
+    yield* scaleProgress(firstSteps, PROGRESS.freeDistance, PROGRESS.firstTriangles);
 
-    this.hasReachedWorkLimit =
-      this.freeDistanceOptimizer.hasReachedWorkLimit ||
-      this.triangleOptimizer.hasReachedWorkLimit ||
-      closingFinder.hasReachedWorkLimit;
+    if (!optimizer.isOptimal) {
+      const hullSteps = findLargestTriangle(points, root.positions);
+      const largest = yield* scaleProgress(hullSteps, PROGRESS.firstTriangles, PROGRESS.hull);
+      if (largest) {
+        const [firstIndex, , lastIndex] = largest.cornerIndices;
+        const closing = closingFinder.findClosing(firstIndex, lastIndex);
+        optimizer.considerTriangle(largest.cornerIndices, closing);
+        optimizer.limitPerimeter(largest.maxPerimeterM);
+      }
+      yield* scaleProgress(optimizer.searchUntil(MAX_TRIANGLE_WORK), PROGRESS.hull, 1);
+    }
+    this.hasReachedWorkLimit ||= !optimizer.isOptimal || closingFinder.hasReachedWorkLimit;
   }
 }
 

@@ -1,9 +1,9 @@
 import FlatQueue from 'flatqueue';
 
-import { isClosingWithin, NEGLIGIBLE_CLOSING_M, type ClosingFinder } from './closingFinder';
+import { isClosingWithin, type ClosingSource } from './closingFinder';
 import type { FixRange } from './fixRange';
-import { SEARCH_TOLERANCE_M, type TriangleClosing, type XcScore } from './results';
-import { getScore, type TriangleRule } from './rules';
+import type { TriangleClosing, XcScore } from './results';
+import type { TriangleRule } from './rules';
 import type { Steps } from './stepwiseSearch';
 import {
   boundScore,
@@ -13,11 +13,22 @@ import {
   type SideBounds,
 } from './triangleBounds';
 
-const SPLITS_PER_STEP = 10;
-const MAX_SPLIT_COUNT = 200_000;
-const CLOSING_VISITS_PER_SPLIT = 10;
-const DIVE_INTERVAL = 256;
-const SCORE_TOLERANCE = getScore(SEARCH_TOLERANCE_M - NEGLIGIBLE_CLOSING_M, 1);
+// Work is counted in splits. A split costs about as much as this many visits of a closing query.
+const VISITS_PER_SPLIT = 10;
+const WORK_PER_STEP = 10;
+// Best-first order reaches single triangles late, so after this many candidates the search follows
+// one down to the end. That yields a good result early, and if the work limit ends the search.
+const DESCENT_INTERVAL = 64;
+// Deviation loosens every bound, but a range's length only those of the closing and the FAI shape.
+const DEVIATION_WEIGHT = 4;
+
+interface TriangleSearchOptions {
+  rules: readonly TriangleRule[];
+  closingSource: ClosingSource;
+  /** Only a triangle that scores more is a result. */
+  minScore: number;
+  scoreTolerance: number;
+}
 
 /** The triangles whose corners, in track order, are in the ranges a, b and c. */
 interface Candidate {
@@ -32,23 +43,26 @@ interface Candidate {
   maxScore: number;
 }
 
-/** Finds the best triangle that scores over minScore, by best-first branch and bound. */
+function getSplitPriority(range: FixRange): number {
+  return range.radiusM + DEVIATION_WEIGHT * range.deviationM;
+}
+
+/** Finds the triangle that scores most, by best-first branch and bound over triples of ranges. */
 export class TriangleOptimizer {
   best: XcScore | undefined;
-  hasReachedWorkLimit = false;
-  splitCount = 0;
+  private bestScore: number;
+  private maxPerimeterM = Infinity;
+  private splitCount = 0;
   private readonly queue = new FlatQueue<Candidate>();
 
   constructor(
-    private readonly rules: readonly TriangleRule[],
-    private readonly closingFinder: Pick<ClosingFinder, 'findClosing' | 'visitCount'>,
-    private minScore: number,
-  ) {}
-
-  *searchTree(root: FixRange): Steps {
+    private readonly root: FixRange,
+    private readonly options: TriangleSearchOptions,
+  ) {
+    this.bestScore = options.minScore;
     const side = boundSide(root, root);
-    const closing = this.closingFinder.findClosing(root.endIndex, root.startIndex);
-    let candidate: Candidate | undefined = {
+    const closing = options.closingSource.findClosing(root.endIndex, root.startIndex);
+    this.enqueueCandidate({
       a: root,
       b: root,
       c: root,
@@ -57,71 +71,120 @@ export class TriangleOptimizer {
       ac: side,
       closing,
       maxScore: Infinity,
+    });
+  }
+
+  /** True once no triangle can beat the result by more than scoreTolerance. */
+  get isOptimal(): boolean {
+    const largestShape = {
+      perimeterM: this.maxPerimeterM,
+      shortestSideM: Infinity,
+      shortestSideRatio: 1,
     };
-    let nextYieldWork = SPLITS_PER_STEP;
+    const maxQueuedScore = this.queue.peek()?.maxScore ?? 0;
+    return (
+      !this.canImprove(maxQueuedScore) ||
+      !this.canImprove(boundScore(this.options.rules, largestShape, 0))
+    );
+  }
+
+  /** Searches until the result is optimal or the total work reaches maxWork. Can be resumed. */
+  *searchUntil(maxWork: number): Steps {
     let popCount = 0;
-    while (candidate) {
-      const work = ++this.splitCount + this.closingFinder.visitCount / CLOSING_VISITS_PER_SPLIT;
-      if (work > MAX_SPLIT_COUNT) {
-        this.hasReachedWorkLimit = true;
-        return;
+    while (!this.isOptimal && this.getWork() < maxWork) {
+      const stepEndWork = this.getWork() + WORK_PER_STEP;
+      while (this.queue.length > 0 && this.getWork() < stepEndWork) {
+        let child = this.splitCandidate(this.queue.pop());
+        if (++popCount % DESCENT_INTERVAL === 0) {
+          for (; child; child = this.splitCandidate(child)) {
+            yield this.getWork() / maxWork;
+          }
+        }
+        this.enqueueCandidate(child);
       }
-      if (work >= nextYieldWork) {
-        nextYieldWork = work + SPLITS_PER_STEP;
-        yield Math.log(work) / Math.log(MAX_SPLIT_COUNT);
-      }
-      this.scoreSample(candidate);
-      const children = this.splitCandidate(candidate);
-      candidate =
-        popCount % DIVE_INTERVAL === DIVE_INTERVAL - 1
-          ? children.sort((x, y) => x.maxScore - y.maxScore).pop()
-          : undefined;
-      for (const child of children) {
-        this.queue.push(child, -child.maxScore);
-      }
-      if (!candidate) {
-        popCount++;
-        candidate = this.queue.pop();
-        if (candidate && !this.canImprove(candidate.maxScore)) return;
-      }
+      yield Math.min(1, this.getWork() / maxWork);
     }
+  }
+
+  /** Tightens every bound, given that no triangle of the track exceeds maxPerimeterM. */
+  limitPerimeter(maxPerimeterM: number): void {
+    this.maxPerimeterM = maxPerimeterM;
+  }
+
+  /** Makes the triangle the result if it is the best so far. */
+  considerTriangle(cornerIndices: number[], closing: TriangleClosing): void {
+    const { rules } = this.options;
+    const triangle = scoreTriangle(
+      rules,
+      this.root.positions,
+      cornerIndices,
+      closing,
+      this.bestScore,
+    );
+    if (triangle) {
+      this.best = triangle;
+      this.bestScore = triangle.score;
+    }
+  }
+
+  private getWork(): number {
+    return this.splitCount + this.options.closingSource.visitCount / VISITS_PER_SPLIT;
   }
 
   private canImprove(maxScore: number): boolean {
-    return maxScore > this.minScore + SCORE_TOLERANCE;
+    return maxScore > this.bestScore + this.options.scoreTolerance;
   }
 
-  /** Scores one triangle of candidate that its closing applies to. */
-  private scoreSample({ a, b, c, closing }: Candidate): void {
-    if (a.endIndex > b.startIndex || b.startIndex > c.startIndex) {
-      return;
-    }
-    const cornerIndices = [a.endIndex, b.startIndex, c.startIndex];
-    const triangle = scoreTriangle(this.rules, a.positions, cornerIndices, closing, this.minScore);
-    if (triangle) {
-      this.best = triangle;
-      this.minScore = triangle.score;
+  private enqueueCandidate(candidate: Candidate | undefined): void {
+    if (candidate) {
+      this.queue.push(candidate, -candidate.maxScore);
     }
   }
 
-  /** Splits the largest range of parent and returns the halves that can improve the result. */
-  private splitCandidate(parent: Candidate): Candidate[] {
+  /** Splits the loosest range of parent. Returns the better child, and enqueues the other. */
+  private splitCandidate(parent: Candidate | undefined): Candidate | undefined {
+    if (!parent || !this.canImprove(parent.maxScore)) {
+      return undefined;
+    }
+    this.splitCount++;
     const { a, b, c } = parent;
-    const maxRadiusM = Math.max(a.radiusM, b.radiusM, c.radiusM);
-    if (maxRadiusM === 0) {
-      return [];
+    // These are the corners for which the candidate's closing is exact.
+    if (a.endIndex <= b.startIndex && b.startIndex <= c.startIndex) {
+      this.considerTriangle([a.endIndex, b.startIndex, c.startIndex], parent.closing);
     }
-    let children: (Candidate | undefined)[];
-    if (a.radiusM === maxRadiusM) {
-      children = a.getChildren().map((half) => this.createChild(parent, half, b, c));
-    } else if (c.radiusM === maxRadiusM) {
-      children = c.getChildren().map((half) => this.createChild(parent, a, b, half));
-    } else {
-      children = b.getChildren().map((half) => this.createChild(parent, a, half, c));
+
+    const maxPriority = Math.max(getSplitPriority(a), getSplitPriority(b), getSplitPriority(c));
+    if (maxPriority === 0) {
+      return undefined;
     }
-    return children.filter((child) => child !== undefined);
+    if (getSplitPriority(a) === maxPriority) {
+      const halves = a.getChildren();
+      return this.selectChild(
+        this.createChild(parent, halves[0], b, c),
+        this.createChild(parent, halves[1], b, c),
+      );
+    }
+    if (getSplitPriority(c) === maxPriority) {
+      const halves = c.getChildren();
+      return this.selectChild(
+        this.createChild(parent, a, b, halves[0]),
+        this.createChild(parent, a, b, halves[1]),
+      );
+    }
+    const halves = b.getChildren();
+    return this.selectChild(
+      this.createChild(parent, a, halves[0], c),
+      this.createChild(parent, a, halves[1], c),
+    );
   }
 
+  private selectChild(first?: Candidate, second?: Candidate): Candidate | undefined {
+    const isFirstBetter = (first?.maxScore ?? 0) > (second?.maxScore ?? 0);
+    this.enqueueCandidate(isFirstBetter ? second : first);
+    return isFirstBetter ? first : second;
+  }
+
+  /** Returns undefined if the ranges hold no triangle that can improve the result. */
   private createChild(
     parent: Candidate,
     a: FixRange,
@@ -131,17 +194,19 @@ export class TriangleOptimizer {
     if (a.startIndex >= b.endIndex || b.startIndex >= c.endIndex || a.startIndex >= c.endIndex) {
       return undefined;
     }
+    const { rules, closingSource } = this.options;
     const ab = a === parent.a && b === parent.b ? parent.ab : boundSide(a, b);
     const bc = b === parent.b && c === parent.c ? parent.bc : boundSide(b, c);
     const ac = a === parent.a && c === parent.c ? parent.ac : boundSide(a, c);
     const shape = boundShape(ab, bc, ac);
+    shape.perimeterM = Math.min(shape.perimeterM, this.maxPerimeterM);
 
     // The parent's closing is a lower bound, which often prunes the child without a query.
     let { closing } = parent;
-    let maxScore = boundScore(this.rules, shape, closing.distanceM);
+    let maxScore = boundScore(rules, shape, closing.distanceM);
     if (this.canImprove(maxScore) && !isClosingWithin(closing, a.endIndex, c.startIndex)) {
-      closing = this.closingFinder.findClosing(a.endIndex, c.startIndex);
-      maxScore = boundScore(this.rules, shape, closing.distanceM);
+      closing = closingSource.findClosing(a.endIndex, c.startIndex);
+      maxScore = boundScore(rules, shape, closing.distanceM);
     }
     return this.canImprove(maxScore) ? { a, b, c, ab, bc, ac, closing, maxScore } : undefined;
   }
