@@ -1,6 +1,6 @@
 import { getGreatCircleDistanceM } from '../geo';
 import { findFreeDistance } from '../scoring';
-import { sliceTrack } from './sliceTrack';
+import { getTrackDurationMs, sliceTrack } from './timeRange';
 import type { TimeRange, TrackPoint } from './trackPoint';
 import { getTrackSeries } from './trackSeries';
 import { getSpeedKmh, isAltitudeJump, MAX_PLAUSIBLE_SPEED_KMH } from './trackStep';
@@ -63,9 +63,7 @@ function getGainM(points: TrackPoint[], altitudesM: number[]): number {
 export function measureTrack(flightPoints: TrackPoint[]): Omit<FlightStats, 'freeDistanceM'> {
   const { altitudesM, speedsKmh, climbRatesMps } = getTrackSeries(flightPoints);
   const distanceM = getTotalDistanceM(flightPoints);
-  const lastPoint = flightPoints.at(-1);
-  const durationMs = lastPoint ? lastPoint.timeMs - flightPoints[0].timeMs : 0;
-  const avgSpeedKmh = getSpeedKmh(distanceM, durationMs);
+  const avgSpeedKmh = getSpeedKmh(distanceM, getTrackDurationMs(flightPoints));
   return {
     distanceM: Math.round(distanceM),
     maxAltM: Math.round(getMaximum(altitudesM, altitudesM[0] ?? 0)),

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '../time';
 import type { TrackPoint } from './trackPoint';
 
-export const SMOOTHING_RADIUS_MS = 3 * SECOND_MS;
+// A 10 s window, as on the flight computer's averaged vario.
+export const SMOOTHING_RADIUS_MS = 5 * SECOND_MS;
 // One bad fix spoils two steps, so the median of nine steps survives two bad fixes.
 const MEDIAN_RADIUS_STEP_COUNT = 4;
 

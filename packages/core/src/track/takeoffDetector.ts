@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../time';
+import { getBaroChangeM } from './pressureAltitude';
 import type { TrackPoint } from './trackPoint';
 import { isAltitudeJump, MAX_PLAUSIBLE_SPEED_KMH, type TrackStep } from './trackStep';
 
@@ -15,6 +16,15 @@ function isContinuous({ from, to, durationMs, speedKmh }: TrackStep): boolean {
     durationMs <= MAX_FIX_INTERVAL_MS &&
     speedKmh <= MAX_PLAUSIBLE_SPEED_KMH &&
     !isAltitudeJump(from, to)
+  );
+}
+
+/** GPS altitude drifts by tens of metres on the ground, so pressure must confirm it if it can. */
+function isTakeoffAltitudeChange(from: TrackPoint, to: TrackPoint): boolean {
+  const gpsChangeM = to.gpsAltM - from.gpsAltM;
+  return (
+    Math.abs(gpsChangeM) > TAKEOFF_MIN_ALTITUDE_CHANGE_M &&
+    Math.abs(getBaroChangeM(from, to) ?? gpsChangeM) > TAKEOFF_MIN_ALTITUDE_CHANGE_M
   );
 }
 
@@ -53,7 +63,7 @@ export class TakeoffDetector {
       recentPoints.shift();
     }
     for (let index = recentPoints.length - 1; index >= 0; index--) {
-      if (Math.abs(to.gpsAltM - recentPoints[index].gpsAltM) > TAKEOFF_MIN_ALTITUDE_CHANGE_M) {
+      if (isTakeoffAltitudeChange(recentPoints[index], to)) {
         return recentPoints[index];
       }
     }

@@ -1,4 +1,4 @@
-import * as polyline from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
 import { getAngleDifferenceDeg, RADIANS_PER_DEGREE, type LatLon } from '../geo';
