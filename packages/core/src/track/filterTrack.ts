@@ -3,14 +3,15 @@ import type { TrackPoint } from './trackPoint';
 import { isAltitudeJump, isPositionJump } from './trackStep';
 
 // A receiver's first fix is its least reliable, so the track starts once several fixes agree.
-const ANCHOR_FIX_COUNT = 3;
-// This many fixes that agree with each other outweigh the track that they jumped from.
-const REANCHOR_FIX_COUNT = 10;
+const MIN_ANCHOR_FIX_COUNT = 3;
+// This many fixes that agree with each other outweigh any track that they jumped from.
+const MAX_ANCHOR_FIX_COUNT = 30;
 
 /** Removes position jumps and altitude spikes from a stream, at constant cost per fix. */
 export class TrackFilter {
   private readonly altitudeFilter = new AltitudeFilter();
   private lastAcceptedPoint?: TrackPoint;
+  private acceptedCount = 0;
   private lastTimeMs = -Infinity;
   private candidates: TrackPoint[] = [];
 
@@ -25,8 +26,8 @@ export class TrackFilter {
     }
 
     this.addCandidate(point);
-    const requiredCount = this.lastAcceptedPoint ? REANCHOR_FIX_COUNT : ANCHOR_FIX_COUNT;
-    if (this.candidates.length < requiredCount) {
+    const trackWeight = Math.min(this.acceptedCount, MAX_ANCHOR_FIX_COUNT);
+    if (this.candidates.length < Math.max(trackWeight, MIN_ANCHOR_FIX_COUNT)) {
       return [];
     }
     return this.candidates.map((candidate) => this.acceptPoint(candidate));
@@ -42,6 +43,7 @@ export class TrackFilter {
 
   private acceptPoint(point: TrackPoint): TrackPoint {
     this.lastAcceptedPoint = point;
+    this.acceptedCount++;
     this.candidates = [];
     return this.altitudeFilter.correctPoint(point);
   }
