@@ -6,6 +6,8 @@ const SECTOR_WIDTH_DEG = 45;
 const MIN_SECTOR_COUNT = 6;
 // With more scatter about the circle than this share of its radius, the airspeed was not steady.
 const MAX_RELATIVE_RESIDUAL = 0.3;
+// Sparser fixes cut across the circle: at 8 to 10 s the fit is off by up to 20 km/h.
+const MAX_FIX_INTERVAL_MS = 6000;
 
 export interface Wind {
   speedKmh: number;
@@ -72,9 +74,10 @@ function isReliableFit(velocities: readonly Velocity[], centre: Velocity): boole
  * While circling, ground velocities lie on a circle whose centre is the wind and whose radius is the
  * airspeed. Returns undefined unless they cover most of such a circle.
  */
-export function fitWind(velocities: readonly Velocity[]): Wind | undefined {
-  const centre = fitCircleCentre(velocities);
-  if (!centre || !isReliableFit(velocities, centre)) {
+export function fitWind(velocities: readonly GroundVelocity[]): Wind | undefined {
+  const usableVelocities = velocities.filter(({ intervalMs }) => intervalMs <= MAX_FIX_INTERVAL_MS);
+  const centre = fitCircleCentre(usableVelocities);
+  if (!centre || !isReliableFit(usableVelocities, centre)) {
     return undefined;
   }
   return {
