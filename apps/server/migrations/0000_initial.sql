@@ -1,0 +1,143 @@
+CREATE TABLE "account_codes" (
+	"account_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "account_codes_account_id_purpose_pk" PRIMARY KEY("account_id","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"is_verified" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"refreshed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"pilot_id" uuid PRIMARY KEY NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"track_sha256" text,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"utc_offset_minutes" integer NOT NULL,
+	"visibility" text NOT NULL,
+	"notes" text NOT NULL,
+	"site_id" uuid,
+	"site_name" text NOT NULL,
+	"equipment_id" uuid,
+	"harness_id" uuid,
+	"reserve_id" uuid,
+	"motor_id" uuid,
+	"manual_distance_m" integer,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"track_file_key" text,
+	"analysis_version" integer,
+	"local_date" date NOT NULL,
+	"duration_ms" bigint NOT NULL,
+	"distance_m" integer,
+	"free_distance_m" integer,
+	"max_alt_m" integer,
+	"gain_m" integer,
+	"max_speed_kmh" double precision,
+	"avg_speed_kmh" double precision,
+	"max_climb_ms" double precision,
+	"max_sink_ms" double precision,
+	"takeoff_lat" double precision,
+	"takeoff_lon" double precision,
+	"thumbnail" text,
+	"xc_route" jsonb,
+	CONSTRAINT "end_at_follows_start_at" CHECK (end_at >= start_at),
+	CONSTRAINT "start_at_is_plausible" CHECK (start_at between '1900-01-01Z' and '2200-01-01Z'),
+	CONSTRAINT "only_manual_flights_lack_a_track" CHECK ((source = 'manual') = (track_sha256 is null)),
+	CONSTRAINT "manual_distance_needs_manual_source" CHECK (source = 'manual' or manual_distance_m is null)
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"addressee_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"is_requester_retrieve" boolean DEFAULT false NOT NULL,
+	"is_addressee_retrieve" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"display_name" text NOT NULL,
+	"search_name" text DEFAULT '' NOT NULL,
+	"wing_class" text NOT NULL,
+	"home_site_id" uuid,
+	"phone_number" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "settings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"default_visibility" text NOT NULL,
+	"live_share" text NOT NULL,
+	"auto_share_on_takeoff" boolean NOT NULL,
+	"position_timeout_minutes" integer,
+	"distance_unit" text NOT NULL,
+	"altitude_unit" text NOT NULL,
+	"speed_unit" text NOT NULL,
+	"vario_unit" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_records" (
+	"pilot_id" uuid NOT NULL,
+	"entity_type" text NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"updated_at" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"is_deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "sync_records_pilot_id_entity_type_id_pk" PRIMARY KEY("pilot_id","entity_type","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_revisions" (
+	"pilot_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "sync_revisions_pilot_id_revision_pk" PRIMARY KEY("pilot_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_pilot_id_accounts_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_profiles_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_profiles_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settings" ADD CONSTRAINT "settings_id_profiles_id_fk" FOREIGN KEY ("id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "flights_pilot_id_start_at_index" ON "flights" USING btree ("pilot_id","start_at");--> statement-breakpoint
+CREATE INDEX "flights_site_id_start_at_index" ON "flights" USING btree ("site_id","start_at");--> statement-breakpoint
+CREATE INDEX "flights_start_at_index" ON "flights" USING btree ("start_at");--> statement-breakpoint
+CREATE INDEX "flights_track_sha256_index" ON "flights" USING btree ("track_sha256");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_requester_id_addressee_id_index" ON "friendships" USING btree ("requester_id","addressee_id");--> statement-breakpoint
+CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_pair_index" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id)) WHERE status <> 'blocked';--> statement-breakpoint
+CREATE INDEX "sync_records_pilot_id_revision_index" ON "sync_records" USING btree ("pilot_id","revision");
