@@ -1,1 +1,13 @@
-export {};
+export { airspaceSchema, canBeActive, getAirspaceRing } from './airspace';
+export type { Airspace, AirspaceActivation, AirspaceBounds, AirspaceLimit } from './airspace';
+export * from './airspaceIndex';
+export * from './airspaceMonitor';
+export * from './categories';
+export { HORIZONTAL_MARGIN_M, type AirspaceContainment } from './containment';
+export { formatAirspaceLimit } from './formatLimit';
+export { OpenAirParseError, type OpenAirWarning } from './openair/errors';
+export * from './openair/parseOpenAir';
+export * from './routeCrossings';
+export * from './trackEntries';
+export { VERTICAL_MARGINS_M, type TerrainLookup, type VerticalPosition } from './vertical';
+export type { AirspaceWarningLevel } from './warningState';

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+
+import { getAirspaceCategory } from './categories';
+
+test.each([
+  ['P', undefined, 'prohibited'],
+  ['UNC', 'P', 'prohibited'],
+  ['G', 'R', 'restricted'],
+  ['Q', undefined, 'danger'],
+  ['CTR', undefined, 'controlled'],
+  ['UNC', 'TMA', 'controlled'],
+  ['D', 'GSEC', 'controlled'],
+  ['E', 'TMZ', 'radioOrTransponder'],
+  ['G', 'GSEC', 'airSport'],
+  ['E', 'TMA', 'classEToG'],
+  ['G', undefined, 'classEToG'],
+  ['G', 'ATZ', 'other'],
+  ['UNC', undefined, 'other'],
+])('files class %s with type %s as %s', (airspaceClass, type, expectedCategory) => {
+  expect(getAirspaceCategory({ airspaceClass, type })).toBe(expectedCategory);
+});

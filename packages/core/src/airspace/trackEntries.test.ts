@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+
+import { AirspaceIndex } from './airspaceIndex';
+import { createFix, createRectangle, START_MS } from './testSupport';
+import { findTrackEntries } from './trackEntries';
+
+const createTrack = (getEastM) =>
+  Array.from({ length: 400 }, (_, elapsedS) => createFix(elapsedS, getEastM(elapsedS), 0, 2000));
+const EASTBOUND = createTrack((elapsedS) => -1005 + 10 * elapsedS);
+const findEntries = (options, points = EASTBOUND, getTerrainM = undefined) =>
+  findTrackEntries(new AirspaceIndex([createRectangle(options)]), points, getTerrainM);
+
+test('gives the time ranges of a passage with and without the margin', () => {
+  expect(findEntries({ eastM: 2000 })).toMatchObject([
+    {
+      certainty: 'certain',
+      startMs: START_MS + 99_000,
+      endMs: START_MS + 302_000,
+      certainRange: { startMs: START_MS + 103_000, endMs: START_MS + 298_000 },
+    },
+  ]);
+});
+
+test.each([
+  ['10 m inside the boundary', { southM: -10 }, 'withinMargin'],
+  ['10 m below the floor', { floor: '2010m' }, 'withinMargin'],
+  ['170 m above a flight level by GPS', { floor: 'FL60' }, 'withinMargin'],
+  ['over a limit above unknown terrain', { ceiling: '300m AGL' }, 'unknownTerrain'],
+])('is uncertain of a track %s', (_description, options, certainty) => {
+  expect(findEntries(options)).toMatchObject([{ certainty }]);
+});
+
+test.each([
+  ['beside the airspace', { southM: 30 }],
+  ['under the airspace', { floor: '2100m' }],
+  ['through inactive airspace', { activation: '2026-06-02T00:00Z/NONE' }],
+])('finds no entry for a track %s', (_description, options) => {
+  expect(findEntries(options)).toEqual([]);
+});
+
+test.each([
+  [1000, []],
+  [1900, [{ certainty: 'certain' }]],
+])('resolves a limit above terrain at %d m', (terrainM, expectedEntries) => {
+  expect(findEntries({ ceiling: '300m AGL' }, EASTBOUND, () => terrainM)).toMatchObject(
+    expectedEntries,
+  );
+});
+
+test('gives one entry for circling over a boundary', () => {
+  expect(
+    findEntries(
+      {},
+      createTrack((elapsedS) => 50 * Math.sin(elapsedS / 4)),
+    ),
+  ).toHaveLength(1);
+});
+
+test('gives two entries for a track that leaves for minutes and returns', () => {
+  const points = createTrack((elapsedS) => 10 * Math.abs(elapsedS - 200) - 1000);
+
+  expect(findEntries({}, points)).toHaveLength(2);
+});
+
+test('finds a strip that lies between two fixes', () => {
+  const sparsePoints = EASTBOUND.filter((_, index) => index % 10 === 0);
+
+  expect(findEntries({ westM: 40, eastM: 50 }, sparsePoints)).toMatchObject([
+    { certainty: 'withinMargin' },
+  ]);
+});
