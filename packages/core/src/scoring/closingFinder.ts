@@ -8,18 +8,13 @@ const CACHE_SIZE = 64;
 // Bounds one query on a track whose ranges all overlap, where it would be quadratic.
 const MAX_VISITS_PER_QUERY = 10_000;
 
-interface Query {
+/** A search for the closest pair of a fix up to maxStartIndex and a fix from minEndIndex onwards. */
+export interface ClosingQuery {
   maxStartIndex: number;
   minEndIndex: number;
+  /** No such pair is closer than closing by more than this. */
+  toleranceM: number;
   closing: TriangleClosing;
-}
-
-export function isClosingWithin(
-  closing: TriangleClosing,
-  maxStartIndex: number,
-  minEndIndex: number,
-): boolean {
-  return closing.startIndex <= maxStartIndex && closing.endIndex >= minEndIndex;
 }
 
 export type ClosingSource = Pick<ClosingFinder, 'findClosing' | 'visitCount'>;
@@ -27,8 +22,24 @@ export type ClosingSource = Pick<ClosingFinder, 'findClosing' | 'visitCount'>;
 /** Makes a triangle search treat every triangle as perfectly closed. */
 export const PERFECT_CLOSING_SOURCE: ClosingSource = {
   visitCount: 0,
-  findClosing: (startIndex, endIndex) => ({ startIndex, endIndex, distanceM: 0 }),
+  findClosing: (maxStartIndex, minEndIndex) => {
+    const closing = { startIndex: maxStartIndex, endIndex: minEndIndex, distanceM: 0 };
+    return { maxStartIndex, minEndIndex, toleranceM: 0, closing };
+  },
 };
+
+/** Returns whether the pair that query found also lies within the given limits. */
+export function isClosingWithin(
+  { closing }: ClosingQuery,
+  maxStartIndex: number,
+  minEndIndex: number,
+): boolean {
+  return closing.startIndex <= maxStartIndex && closing.endIndex >= minEndIndex;
+}
+
+export function getMinClosingM(query: ClosingQuery): number {
+  return Math.max(0, query.closing.distanceM - query.toleranceM);
+}
 
 /** Answers closest-pair queries between the beginning and the end of a track. */
 export class ClosingFinder {
@@ -36,47 +47,47 @@ export class ClosingFinder {
   visitCount = 0;
   hasReachedWorkLimit = false;
   private maxVisitCount = 0;
-  private readonly recentQueries: Query[] = [];
+  private readonly recentQueries: ClosingQuery[] = [];
 
   constructor(private readonly root: FixRange) {}
 
-  /** Returns the closest pair of a fix up to maxStartIndex and a fix from minEndIndex onwards. */
-  findClosing(maxStartIndex: number, minEndIndex: number): TriangleClosing {
-    if (maxStartIndex >= minEndIndex) {
-      return { startIndex: minEndIndex, endIndex: minEndIndex, distanceM: 0 };
-    }
-    let closing = this.measureClosing(maxStartIndex, minEndIndex);
+  /** Returns a completed query with these limits, or a wider one whose pair lies within them. */
+  findClosing(maxStartIndex: number, minEndIndex: number, toleranceM: number): ClosingQuery {
+    let closing = this.measureClosing(Math.min(maxStartIndex, minEndIndex), minEndIndex);
     for (let index = this.recentQueries.length - 1; index >= 0; index--) {
       const cached = this.recentQueries[index];
-      if (!isClosingWithin(cached.closing, maxStartIndex, minEndIndex)) {
+      if (!isClosingWithin(cached, maxStartIndex, minEndIndex)) {
         continue;
       }
-      if (cached.maxStartIndex >= maxStartIndex && cached.minEndIndex <= minEndIndex) {
-        return cached.closing;
+      const isWider = cached.maxStartIndex >= maxStartIndex && cached.minEndIndex <= minEndIndex;
+      if (isWider && cached.toleranceM <= toleranceM) {
+        return cached;
       }
       if (cached.closing.distanceM < closing.distanceM) {
         closing = cached.closing;
       }
     }
 
-    const query = { maxStartIndex, minEndIndex, closing };
+    // Half the tolerance lets the result serve the next, finer queries too.
+    const query = { maxStartIndex, minEndIndex, toleranceM: toleranceM / 2, closing };
     this.maxVisitCount = this.visitCount + MAX_VISITS_PER_QUERY;
     this.visitPair(query, this.root, this.root, 0);
     this.recentQueries.push(query);
     if (this.recentQueries.length > CACHE_SIZE) {
       this.recentQueries.shift();
     }
-    return query.closing;
+    return query;
   }
 
   private measureClosing(startIndex: number, endIndex: number): TriangleClosing {
     return { startIndex, endIndex, distanceM: getLegM(this.root.positions, startIndex, endIndex) };
   }
 
-  private visitPair(query: Query, start: FixRange, end: FixRange, gapM: number): void {
+  private visitPair(query: ClosingQuery, start: FixRange, end: FixRange, gapM: number): void {
     const { distanceM } = query.closing;
     const isOutside = start.startIndex > query.maxStartIndex || end.endIndex < query.minEndIndex;
-    if (isOutside || distanceM <= NEGLIGIBLE_CLOSING_M || getArcM(gapM) >= distanceM) {
+    const canBeCloser = getArcM(Math.max(0, gapM)) < distanceM - query.toleranceM;
+    if (isOutside || !canBeCloser || distanceM <= NEGLIGIBLE_CLOSING_M) {
       return;
     }
     if (this.visitCount >= this.maxVisitCount) {

@@ -5,7 +5,7 @@ export type Positions = Float64Array;
 
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 6.694_379_990_14e-3;
-const ARC_CORRECTION_PER_M2 = 1 / (24 * MEAN_EARTH_RADIUS_M ** 2);
+export const ARC_CORRECTION_PER_M2 = 1 / (24 * MEAN_EARTH_RADIUS_M ** 2);
 
 export function createPositions(fixCount: number): Positions {
   return new Float64Array(3 * fixCount);

@@ -21,16 +21,23 @@ export interface ScoringRules {
   triangles: readonly TriangleRule[];
 }
 
+export const FAI_MIN_SIDE_RATIO = 0.28;
+
 export const XCONTEST_RULES: ScoringRules = {
   freeFlightPointsPerKm: 1,
   triangles: [
     { routeType: 'flat_triangle', pointsPerKm: 1.2, minSideRatio: 0, maxClosingRatio: 0.2 },
     { routeType: 'closed_flat_triangle', pointsPerKm: 1.4, minSideRatio: 0, maxClosingRatio: 0.05 },
-    { routeType: 'fai_triangle', pointsPerKm: 1.4, minSideRatio: 0.28, maxClosingRatio: 0.2 },
+    {
+      routeType: 'fai_triangle',
+      pointsPerKm: 1.4,
+      minSideRatio: FAI_MIN_SIDE_RATIO,
+      maxClosingRatio: 0.2,
+    },
     {
       routeType: 'closed_fai_triangle',
       pointsPerKm: 1.6,
-      minSideRatio: 0.28,
+      minSideRatio: FAI_MIN_SIDE_RATIO,
       maxClosingRatio: 0.05,
     },
   ],

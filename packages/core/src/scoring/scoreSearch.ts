@@ -10,7 +10,7 @@ import { scaleProgress, StepwiseSearch, type Steps } from './stepwiseSearch';
 import { TriangleOptimizer } from './triangleOptimizer';
 
 // Most flights need less work than this, and would only be slowed by computing the convex hull.
-const WORK_BEFORE_HULL = 3000;
+const WORK_BEFORE_HULL = 6000;
 const MAX_TRIANGLE_WORK = 100_000;
 
 /** The progress reported at the end of each phase. */
@@ -70,7 +70,7 @@ export class ScoreSearch extends StepwiseSearch {
       const largest = yield* scaleProgress(hullSteps, PROGRESS.firstTriangles, PROGRESS.hull);
       if (largest) {
         const [firstIndex, , lastIndex] = largest.cornerIndices;
-        const closing = closingFinder.findClosing(firstIndex, lastIndex);
+        const { closing } = closingFinder.findClosing(firstIndex, lastIndex, 0);
         optimizer.considerTriangle(largest.cornerIndices, closing);
         optimizer.limitPerimeter(largest.maxPerimeterM);
       }

@@ -1,17 +1,16 @@
 import FlatQueue from 'flatqueue';
 
-import { isClosingWithin, type ClosingSource } from './closingFinder';
+import {
+  getMinClosingM,
+  isClosingWithin,
+  type ClosingQuery,
+  type ClosingSource,
+} from './closingFinder';
 import type { FixRange } from './fixRange';
 import type { TriangleClosing, XcScore } from './results';
 import type { TriangleRule } from './rules';
 import type { Steps } from './stepwiseSearch';
-import {
-  boundScore,
-  boundShape,
-  boundSide,
-  scoreTriangle,
-  type SideBounds,
-} from './triangleBounds';
+import { boundScore, scoreTriangle, ShapeBounder } from './triangleBounds';
 
 // Work is counted in splits. A split costs about as much as this many visits of a closing query.
 const VISITS_PER_SPLIT = 10;
@@ -20,7 +19,9 @@ const WORK_PER_STEP = 10;
 // one down to the end. That yields a good result early, and if the work limit ends the search.
 const DESCENT_INTERVAL = 64;
 // Deviation loosens every bound, but a range's length only those of the closing and the FAI shape.
-const DEVIATION_WEIGHT = 4;
+const DEVIATION_WEIGHT = 1;
+// Large ranges have loose bounds anyway, so an exact closing would be wasted on them.
+const CLOSING_TOLERANCE_PER_RADIUS = 0.25;
 
 interface TriangleSearchOptions {
   rules: readonly TriangleRule[];
@@ -35,11 +36,8 @@ interface Candidate {
   a: FixRange;
   b: FixRange;
   c: FixRange;
-  ab: SideBounds;
-  bc: SideBounds;
-  ac: SideBounds;
-  /** None of these triangles has a shorter closing. */
-  closing: TriangleClosing;
+  /** Its limits admit the closing of each of these triangles. */
+  closingQuery: ClosingQuery;
   maxScore: number;
 }
 
@@ -53,6 +51,7 @@ export class TriangleOptimizer {
   private bestScore: number;
   private maxPerimeterM = Infinity;
   private splitCount = 0;
+  private readonly shapeBounder = new ShapeBounder();
   private readonly queue = new FlatQueue<Candidate>();
 
   constructor(
@@ -60,18 +59,8 @@ export class TriangleOptimizer {
     private readonly options: TriangleSearchOptions,
   ) {
     this.bestScore = options.minScore;
-    const side = boundSide(root, root);
-    const closing = options.closingSource.findClosing(root.endIndex, root.startIndex);
-    this.enqueueCandidate({
-      a: root,
-      b: root,
-      c: root,
-      ab: side,
-      bc: side,
-      ac: side,
-      closing,
-      maxScore: Infinity,
-    });
+    const closingQuery = options.closingSource.findClosing(root.endIndex, root.startIndex, 0);
+    this.enqueueCandidate({ a: root, b: root, c: root, closingQuery, maxScore: Infinity });
   }
 
   /** True once no triangle can beat the result by more than scoreTolerance. */
@@ -148,9 +137,9 @@ export class TriangleOptimizer {
     }
     this.splitCount++;
     const { a, b, c } = parent;
-    // These are the corners for which the candidate's closing is exact.
+    // The query's pair of fixes is a valid closing for these corners.
     if (a.endIndex <= b.startIndex && b.startIndex <= c.startIndex) {
-      this.considerTriangle([a.endIndex, b.startIndex, c.startIndex], parent.closing);
+      this.considerTriangle([a.endIndex, b.startIndex, c.startIndex], parent.closingQuery.closing);
     }
 
     const maxPriority = Math.max(getSplitPriority(a), getSplitPriority(b), getSplitPriority(c));
@@ -195,19 +184,20 @@ export class TriangleOptimizer {
       return undefined;
     }
     const { rules, closingSource } = this.options;
-    const ab = a === parent.a && b === parent.b ? parent.ab : boundSide(a, b);
-    const bc = b === parent.b && c === parent.c ? parent.bc : boundSide(b, c);
-    const ac = a === parent.a && c === parent.c ? parent.ac : boundSide(a, c);
-    const shape = boundShape(ab, bc, ac);
+    const shape = this.shapeBounder.boundShape(a, b, c);
     shape.perimeterM = Math.min(shape.perimeterM, this.maxPerimeterM);
 
     // The parent's closing is a lower bound, which often prunes the child without a query.
-    let { closing } = parent;
-    let maxScore = boundScore(rules, shape, closing.distanceM);
-    if (this.canImprove(maxScore) && !isClosingWithin(closing, a.endIndex, c.startIndex)) {
-      closing = closingSource.findClosing(a.endIndex, c.startIndex);
-      maxScore = boundScore(rules, shape, closing.distanceM);
+    let { closingQuery } = parent;
+    let maxScore = boundScore(rules, shape, getMinClosingM(closingQuery));
+    const toleranceM = CLOSING_TOLERANCE_PER_RADIUS * Math.max(a.radiusM, b.radiusM, c.radiusM);
+    const isQueryStale =
+      closingQuery.toleranceM > toleranceM ||
+      !isClosingWithin(closingQuery, a.endIndex, c.startIndex);
+    if (isQueryStale && this.canImprove(maxScore)) {
+      closingQuery = closingSource.findClosing(a.endIndex, c.startIndex, toleranceM);
+      maxScore = boundScore(rules, shape, getMinClosingM(closingQuery));
     }
-    return this.canImprove(maxScore) ? { a, b, c, ab, bc, ac, closing, maxScore } : undefined;
+    return this.canImprove(maxScore) ? { a, b, c, closingQuery, maxScore } : undefined;
   }
 }
