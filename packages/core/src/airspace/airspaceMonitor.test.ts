@@ -52,6 +52,12 @@ describe('warnings', () => {
     expect(getLevelSequence(warnings)).toEqual(['none']);
   });
 
+  test('warns in level flight 80 m under a floor', () => {
+    const monitor = createMonitor([createRectangle({ floor: '2080m' })]);
+
+    expect(monitor.addFix(createInsideFix(0)).warnings).toMatchObject([{ level: 'approaching' }]);
+  });
+
   test('holds one warning while circling near the boundary', () => {
     const warnings = collectWarnings(createMonitor(), 600, (elapsedS) =>
       createCirclingFix(elapsedS, -300),

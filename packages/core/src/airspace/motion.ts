@@ -1,6 +1,7 @@
 import { getAngleDifferenceDeg, getGreatCircleDistanceM, type LatLon } from '../geo';
 import { SECOND_MS } from '../time';
 import type { TrackPoint } from '../track';
+import { getBaroChangeM } from '../track/pressureAltitude';
 
 /** A straight path from the latest fix. */
 export interface PredictedPath {
@@ -11,7 +12,7 @@ export interface PredictedPath {
 export interface PredictedMotion {
   fix: TrackPoint;
   paths: PredictedPath[];
-  /** The fastest recent climb and sink. Neither is negative, since either can stop at any time. */
+  /** The fastest recent climb and sink. Both are at least MIN_VERTICAL_SPEED_MPS. */
   climbMps: number;
   sinkMps: number;
 }
@@ -24,6 +25,8 @@ const DRIFT_WINDOW_MS = 25 * SECOND_MS;
 const DRIFT_HORIZON_MS = 60 * SECOND_MS;
 // Short enough to follow the entry into a thermal, and long enough to average altitude noise.
 const CLIMB_WINDOW_MS = 6 * SECOND_MS;
+// Lift can start or end at any time, so a weak climb and a normal sink are always assumed possible.
+const MIN_VERTICAL_SPEED_MPS = 1;
 // Anything faster is a jump of the GPS solution, which must not be extrapolated.
 const MAX_GROUND_SPEED_MPS = 85;
 const MAX_VERTICAL_SPEED_MPS = 30;
@@ -37,10 +40,7 @@ function isContinuous(from: TrackPoint, to: TrackPoint): boolean {
 }
 
 function getVerticalSpeedMps(from: TrackPoint, to: TrackPoint): number {
-  const gainM =
-    from.baroAltM === undefined || to.baroAltM === undefined
-      ? to.gpsAltM - from.gpsAltM
-      : to.baroAltM - from.baroAltM;
+  const gainM = getBaroChangeM(from, to) ?? to.gpsAltM - from.gpsAltM;
   return to.timeMs > from.timeMs ? (gainM * SECOND_MS) / (to.timeMs - from.timeMs) : 0;
 }
 
@@ -74,8 +74,8 @@ export class MotionPredictor {
         extrapolatePath(this.getFixAt(fix.timeMs - COURSE_WINDOW_MS), fix, COURSE_HORIZON_MS),
         extrapolatePath(driftStart, fix, DRIFT_HORIZON_MS),
       ],
-      climbMps: Math.max(0, meanClimbMps, recentClimbMps),
-      sinkMps: Math.max(0, -meanClimbMps, -recentClimbMps),
+      climbMps: Math.max(MIN_VERTICAL_SPEED_MPS, meanClimbMps, recentClimbMps),
+      sinkMps: Math.max(MIN_VERTICAL_SPEED_MPS, -meanClimbMps, -recentClimbMps),
     };
   }
 

@@ -69,3 +69,19 @@ test('finds a strip that lies between two fixes', () => {
     { certainty: 'withinMargin' },
   ]);
 });
+
+test.each([
+  ['a working pressure sensor', (gpsAltM) => gpsAltM - 50, 'certain'],
+  ['a stuck pressure sensor', () => 500, 'withinMargin'],
+])('checks a flight level with %s', (_description, getBaroAltM, certainty) => {
+  const points = EASTBOUND.map((point, index) => {
+    const gpsAltM = 1650 + index;
+    return { ...point, gpsAltM, baroAltM: getBaroAltM(gpsAltM) };
+  });
+
+  expect(findEntries({ floor: 'FL60' }, points)).toMatchObject([{ certainty }]);
+});
+
+test('finds no entry for an empty track', () => {
+  expect(findEntries({}, [])).toEqual([]);
+});

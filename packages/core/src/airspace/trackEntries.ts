@@ -1,6 +1,7 @@
 import { getGreatCircleDistanceM } from '../geo';
 import { MINUTE_MS } from '../time';
 import type { TimeRange, TrackPoint } from '../track';
+import { isPressureAltitudeReliable } from '../track/pressureAltitude';
 import { canBeActive, type Airspace, type AirspaceBounds } from './airspace';
 import type { AirspaceIndex } from './airspaceIndex';
 import { getContainment, HORIZONTAL_MARGIN_M, type HorizontalPosition } from './containment';
@@ -63,10 +64,17 @@ function densifyTrack(points: readonly TrackPoint[]): TrackPoint[] {
   return fixes;
 }
 
-/** Returns the entries of a cleaned track into airspace that can have been active, in time order. */
+/** A stuck sensor would hide an entry, or report a false one as certain. */
+function removeUnreliablePressure(points: TrackPoint[]): TrackPoint[] {
+  return points.length === 0 || isPressureAltitudeReliable(points)
+    ? points
+    : points.map((point) => ({ ...point, baroAltM: undefined }));
+}
+
+/** Returns the entries of a filtered track into airspace that can have been active, in time order. */
 export function findTrackEntries(
   index: AirspaceIndex,
-  points: readonly TrackPoint[],
+  points: TrackPoint[],
   getTerrainM?: TerrainLookup,
 ): AirspaceEntry[] {
   const entries: AirspaceEntry[] = [];
@@ -120,7 +128,7 @@ export function findTrackEntries(
     }
   }
 
-  const track = densifyTrack(points);
+  const track = densifyTrack(removeUnreliablePressure(points));
   for (let startIndex = 0; startIndex < track.length; startIndex += BATCH_FIX_COUNT) {
     const fixes = track.slice(startIndex, startIndex + BATCH_FIX_COUNT);
     const bounds = getEnclosingBounds(fixes, HORIZONTAL_MARGIN_M);

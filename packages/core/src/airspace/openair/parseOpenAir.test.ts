@@ -76,6 +76,10 @@ describe('records', () => {
     expect(airspaces[1].id).toBe(parseAirspace(TRIANGLE).id);
   });
 
+  test('composes the accents in a name', () => {
+    expect(parseAirspace(TRIANGLE.replace('Test area', 'Re\u0301serve')).name).toBe('Réserve');
+  });
+
   test('gives identical blocks different ids', () => {
     const { airspaces } = parseOpenAir(TRIANGLE.repeat(2));
 

@@ -46,7 +46,7 @@ function hashText(text: string): string {
 }
 
 function getName(block: Block): string {
-  return findValue(block, 'AN') ?? 'Unnamed airspace';
+  return findValue(block, 'AN')?.normalize() ?? 'Unnamed airspace';
 }
 
 function parseBlock(block: Block, boundaryParser: BoundaryParser): ParsedBlock {
