@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, type LatLon } from '../geo';
+import { getGreatCircleDistanceM, RADIANS_PER_DEGREE, type LatLon } from '../geo';
 import { MINUTE_MS } from '../time';
 import { getCourseTurnpoints } from './course';
 import {
@@ -15,6 +15,9 @@ import type { Task, Turnpoint } from './task';
 
 // Over a longer gap between fixes, the straight line is no evidence of the path that was flown.
 const MAX_INTERPOLATION_GAP_MS = MINUTE_MS;
+// These margins exceed the 0.6 % error of a great-circle distance and the turnpoint tolerance.
+const PROXIMITY_MARGIN_FACTOR = 1.02;
+const PROXIMITY_MARGIN_M = 50;
 
 export interface NavigationFix extends LatLon {
   timeMs: number;
@@ -58,6 +61,15 @@ function getStartOpenFraction(task: Task, { from, to }: FixSegment): number {
   return gatesMs[0] > to.timeMs ? Infinity : (gatesMs[0] - from.timeMs) / (to.timeMs - from.timeMs);
 }
 
+/** Excludes most segments without a geodesic, which is the main cost of a fix. */
+function isNearCylinder({ from, to }: FixSegment, turnpoint: Turnpoint): boolean {
+  const rangeM = turnpoint.radiusM + getGreatCircleDistanceM(from, to);
+  return (
+    getGreatCircleDistanceM(from, turnpoint) <=
+    rangeM * PROXIMITY_MARGIN_FACTOR + PROXIMITY_MARGIN_M
+  );
+}
+
 function findCrossing(
   task: Task,
   index: number,
@@ -65,6 +77,9 @@ function findCrossing(
   minFraction: number,
 ): number | undefined {
   const turnpoints = getCourseTurnpoints(task);
+  if (!isNearCylinder(segment, turnpoints[index])) {
+    return undefined;
+  }
   const { radiusM, role } = turnpoints[index];
   const lineNormalDeg = index === turnpoints.length - 1 ? getGoalLineNormalDeg(task) : undefined;
   const planeSegment = projectSegment(task, segment, turnpoints[index], lineNormalDeg ?? 0);
