@@ -1,22 +1,28 @@
-/** The indices of a field in a B record, as taken by String.slice. */
-export interface FieldRange {
+/** Decimals in a B record: record.slice(startIndex, endIndex) divided by denominator. */
+export interface FractionField {
   startIndex: number;
   endIndex: number;
+  denominator: number;
 }
 
 /** The fields that hold further decimals of the minutes of latitude (LAD) and longitude (LOD). */
 export interface FixExtensions {
-  latDigits?: FieldRange;
-  lonDigits?: FieldRange;
+  latDigits?: FractionField;
+  lonDigits?: FractionField;
 }
 
 const EXTENSION_RECORD = /^I\d\d/;
 const LAD_DECLARATION = /(\d\d)(\d\d)LAD/;
 const LOD_DECLARATION = /(\d\d)(\d\d)LOD/;
 
-function findFieldRange(record: string, declaration: RegExp): FieldRange | undefined {
+function findFractionField(record: string, declaration: RegExp): FractionField | undefined {
   const match = declaration.exec(record);
-  return match ? { startIndex: Number(match[1]) - 1, endIndex: Number(match[2]) } : undefined;
+  if (!match) {
+    return undefined;
+  }
+  const startIndex = Number(match[1]) - 1;
+  const endIndex = Number(match[2]);
+  return { startIndex, endIndex, denominator: 10 ** (endIndex - startIndex) };
 }
 
 /** Parses an I record, which declares the fields that follow the 35 standard bytes of a fix. */
@@ -25,7 +31,7 @@ export function parseExtensionRecord(record: string): FixExtensions | undefined 
     return undefined;
   }
   return {
-    latDigits: findFieldRange(record, LAD_DECLARATION),
-    lonDigits: findFieldRange(record, LOD_DECLARATION),
+    latDigits: findFractionField(record, LAD_DECLARATION),
+    lonDigits: findFractionField(record, LOD_DECLARATION),
   };
 }

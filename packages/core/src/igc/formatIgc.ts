@@ -1,7 +1,7 @@
 import { DAY_MS, formatInstant } from '../time';
 import type { TrackPoint } from '../track';
 import { parseExtensionRecord } from './extensionRecord';
-import { MILLIMINUTES_PER_DEGREE, parseFixRecord } from './fixRecord';
+import { FIX_RECORD, MILLIMINUTES_PER_DEGREE, parseFixRecord } from './fixRecord';
 
 const LINE_BREAK = '\r\n';
 const EXTENSION_RECORD = 'I023636LAD3737LOD';
@@ -73,11 +73,11 @@ export function formatIgc(points: TrackPoint[]): string {
  * points gives exactly the results of importing the file.
  */
 export function roundToIgcPrecision(point: TrackPoint): TrackPoint {
-  const fix = parseFixRecord(formatIgcFix(point), EXTENSIONS);
-  if (!fix) {
+  const dateMs = Math.floor(point.timeMs / DAY_MS) * DAY_MS;
+  const match = FIX_RECORD.exec(formatIgcFix(point));
+  const roundedPoint = match && parseFixRecord(match, dateMs, EXTENSIONS);
+  if (!roundedPoint) {
     throw new RangeError('Expected a point with lat and lon in range and finite altitudes');
   }
-  const { timeOfDayMs, lat, lon, gpsAltM, baroAltM } = fix;
-  const dateMs = Math.floor(point.timeMs / DAY_MS) * DAY_MS;
-  return { timeMs: dateMs + timeOfDayMs, lat, lon, gpsAltM, baroAltM };
+  return roundedPoint;
 }

@@ -42,9 +42,12 @@ export function parseDateRecord(record: string): number | undefined {
   return z.regexes.date.test(date) ? Date.parse(date) : undefined;
 }
 
-export function parseTextRecord(record: string): { subject: string; text: string } | undefined {
+/** Stores the text of an H record under its three-letter subject code. Ignores other records. */
+export function addTextRecord(textBySubject: Map<string, string>, record: string): void {
   const match = TEXT_RECORD.exec(record);
-  return match ? { subject: match[1], text: match[2] } : undefined;
+  if (match) {
+    textBySubject.set(match[1], match[2]);
+  }
 }
 
 export function createHeader(date: string, textBySubject: Map<string, string>): IgcHeader {

@@ -1,9 +1,9 @@
 import type { LatLon } from '../geo';
 import type { TrackPoint } from '../track';
 import { parseExtensionRecord, type FixExtensions } from './extensionRecord';
-import { parseFixRecord } from './fixRecord';
+import { FIX_RECORD, parseFixRecord, VALIDITY_GROUP_INDEX } from './fixRecord';
 import { FixTimeline } from './fixTimeline';
-import { parseDateRecord, parseTextRecord } from './headerRecords';
+import { addTextRecord, parseDateRecord } from './headerRecords';
 import { MIN_FIX_COUNT } from './limits';
 
 export interface IgcRecords {
@@ -18,13 +18,19 @@ export interface IgcRecords {
 const NULL_POSITION_TOLERANCE_DEG = 0.001;
 
 /** Some receivers report valid fixes at 0° N 0° E until they have found their position. */
-function isNullPosition({ lat, lon }: LatLon): boolean {
-  return Math.abs(lat) < NULL_POSITION_TOLERANCE_DEG && Math.abs(lon) < NULL_POSITION_TOLERANCE_DEG;
+function isNullPosition(position: LatLon): boolean {
+  return (
+    position.lat < NULL_POSITION_TOLERANCE_DEG &&
+    position.lat > -NULL_POSITION_TOLERANCE_DEG &&
+    position.lon < NULL_POSITION_TOLERANCE_DEG &&
+    position.lon > -NULL_POSITION_TOLERANCE_DEG
+  );
 }
 
 /** Reads the B, H and I records in one pass. Other record types are ignored. */
 export function readRecords(text: string, firstDateMs: number): IgcRecords {
-  const recordPattern = /^[ \t\uFEFF]*([BHI].*)/gm;
+  // Each match is one line from its first visible character: a well-formed fix, or anything else.
+  const recordPattern = new RegExp(`${FIX_RECORD.source}|\\S.*`, 'g');
   const timeline3d = new FixTimeline();
   const timeline2d = new FixTimeline();
   const textBySubject = new Map<string, string>();
@@ -34,36 +40,26 @@ export function readRecords(text: string, firstDateMs: number): IgcRecords {
   let badRecordCount = 0;
   let firstBadOffset: number | undefined;
 
-  /** Returns the number of records that this one shows to be bad. */
-  function readFixRecord(record: string): number {
-    fixRecordCount++;
-    const fix = parseFixRecord(record, extensions);
-    if (!fix) {
-      return 1;
-    }
-    const timeline = fix.is3dFix ? timeline3d : timeline2d;
-    return isNullPosition(fix) ? 0 : timeline.addFix(fix, dateMs);
-  }
-
-  function readHeaderRecord(record: string): void {
-    dateMs = parseDateRecord(record) ?? dateMs;
-    const field = parseTextRecord(record);
-    if (field) {
-      textBySubject.set(field.subject, field.text);
-    }
-  }
-
   for (let match = recordPattern.exec(text); match; match = recordPattern.exec(text)) {
-    const record = match[1];
-    if (record[0] === 'B') {
-      badRecordCount += readFixRecord(record);
-      if (badRecordCount > 0) {
-        firstBadOffset ??= match.index;
-      }
-    } else if (record[0] === 'H') {
-      readHeaderRecord(record);
-    } else {
+    const record = match[0];
+    const validity: string | undefined = match[VALIDITY_GROUP_INDEX];
+    if (!validity && !record.startsWith('B')) {
+      dateMs = parseDateRecord(record) ?? dateMs;
       extensions = parseExtensionRecord(record) ?? extensions;
+      addTextRecord(textBySubject, record);
+      continue;
+    }
+
+    fixRecordCount++;
+    const point = validity && parseFixRecord(match, dateMs, extensions);
+    if (!point) {
+      badRecordCount++;
+    } else if (!isNullPosition(point)) {
+      const timeline = validity === 'A' ? timeline3d : timeline2d;
+      badRecordCount += timeline.addPoint(point);
+    }
+    if (badRecordCount > 0) {
+      firstBadOffset ??= match.index;
     }
   }
 
