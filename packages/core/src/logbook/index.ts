@@ -1,1 +1,2 @@
-export {};
+export * from './flightSummary';
+export * from './flightTimes';

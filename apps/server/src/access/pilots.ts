@@ -1,0 +1,37 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { deletionRequests } from '../features/deletion/tables';
+import { friendships } from '../features/pilots/tables';
+
+// Use these conditions in WHERE or ON. In the select list of a single-table query, Drizzle drops
+// the table qualifiers that their subqueries depend on.
+
+/** A pilot's id, or a column that holds one. */
+export type PilotId = string | SQLWrapper;
+
+function hasFriendship(firstId: PilotId, secondId: PilotId, status: 'accepted' | 'blocked'): SQL {
+  const { requesterId, addresseeId } = friendships;
+  return sql`${secondId} in (
+    select ${addresseeId} from ${friendships}
+      where ${requesterId} = ${firstId} and ${friendships.status} = ${status}
+    union all
+    select ${requesterId} from ${friendships}
+      where ${addresseeId} = ${firstId} and ${friendships.status} = ${status}
+  )`;
+}
+
+export function isFriend(viewerId: PilotId, pilotId: PilotId): SQL {
+  return hasFriendship(viewerId, pilotId, 'accepted');
+}
+
+/** False from the moment that a pilot asks for their account to be deleted. */
+export function isActivePilot(pilotId: PilotId): SQL {
+  return sql`not exists (
+    select from ${deletionRequests} where ${deletionRequests.pilotId} = ${pilotId}
+  )`;
+}
+
+/** The precondition for seeing anything of a pilot. A block hides both from each other. */
+export function canViewPilot(viewerId: PilotId, pilotId: PilotId): SQL {
+  return sql`(${isActivePilot(pilotId)} and not ${hasFriendship(viewerId, pilotId, 'blocked')})`;
+}

@@ -1,0 +1,48 @@
+import { entityTypes, type Flight, type FlightFields } from '@flight-logger/contract';
+import { summarizeUntrackedFlight } from '@flight-logger/core';
+import { eq, inArray } from 'drizzle-orm';
+
+import { enqueueJob } from '../../jobs/job';
+import type { CollectionRepository } from '../sync/repository';
+import { deleteTrackFileJob, enqueueAnalysis } from './jobs';
+import { flights } from './tables';
+
+const SUMMARY_INPUTS = ['startAt', 'endAt', 'utcOffsetMinutes', 'manualDistanceM'] as const;
+
+export const flightRepository: CollectionRepository<Flight, FlightFields> = {
+  entityType: entityTypes.flights,
+
+  findByIds: (database, ids) => database.select().from(flights).where(inArray(flights.id, ids)),
+
+  async insert(transaction, key, fields) {
+    await transaction
+      .insert(flights)
+      .values({ ...fields, ...summarizeUntrackedFlight(fields), ...key });
+  },
+
+  async update(transaction, key, changes) {
+    const isFlight = eq(flights.id, key.id);
+    const [stored] = await transaction.select().from(flights).where(isFlight);
+    const updated = {
+      ...stored,
+      ...changes,
+      source: stored.source,
+      trackSha256: stored.trackSha256,
+    };
+    if (SUMMARY_INPUTS.every((fieldName) => updated[fieldName] === stored[fieldName])) {
+      await transaction.update(flights).set(updated).where(isFlight);
+      return;
+    }
+    // The old summary goes at once: its thumbnail may show the part that the pilot has cut off.
+    await transaction
+      .update(flights)
+      .set({ ...updated, ...summarizeUntrackedFlight(updated), analysisVersion: null })
+      .where(isFlight);
+    await enqueueAnalysis(transaction, key);
+  },
+
+  async delete(transaction, key) {
+    await transaction.delete(flights).where(eq(flights.id, key.id));
+    await enqueueJob(transaction, deleteTrackFileJob, key);
+  },
+};

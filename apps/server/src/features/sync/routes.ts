@@ -1,0 +1,25 @@
+import { routes } from '@flight-logger/contract';
+
+import type { ServerContext, ServerFeature } from '../../context';
+import { handleRoute } from '../../http/handler';
+import { getSyncPage } from './changes';
+import type { EntityRepository } from './repository';
+import { pilotDataChangedEvent } from './revisions';
+
+export function createSyncFeature(
+  context: ServerContext,
+  repositories: EntityRepository[],
+): ServerFeature {
+  context.channels.defineKind('sync', (viewerId, ownerId) => viewerId === ownerId);
+  context.events.subscribe(pilotDataChangedEvent, ({ pilotId, latestCursor }) =>
+    context.channels.broadcast(`sync:${pilotId}`, latestCursor),
+  );
+
+  return {
+    routes: [
+      handleRoute(routes.pullChanges, ({ pilotId, query }) =>
+        getSyncPage(context.database, repositories, pilotId, query),
+      ),
+    ],
+  };
+}

@@ -1,0 +1,82 @@
+import {
+  CLIENT_TIME_HEADER,
+  type Entity,
+  type EntityWrite,
+  type WriteResult,
+  type WriteRoutes,
+} from '@flight-logger/contract';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
+import { HttpError } from '../../http/errors';
+import { handleRoute, type Caller, type RouteHandler, type RouteInput } from '../../http/handler';
+import { loadChanges } from './changes';
+import { convertToServerTime, type TimedFields } from './conflicts';
+import type { CollectionRepository, EntityKey, EntityRepository } from './repository';
+import { getCursor, resolveCursor } from './revisions';
+import type { SyncRecord } from './tables';
+import { deleteEntity, patchEntity, putEntity } from './writes';
+
+type WriteInput<Body> = RouteInput<Entity, { latestCursor?: string }, Body> & Caller;
+
+function getTimedFields(context: ServerContext, input: WriteInput<EntityWrite>): TimedFields {
+  const serverTimeMs = context.clock.getTimeMs();
+  const clientTime = input.request.get(CLIENT_TIME_HEADER);
+  const clientTimeMs = clientTime ? Date.parse(clientTime) : serverTimeMs;
+  if (Number.isNaN(clientTimeMs)) {
+    throw new HttpError('invalid_request', `${CLIENT_TIME_HEADER} must be an ISO 8601 instant`);
+  }
+  return convertToServerTime(input.body, { serverTimeMs, clientTimeMs });
+}
+
+function runWrite(
+  context: ServerContext,
+  repository: EntityRepository,
+  { pilotId, params, query }: WriteInput<unknown>,
+  writeEntity: (transaction: Database, key: EntityKey) => Promise<SyncRecord>,
+): Promise<WriteResult> {
+  return context.database.transaction(async (transaction) => {
+    await resolveCursor(transaction, pilotId, query.latestCursor);
+    const record = await writeEntity(transaction, { pilotId, id: params.id });
+    const [change] = await loadChanges(transaction, [repository], [record]);
+    return { change, latestCursor: await getCursor(transaction, pilotId) };
+  });
+}
+
+export function handlePut(
+  context: ServerContext,
+  route: WriteRoutes['put'],
+  repository: CollectionRepository,
+): RouteHandler {
+  return handleRoute(route, (input) => {
+    const write = getTimedFields(context, input);
+    return runWrite(context, repository, input, (transaction, key) =>
+      putEntity(transaction, repository, key, write),
+    );
+  });
+}
+
+export function handlePatch(
+  context: ServerContext,
+  route: WriteRoutes['patch'],
+  repository: EntityRepository,
+): RouteHandler {
+  return handleRoute(route, (input) => {
+    const write = getTimedFields(context, input);
+    return runWrite(context, repository, input, (transaction, key) =>
+      patchEntity(transaction, repository, key, write),
+    );
+  });
+}
+
+export function handleDelete(
+  context: ServerContext,
+  route: WriteRoutes['delete'],
+  repository: CollectionRepository,
+): RouteHandler {
+  return handleRoute(route, (input) =>
+    runWrite(context, repository, input, (transaction, key) =>
+      deleteEntity(transaction, repository, key),
+    ),
+  );
+}

@@ -1,0 +1,58 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+
+import { createPilot } from '../../../../test/support/pilots';
+import { createTestServer } from '../../../../test/support/testServer';
+import { connectSocket } from '../../../../test/support/testSocket';
+
+const server = await createTestServer();
+const secondServer = await createTestServer({ peer: server });
+
+test('closes a socket that sends an invalid token', async () => {
+  const socket = await connectSocket(server, { tokens: { accessToken: 'invalid' } });
+
+  expect(socket.closeCode).toBe(4401);
+});
+
+test('closes a socket that sends a malformed message', async () => {
+  const socket = await connectSocket(server, await createPilot(server));
+
+  socket.sendMessage({ type: 'subscribe', channel: 'everything' });
+
+  await expect.poll(() => socket.closeCode).toBe(1008);
+});
+
+test("denies another pilot's sync channel", async () => {
+  const otherPilot = await createPilot(server);
+  const socket = await connectSocket(server, await createPilot(server));
+
+  expect(await socket.subscribe(`sync:${otherPilot.id}`)).toBe('denied');
+});
+
+test('closes a socket on another process at sign-out', async () => {
+  const pilot = await createPilot(server);
+  const socket = await connectSocket(secondServer, pilot);
+
+  await server.client.post('/auth/sign-out', pilot.tokens);
+
+  await expect.poll(() => socket.closeCode).toBe(4401);
+});
+
+test('closes a socket when its access token expires', async () => {
+  const pilot = await createPilot(server);
+  server.clock.advanceTime(898_000);
+
+  const socket = await connectSocket(server, pilot);
+
+  await expect.poll(() => socket.closeCode).toBe(4401);
+});
+
+test('disconnects sockets after the database connection drops, so that they catch up', async () => {
+  const socket = await connectSocket(server, await createPilot(server));
+
+  await server.database.execute(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query = 'listen events'`);
+
+  await expect.poll(() => socket.closeCode).toBe(1006);
+});

@@ -1,0 +1,23 @@
+import { parseConfig, type Environment } from '../apps/server/src/config';
+import type { ServerDependencies } from '../apps/server/src/context';
+import { createLogger } from '../apps/server/src/logger';
+import { createSmtpMailer } from '../apps/server/src/mail/mailer';
+import { inlineFlightAnalyzer } from './fakes/inlineFlightAnalyzer';
+
+const DEVELOPMENT_SETTINGS = {
+  TOKEN_SECRET: 'a-secret-for-development-and-tests-only',
+  MAIL_FROM: 'Flight Logger <no-reply@flight-logger.example>',
+  LOG_LEVEL: 'error',
+};
+
+/** Returns the dependencies for development and tests, none of which contacts an outside host. */
+export function createDevelopmentDependencies(settings: Environment): ServerDependencies {
+  const config = parseConfig({ ...DEVELOPMENT_SETTINGS, ...settings });
+  return {
+    config,
+    logger: createLogger(config.LOG_LEVEL),
+    clock: { getTimeMs: Date.now },
+    mailer: createSmtpMailer(config),
+    flightAnalyzer: inlineFlightAnalyzer,
+  };
+}

@@ -1,0 +1,2 @@
+export * from './entityTypes';
+export * from './routes';
