@@ -26,3 +26,16 @@ export function createStraightTrack({
     gpsAltM: start.altM + climbMps * elapsedSeconds,
   }));
 }
+
+/** Joins straight legs into one noise-free 1 Hz track; each starts where the previous one ends. */
+export function createTrackFromLegs(
+  legs: Omit<StraightTrackOptions, 'start' | 'startMs'>[],
+): TrackPoint[] {
+  let points = createStraightTrack({ durationMs: 0, speedKmh: 0 });
+  for (const leg of legs) {
+    const { timeMs, lat, lon, gpsAltM } = points[points.length - 1];
+    const start = { lat, lon, altM: gpsAltM };
+    points = points.concat(createStraightTrack({ ...leg, start, startMs: timeMs }).slice(1));
+  }
+  return points;
+}
