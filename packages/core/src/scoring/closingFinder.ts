@@ -1,5 +1,5 @@
 import type { FixRange } from './fixRange';
-import { getArcM, getLegM } from './positions';
+import { getArcM, getFix, getLegM, type Fix } from './positions';
 import type { TriangleClosing } from './results';
 
 /** A query ends at a pair this close, which is below the resolution of an IGC file. */
@@ -41,6 +41,10 @@ export function getMinClosingM(query: ClosingQuery): number {
   return Math.max(0, query.closing.distanceM - query.toleranceM);
 }
 
+export function measureClosing(start: Fix, end: Fix): TriangleClosing {
+  return { startIndex: start.index, endIndex: end.index, distanceM: getLegM(start, end) };
+}
+
 /** Answers closest-pair queries between the beginning and the end of a track. */
 export class ClosingFinder {
   /** The pairs of ranges that all queries have visited. */
@@ -53,7 +57,9 @@ export class ClosingFinder {
 
   /** Returns a completed query with these limits, or a wider one whose pair lies within them. */
   findClosing(maxStartIndex: number, minEndIndex: number, toleranceM: number): ClosingQuery {
-    let closing = this.measureClosing(Math.min(maxStartIndex, minEndIndex), minEndIndex);
+    const { positions } = this.root;
+    const lastStart = getFix(positions, Math.min(maxStartIndex, minEndIndex));
+    let closing = measureClosing(lastStart, getFix(positions, minEndIndex));
     for (let index = this.recentQueries.length - 1; index >= 0; index--) {
       const cached = this.recentQueries[index];
       if (!isClosingWithin(cached, maxStartIndex, minEndIndex)) {
@@ -79,14 +85,10 @@ export class ClosingFinder {
     return query;
   }
 
-  private measureClosing(startIndex: number, endIndex: number): TriangleClosing {
-    return { startIndex, endIndex, distanceM: getLegM(this.root.positions, startIndex, endIndex) };
-  }
-
   private visitPair(query: ClosingQuery, start: FixRange, end: FixRange, gapM: number): void {
     const { distanceM } = query.closing;
-    const isOutside = start.startIndex > query.maxStartIndex || end.endIndex < query.minEndIndex;
-    const canBeCloser = getArcM(Math.max(0, gapM)) < distanceM - query.toleranceM;
+    const isOutside = start.start.index > query.maxStartIndex || end.end.index < query.minEndIndex;
+    const canBeCloser = getArcM(gapM) < distanceM - query.toleranceM;
     if (isOutside || !canBeCloser || distanceM <= NEGLIGIBLE_CLOSING_M) {
       return;
     }
@@ -103,12 +105,12 @@ export class ClosingFinder {
       const children = end.getChildren();
       this.visitNearerFirst(query, start, children[1], start, children[0]);
     } else {
-      query.closing = this.measureClosing(start.startIndex, end.endIndex);
+      query.closing = measureClosing(start.start, end.end);
     }
   }
 
   private visitNearerFirst(
-    query: Query,
+    query: ClosingQuery,
     start: FixRange,
     end: FixRange,
     otherStart: FixRange,

@@ -1,39 +1,27 @@
 import { measureDeviation } from './deviation';
-import { getChordM, type Positions } from './positions';
+import { getChordM, getFix, type Fix, type Positions } from './positions';
 
 /**
- * A node of a binary tree over the track: the fixes startIndex to endIndex, inclusive. They lie
- * within deviationM of the segment between the two end fixes, and within radiusM of its centre.
+ * A node of a binary tree over the track: the fixes from start to end, inclusive. They lie within
+ * deviationM of the axis, which is the segment from start to end, and within radiusM of its centre.
  */
 export class FixRange {
   readonly radiusM: number;
-  private readonly centreX: number;
-  private readonly centreY: number;
-  private readonly centreZ: number;
-  private readonly halfAxisX: number;
-  private readonly halfAxisY: number;
-  private readonly halfAxisZ: number;
 
   constructor(
     readonly positions: Positions,
-    readonly startIndex: number,
-    readonly endIndex: number,
+    readonly start: Fix,
+    readonly end: Fix,
     readonly deviationM: number,
     private readonly splitIndex: number,
     private children?: [FixRange, FixRange],
   ) {
-    this.radiusM = getChordM(positions, startIndex, endIndex) / 2 + deviationM;
-    this.centreX = (positions[3 * startIndex] + positions[3 * endIndex]) / 2;
-    this.centreY = (positions[3 * startIndex + 1] + positions[3 * endIndex + 1]) / 2;
-    this.centreZ = (positions[3 * startIndex + 2] + positions[3 * endIndex + 2]) / 2;
-    this.halfAxisX = positions[3 * endIndex] - this.centreX;
-    this.halfAxisY = positions[3 * endIndex + 1] - this.centreY;
-    this.halfAxisZ = positions[3 * endIndex + 2] - this.centreZ;
+    this.radiusM = getChordM(start, end) / 2 + deviationM;
   }
 
-  static scanFixes(positions: Positions, startIndex: number, endIndex: number): FixRange {
-    const { deviationM, farthestIndex } = measureDeviation(positions, startIndex, endIndex);
-    return new FixRange(positions, startIndex, endIndex, deviationM, farthestIndex);
+  static scanFixes(positions: Positions, start: Fix, end: Fix): FixRange {
+    const { deviationM, farthestIndex } = measureDeviation(positions, start.index, end.index);
+    return new FixRange(positions, start, end, deviationM, farthestIndex);
   }
 
   /**
@@ -42,29 +30,38 @@ export class FixRange {
    */
   getChildren(): [FixRange, FixRange] {
     if (!this.children) {
-      const { positions, startIndex, endIndex, splitIndex } = this;
-      const isPair = endIndex - startIndex === 1;
+      const { positions, start, end } = this;
+      const joint = end.index - start.index > 1 ? getFix(positions, this.splitIndex) : undefined;
       this.children = [
-        FixRange.scanFixes(positions, startIndex, isPair ? startIndex : splitIndex),
-        FixRange.scanFixes(positions, isPair ? endIndex : splitIndex, endIndex),
+        FixRange.scanFixes(positions, start, joint ?? start),
+        FixRange.scanFixes(positions, joint ?? end, end),
       ];
     }
     return this.children;
   }
 
   /**
-   * Returns a lower bound of the chord to any fix of other: the ranges' separation along the line
-   * between their centres, which is negative if they overlap on it.
+   * Returns a lower bound of the chord to any fix of other: the separation of the two ranges along
+   * the line between their centres.
    */
   getGapM(other: FixRange): number {
-    const x = other.centreX - this.centreX;
-    const y = other.centreY - this.centreY;
-    const z = other.centreZ - this.centreZ;
+    const { start, end } = this;
+    const { start: otherStart, end: otherEnd } = other;
+    const x = (otherStart.x + otherEnd.x - start.x - end.x) / 2;
+    const y = (otherStart.y + otherEnd.y - start.y - end.y) / 2;
+    const z = (otherStart.z + otherEnd.z - start.z - end.z) / 2;
     const centresM = Math.sqrt(x * x + y * y + z * z);
+    const deviationsM = this.deviationM + other.deviationM;
+    if (centresM <= deviationsM) {
+      return 0;
+    }
     const axisProducts =
-      Math.abs(x * this.halfAxisX + y * this.halfAxisY + z * this.halfAxisZ) +
-      Math.abs(x * other.halfAxisX + y * other.halfAxisY + z * other.halfAxisZ);
-    const axesM = centresM > 0 ? centresM - axisProducts / centresM : 0;
-    return axesM - this.deviationM - other.deviationM;
+      Math.abs(x * (end.x - start.x) + y * (end.y - start.y) + z * (end.z - start.z)) +
+      Math.abs(
+        x * (otherEnd.x - otherStart.x) +
+          y * (otherEnd.y - otherStart.y) +
+          z * (otherEnd.z - otherStart.z),
+      );
+    return Math.max(0, centresM - axisProducts / (2 * centresM) - deviationsM);
   }
 }

@@ -18,7 +18,7 @@ export class FreeDistanceSearch extends StepwiseSearch {
 
   /** Returns the longest route found so far. */
   getFreeDistance(): FreeDistance {
-    return this.optimizer.best;
+    return this.optimizer.getBest();
   }
 
   private *searchPoints(points: readonly LatLon[]): Steps {

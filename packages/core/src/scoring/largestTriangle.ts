@@ -1,7 +1,8 @@
 import type { LatLon } from '../geo';
 import { PERFECT_CLOSING_SOURCE } from './closingFinder';
 import { findConvexHull, HULL_TOLERANCE_M } from './convexHull';
-import type { Positions } from './positions';
+import type { FixRange } from './fixRange';
+import type { Fix } from './positions';
 import { buildRangeTree } from './rangeTree';
 import { getScore } from './rules';
 import type { Steps } from './stepwiseSearch';
@@ -13,7 +14,7 @@ const HULL_PERIMETER_ERROR_M = 6 * HULL_TOLERANCE_M;
 const MAX_WORK = 20_000;
 
 interface LargestTriangle {
-  cornerIndices: number[];
+  corners: Fix[];
   /** No triangle of the track has a longer perimeter. */
   maxPerimeterM: number;
 }
@@ -24,15 +25,13 @@ interface LargestTriangle {
  */
 export function* findLargestTriangle(
   points: readonly LatLon[],
-  positions: Positions,
+  trackRoot: FixRange,
 ): Steps<LargestTriangle | undefined> {
-  const hullIndices = yield* findConvexHull(positions);
-  if (!hullIndices) {
+  const ring = yield* findConvexHull(trackRoot);
+  if (!ring) {
     return undefined;
   }
-  // Closing the ring gives the hull of a straight line its third corner.
-  const ringIndices = [...hullIndices, hullIndices[0]];
-  const root = yield* buildRangeTree(ringIndices.map((index) => points[index]));
+  const root = yield* buildRangeTree(ring.map((fix) => points[fix.index]));
   const optimizer = new TriangleOptimizer(root, {
     rules: [{ routeType: 'flat_triangle', pointsPerKm: 1, minSideRatio: 0, maxClosingRatio: 1 }],
     closingSource: PERFECT_CLOSING_SOURCE,
@@ -43,9 +42,9 @@ export function* findLargestTriangle(
   if (!optimizer.best || !optimizer.isOptimal) {
     return undefined;
   }
-  const cornerIndices = optimizer.best.turnpointIndices.map((index) => ringIndices[index]);
+  const corners = optimizer.best.turnpointIndices.map((index) => ring[index]);
   return {
-    cornerIndices: cornerIndices.sort((first, second) => first - second),
+    corners: corners.sort((first, second) => first.index - second.index),
     maxPerimeterM: optimizer.best.distanceM + PERIMETER_TOLERANCE_M + HULL_PERIMETER_ERROR_M,
   };
 }

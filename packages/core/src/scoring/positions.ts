@@ -3,6 +3,17 @@ import { MEAN_EARTH_RADIUS_M, RADIANS_PER_DEGREE, type LatLon } from '../geo';
 /** Earth-centred Cartesian coordinates on WGS84, in metres: x, y and z of each fix in turn. */
 export type Positions = Float64Array;
 
+export interface Vector {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/** One entry of Positions. */
+export interface Fix extends Vector {
+  index: number;
+}
+
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 6.694_379_990_14e-3;
 export const ARC_CORRECTION_PER_M2 = 1 / (24 * MEAN_EARTH_RADIUS_M ** 2);
@@ -22,13 +33,20 @@ export function setPosition(positions: Positions, index: number, point: LatLon):
   positions[3 * index + 2] = normalRadiusM * (1 - WGS84_ECCENTRICITY_SQUARED) * sinLat;
 }
 
+export function getFix(positions: Positions, index: number): Fix {
+  return {
+    index,
+    x: positions[3 * index],
+    y: positions[3 * index + 1],
+    z: positions[3 * index + 2],
+  };
+}
+
 /** Returns the straight-line distance through the Earth between two fixes. */
-export function getChordM(positions: Positions, fromIndex: number, toIndex: number): number {
-  const from = 3 * fromIndex;
-  const to = 3 * toIndex;
-  const x = positions[to] - positions[from];
-  const y = positions[to + 1] - positions[from + 1];
-  const z = positions[to + 2] - positions[from + 2];
+export function getChordM(from: Fix, to: Fix): number {
+  const x = to.x - from.x;
+  const y = to.y - from.y;
+  const z = to.z - from.z;
   return Math.sqrt(x * x + y * y + z * z);
 }
 
@@ -38,14 +56,14 @@ export function getArcM(chordM: number): number {
 }
 
 /** Returns the geodesic distance between two fixes. */
-export function getLegM(positions: Positions, fromIndex: number, toIndex: number): number {
-  return getArcM(getChordM(positions, fromIndex, toIndex));
+export function getLegM(from: Fix, to: Fix): number {
+  return getArcM(getChordM(from, to));
 }
 
-export function getRouteLengthM(positions: Positions, indices: readonly number[]): number {
+export function getRouteLengthM(route: readonly Fix[]): number {
   let lengthM = 0;
-  for (let legIndex = 1; legIndex < indices.length; legIndex++) {
-    lengthM += getLegM(positions, indices[legIndex - 1], indices[legIndex]);
+  for (let index = 1; index < route.length; index++) {
+    lengthM += getLegM(route[index - 1], route[index]);
   }
   return lengthM;
 }

@@ -1,11 +1,11 @@
 import type { LatLon } from '../geo';
 import { measureDeviation } from './deviation';
 import { FixRange } from './fixRange';
-import { createPositions, setPosition } from './positions';
+import { createPositions, getFix, setPosition } from './positions';
 import type { Steps } from './stepwiseSearch';
 
 // Only ranges up to this size are scanned fix by fix, which bounds the cost of any one split.
-const BLOCK_FIX_COUNT = 64;
+const BLOCK_FIX_COUNT = 256;
 // Keeps the tree's depth logarithmic.
 const MIN_CHILD_SHARE = 1 / 8;
 
@@ -14,18 +14,18 @@ function joinBlocks(blocks: FixRange[]): FixRange {
   if (blocks.length === 1) {
     return blocks[0];
   }
-  const { positions, startIndex } = blocks[0];
-  const { endIndex } = blocks[blocks.length - 1];
-  const joints = measureDeviation(positions, startIndex, endIndex, BLOCK_FIX_COUNT);
+  const { positions, start } = blocks[0];
+  const { end } = blocks[blocks.length - 1];
+  const joints = measureDeviation(positions, start.index, end.index, BLOCK_FIX_COUNT);
   const blockDeviationM = blocks.reduce((maxM, block) => Math.max(maxM, block.deviationM), 0);
 
   const minCount = Math.ceil(blocks.length * MIN_CHILD_SHARE);
-  const farthestCount = Math.round((joints.farthestIndex - startIndex) / BLOCK_FIX_COUNT);
+  const farthestCount = Math.round((joints.farthestIndex - start.index) / BLOCK_FIX_COUNT);
   const leftCount = Math.min(Math.max(farthestCount, minCount), blocks.length - minCount);
   const left = joinBlocks(blocks.slice(0, leftCount));
   const right = joinBlocks(blocks.slice(leftCount));
   const deviationM = joints.deviationM + blockDeviationM;
-  return new FixRange(positions, startIndex, endIndex, deviationM, left.endIndex, [left, right]);
+  return new FixRange(positions, start, end, deviationM, left.end.index, [left, right]);
 }
 
 /** Projects one block of points per step and returns the root range. Requires at least 1 point. */
@@ -37,7 +37,9 @@ export function* buildRangeTree(points: readonly LatLon[]): Steps<FixRange> {
     for (let index = startIndex; index <= endIndex; index++) {
       setPosition(positions, index, points[index]);
     }
-    blocks.push(FixRange.scanFixes(positions, startIndex, endIndex));
+    blocks.push(
+      FixRange.scanFixes(positions, getFix(positions, startIndex), getFix(positions, endIndex)),
+    );
     yield endIndex / points.length;
   }
   return joinBlocks(blocks);

@@ -1,18 +1,24 @@
 import type { FixRange } from './fixRange';
-import { getLegM, type Positions } from './positions';
+import { getArcM, getChordM, type Fix } from './positions';
 import type { Steps } from './stepwiseSearch';
 
 const LEGS_PER_STEP = 1000;
 
 /** An end fix of one or two candidate ranges of a stage. */
 interface Vertex {
-  fixIndex: number;
-  /** The most that a route gains by using a fix inside one of those ranges instead. */
-  slackM: number;
-  /** Upper bounds of the route before and after this vertex, without its own slack. */
+  fix: Fix;
+  /** The greater deviation of those ranges, by which it lengthens each adjacent leg. */
+  deviationM: number;
+  /** Upper bounds of the route before and after this vertex, without its own deviation. */
   beforeM: number;
   afterM: number;
   previous: Vertex | undefined;
+}
+
+interface Stage {
+  adjacentLegCount: number;
+  vertices: Vertex[];
+  edges: { range: FixRange; start: Vertex; end: Vertex }[];
 }
 
 export interface RangeBound {
@@ -21,59 +27,55 @@ export interface RangeBound {
   maxDistanceM: number;
 }
 
-interface RouteBounds {
-  stageBounds: RangeBound[][];
-  /** The fix indices of the route with the highest bound; empty if the stages admit no route. */
-  routeIndices: number[];
-}
-
-interface Stage {
-  vertices: Vertex[];
-  edges: { range: FixRange; slackM: number; start: Vertex; end: Vertex }[];
-}
-
-function addVertex(vertices: Vertex[], fixIndex: number, slackM: number): Vertex {
+function addVertex(vertices: Vertex[], fix: Fix, deviationM: number): Vertex {
   const last = vertices.at(-1);
-  if (last?.fixIndex === fixIndex) {
-    last.slackM = Math.max(last.slackM, slackM);
+  if (last?.fix.index === fix.index) {
+    last.deviationM = Math.max(last.deviationM, deviationM);
     return last;
   }
-  const vertex = { fixIndex, slackM, beforeM: 0, afterM: 0, previous: undefined };
+  const vertex = { fix, deviationM, beforeM: 0, afterM: 0, previous: undefined };
   vertices.push(vertex);
   return vertex;
 }
 
 function createStage(ranges: FixRange[], adjacentLegCount: number): Stage {
   const vertices: Vertex[] = [];
-  const edges = ranges.map((range) => {
-    const slackM = adjacentLegCount * range.deviationM;
-    const start = addVertex(vertices, range.startIndex, slackM);
-    const end = addVertex(vertices, range.endIndex, slackM);
-    return { range, slackM, start, end };
-  });
-  return { vertices, edges };
+  const edges = ranges.map((range) => ({
+    range,
+    start: addVertex(vertices, range.start, range.deviationM),
+    end: addVertex(vertices, range.end, range.deviationM),
+  }));
+  return { adjacentLegCount, vertices, edges };
 }
 
-function boundRouteBefore(positions: Positions, vertex: Vertex, sources: Vertex[]): void {
-  const { fixIndex } = vertex;
+function boundRouteBefore(vertex: Vertex, { vertices, adjacentLegCount }: Stage): void {
+  const { fix } = vertex;
   let maxM = -Infinity;
-  for (let index = 0; index < sources.length && sources[index].fixIndex <= fixIndex; index++) {
-    const source = sources[index];
-    const lengthM = source.beforeM + source.slackM + getLegM(positions, source.fixIndex, fixIndex);
+  let previous: Vertex | undefined;
+  for (let index = 0; index < vertices.length && vertices[index].fix.index <= fix.index; index++) {
+    const source = vertices[index];
+    const legM = getArcM(getChordM(source.fix, fix));
+    const lengthM = source.beforeM + adjacentLegCount * source.deviationM + legM;
     if (lengthM > maxM) {
       maxM = lengthM;
-      vertex.previous = source;
+      previous = source;
     }
   }
   vertex.beforeM = maxM;
+  vertex.previous = previous;
 }
 
-function boundRouteAfter(positions: Positions, vertex: Vertex, targets: Vertex[]): void {
-  const { fixIndex } = vertex;
+function boundRouteAfter(vertex: Vertex, { vertices, adjacentLegCount }: Stage): void {
+  const { fix } = vertex;
   let maxM = -Infinity;
-  for (let index = targets.length - 1; index >= 0 && targets[index].fixIndex >= fixIndex; index--) {
-    const target = targets[index];
-    const lengthM = target.afterM + target.slackM + getLegM(positions, fixIndex, target.fixIndex);
+  for (
+    let index = vertices.length - 1;
+    index >= 0 && vertices[index].fix.index >= fix.index;
+    index--
+  ) {
+    const target = vertices[index];
+    const legM = getArcM(getChordM(fix, target.fix));
+    const lengthM = legM + adjacentLegCount * target.deviationM + target.afterM;
     if (lengthM > maxM) {
       maxM = lengthM;
     }
@@ -81,60 +83,75 @@ function boundRouteAfter(positions: Positions, vertex: Vertex, targets: Vertex[]
   vertex.afterM = maxM;
 }
 
-/** Bounds each vertex from the stage that precedes its own in stages. */
-function* runPass(
-  positions: Positions,
-  stages: Stage[],
-  boundVertex: typeof boundRouteBefore,
-): Steps {
-  let legCount = 0;
-  for (let stageIndex = 1; stageIndex < stages.length; stageIndex++) {
-    const neighbours = stages[stageIndex - 1].vertices;
-    for (const vertex of stages[stageIndex].vertices) {
-      boundVertex(positions, vertex, neighbours);
-      legCount += neighbours.length;
-      if (legCount >= LEGS_PER_STEP) {
-        legCount = 0;
+/**
+ * Bounds the routes that take one fix from the ranges of each stage, by dynamic programming over
+ * the ranges' end fixes. Each stage lists its ranges in track order, and any two ranges are
+ * identical or share at most an end fix.
+ */
+export class RouteBounds {
+  private readonly stages: Stage[];
+  private legCount = 0;
+
+  constructor(stageRanges: FixRange[][]) {
+    this.stages = stageRanges.map((ranges, index) =>
+      createStage(ranges, index === 0 || index === stageRanges.length - 1 ? 1 : 2),
+    );
+  }
+
+  /** The forward pass. Returns the route with the highest bound; empty if the stages admit none. */
+  *findBestRoute(): Steps<Fix[]> {
+    const { stages } = this;
+    for (let index = 1; index < stages.length; index++) {
+      yield* this.boundStage(stages[index], stages[index - 1], boundRouteBefore);
+    }
+    let vertex: Vertex | undefined;
+    let maxM = -Infinity;
+    for (const end of stages[stages.length - 1].vertices) {
+      if (end.beforeM + end.deviationM > maxM) {
+        maxM = end.beforeM + end.deviationM;
+        vertex = end;
+      }
+    }
+    const route: Fix[] = [];
+    for (; vertex; vertex = vertex.previous) {
+      route.push(vertex.fix);
+    }
+    return route.reverse();
+  }
+
+  /** The backward pass, after findBestRoute. Returns each stage's ranges that can exceed minDistanceM. */
+  *findViableRanges(minDistanceM: number): Steps<RangeBound[][]> {
+    const stageBounds: RangeBound[][] = [];
+    for (let index = this.stages.length - 1; index >= 0; index--) {
+      const stage = this.stages[index];
+      if (index + 1 < this.stages.length) {
+        yield* this.boundStage(stage, this.stages[index + 1], boundRouteAfter);
+      }
+      stage.vertices = stage.vertices.filter(
+        ({ beforeM, afterM, deviationM }) =>
+          beforeM + afterM + stage.adjacentLegCount * deviationM > minDistanceM,
+      );
+      const bounds: RangeBound[] = [];
+      for (const { range, start, end } of stage.edges) {
+        const endFixDistanceM = Math.max(start.beforeM + start.afterM, end.beforeM + end.afterM);
+        const maxDistanceM = endFixDistanceM + stage.adjacentLegCount * range.deviationM;
+        if (maxDistanceM > minDistanceM) {
+          bounds.push({ range, maxDistanceM });
+        }
+      }
+      stageBounds.push(bounds);
+    }
+    return stageBounds.reverse();
+  }
+
+  private *boundStage(stage: Stage, neighbour: Stage, boundVertex: typeof boundRouteBefore): Steps {
+    for (const vertex of stage.vertices) {
+      boundVertex(vertex, neighbour);
+      this.legCount += neighbour.vertices.length;
+      if (this.legCount >= LEGS_PER_STEP) {
+        this.legCount = 0;
         yield 0;
       }
     }
   }
-}
-
-function traceBestRoute(lastStage: Stage): number[] {
-  let vertex: Vertex | undefined;
-  let maxM = -Infinity;
-  for (const end of lastStage.vertices) {
-    if (end.beforeM + end.slackM > maxM) {
-      maxM = end.beforeM + end.slackM;
-      vertex = end;
-    }
-  }
-  const routeIndices: number[] = [];
-  for (; vertex; vertex = vertex.previous) {
-    routeIndices.push(vertex.fixIndex);
-  }
-  return routeIndices.reverse();
-}
-
-/**
- * Bounds the routes that take one fix from the ranges of each stage, by dynamic programming over
- * the ranges' end fixes. Each stage lists its ranges in track order, and any two ranges must be
- * identical or share at most an end fix.
- */
-export function* boundRoutes(positions: Positions, stageRanges: FixRange[][]): Steps<RouteBounds> {
-  const lastIndex = stageRanges.length - 1;
-  const stages = stageRanges.map((ranges, index) =>
-    createStage(ranges, index === 0 || index === lastIndex ? 1 : 2),
-  );
-  yield* runPass(positions, stages, boundRouteBefore);
-  yield* runPass(positions, [...stages].reverse(), boundRouteAfter);
-
-  const stageBounds = stages.map(({ edges }) =>
-    edges.map(({ range, slackM, start, end }) => ({
-      range,
-      maxDistanceM: slackM + Math.max(start.beforeM + start.afterM, end.beforeM + end.afterM),
-    })),
-  );
-  return { stageBounds, routeIndices: traceBestRoute(stages[lastIndex]) };
 }

@@ -39,7 +39,7 @@ export class ScoreSearch extends StepwiseSearch {
 
   /** Returns the longest free route found so far; once done, the result of findFreeDistance. */
   getFreeDistance(): FreeDistance {
-    return this.freeDistanceOptimizer.best;
+    return this.freeDistanceOptimizer.getBest();
   }
 
   private *searchPoints(points: readonly LatLon[]): Steps {
@@ -66,12 +66,12 @@ export class ScoreSearch extends StepwiseSearch {
     yield* scaleProgress(firstSteps, PROGRESS.freeDistance, PROGRESS.firstTriangles);
 
     if (!optimizer.isOptimal) {
-      const hullSteps = findLargestTriangle(points, root.positions);
+      const hullSteps = findLargestTriangle(points, root);
       const largest = yield* scaleProgress(hullSteps, PROGRESS.firstTriangles, PROGRESS.hull);
       if (largest) {
-        const [firstIndex, , lastIndex] = largest.cornerIndices;
-        const { closing } = closingFinder.findClosing(firstIndex, lastIndex, 0);
-        optimizer.considerTriangle(largest.cornerIndices, closing);
+        const [first, , last] = largest.corners;
+        const { closing } = closingFinder.findClosing(first.index, last.index, 0);
+        optimizer.considerTriangle(largest.corners, closing);
         optimizer.limitPerimeter(largest.maxPerimeterM);
       }
       yield* scaleProgress(optimizer.searchUntil(MAX_TRIANGLE_WORK), PROGRESS.hull, 1);

@@ -1,5 +1,5 @@
 import type { FixRange } from './fixRange';
-import { getArcM, getChordM, getLegM, type Positions } from './positions';
+import { getArcM, getChordM, getLegM, type Fix } from './positions';
 import type { TriangleClosing, XcScore } from './results';
 import { getScore, type TriangleRule } from './rules';
 
@@ -28,13 +28,12 @@ class SideBounds {
     }
     this.from = from;
     this.to = to;
-    const { positions } = from;
     const slackM = from.deviationM + to.deviationM;
-    this.startToStartM = getArcM(getChordM(positions, from.startIndex, to.startIndex) + slackM);
-    this.startToEndM = getArcM(getChordM(positions, from.startIndex, to.endIndex) + slackM);
-    this.endToStartM = getArcM(getChordM(positions, from.endIndex, to.startIndex) + slackM);
-    this.endToEndM = getArcM(getChordM(positions, from.endIndex, to.endIndex) + slackM);
-    this.minM = getArcM(Math.max(0, from.getGapM(to)));
+    this.startToStartM = getArcM(getChordM(from.start, to.start) + slackM);
+    this.startToEndM = getArcM(getChordM(from.start, to.end) + slackM);
+    this.endToStartM = getArcM(getChordM(from.end, to.start) + slackM);
+    this.endToEndM = getArcM(getChordM(from.end, to.end) + slackM);
+    this.minM = getArcM(from.getGapM(to));
     this.maxM = Math.max(this.startToStartM, this.startToEndM, this.endToStartM, this.endToEndM);
   }
 }
@@ -73,10 +72,10 @@ export class ShapeBounder {
   }
 }
 
-function measureShape(positions: Positions, cornerIndices: number[]): TriangleShape {
-  const abM = getLegM(positions, cornerIndices[0], cornerIndices[1]);
-  const bcM = getLegM(positions, cornerIndices[1], cornerIndices[2]);
-  const acM = getLegM(positions, cornerIndices[0], cornerIndices[2]);
+export function measureShape(corners: Fix[]): TriangleShape {
+  const abM = getLegM(corners[0], corners[1]);
+  const bcM = getLegM(corners[1], corners[2]);
+  const acM = getLegM(corners[0], corners[2]);
   const perimeterM = abM + bcM + acM;
   const shortestSideM = Math.min(abM, bcM, acM);
   return { perimeterM, shortestSideM, shortestSideRatio: shortestSideM / perimeterM };
@@ -109,19 +108,24 @@ export function boundScore(
 /** Scores one triangle under its best rule. Returns undefined unless it scores over minScore. */
 export function scoreTriangle(
   rules: readonly TriangleRule[],
-  positions: Positions,
-  turnpointIndices: number[],
+  corners: Fix[],
   closing: TriangleClosing,
   minScore: number,
 ): XcScore | undefined {
-  const shape = measureShape(positions, turnpointIndices);
-  let best: XcScore | undefined;
-  for (const rule of rules) {
-    const score = boundRuleScore(rule, shape, closing.distanceM);
-    if (score > (best?.score ?? minScore)) {
-      const distanceM = shape.perimeterM - closing.distanceM;
-      best = { routeType: rule.routeType, distanceM, score, turnpointIndices, closing };
-    }
+  const shape = measureShape(corners);
+  const score = boundScore(rules, shape, closing.distanceM);
+  if (score <= minScore) {
+    return undefined;
   }
-  return best;
+  const [{ routeType }] = rules.filter(
+    (rule) => boundRuleScore(rule, shape, closing.distanceM) === score,
+  );
+  const turnpointIndices = corners.map((corner) => corner.index);
+  return {
+    routeType,
+    distanceM: shape.perimeterM - closing.distanceM,
+    score,
+    turnpointIndices,
+    closing,
+  };
 }

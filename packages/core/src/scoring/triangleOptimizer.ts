@@ -7,6 +7,7 @@ import {
   type ClosingSource,
 } from './closingFinder';
 import type { FixRange } from './fixRange';
+import type { Fix } from './positions';
 import type { TriangleClosing, XcScore } from './results';
 import type { TriangleRule } from './rules';
 import type { Steps } from './stepwiseSearch';
@@ -55,11 +56,11 @@ export class TriangleOptimizer {
   private readonly queue = new FlatQueue<Candidate>();
 
   constructor(
-    private readonly root: FixRange,
+    root: FixRange,
     private readonly options: TriangleSearchOptions,
   ) {
     this.bestScore = options.minScore;
-    const closingQuery = options.closingSource.findClosing(root.endIndex, root.startIndex, 0);
+    const closingQuery = options.closingSource.findClosing(root.end.index, root.start.index, 0);
     this.enqueueCandidate({ a: root, b: root, c: root, closingQuery, maxScore: Infinity });
   }
 
@@ -101,15 +102,9 @@ export class TriangleOptimizer {
   }
 
   /** Makes the triangle the result if it is the best so far. */
-  considerTriangle(cornerIndices: number[], closing: TriangleClosing): void {
+  considerTriangle(corners: Fix[], closing: TriangleClosing): void {
     const { rules } = this.options;
-    const triangle = scoreTriangle(
-      rules,
-      this.root.positions,
-      cornerIndices,
-      closing,
-      this.bestScore,
-    );
+    const triangle = scoreTriangle(rules, corners, closing, this.bestScore);
     if (triangle) {
       this.best = triangle;
       this.bestScore = triangle.score;
@@ -138,8 +133,8 @@ export class TriangleOptimizer {
     this.splitCount++;
     const { a, b, c } = parent;
     // The query's pair of fixes is a valid closing for these corners.
-    if (a.endIndex <= b.startIndex && b.startIndex <= c.startIndex) {
-      this.considerTriangle([a.endIndex, b.startIndex, c.startIndex], parent.closingQuery.closing);
+    if (a.end.index <= b.start.index && b.start.index <= c.start.index) {
+      this.considerTriangle([a.end, b.start, c.start], parent.closingQuery.closing);
     }
 
     const maxPriority = Math.max(getSplitPriority(a), getSplitPriority(b), getSplitPriority(c));
@@ -180,7 +175,11 @@ export class TriangleOptimizer {
     b: FixRange,
     c: FixRange,
   ): Candidate | undefined {
-    if (a.startIndex >= b.endIndex || b.startIndex >= c.endIndex || a.startIndex >= c.endIndex) {
+    if (
+      a.start.index >= b.end.index ||
+      b.start.index >= c.end.index ||
+      a.start.index >= c.end.index
+    ) {
       return undefined;
     }
     const { rules, closingSource } = this.options;
@@ -193,9 +192,9 @@ export class TriangleOptimizer {
     const toleranceM = CLOSING_TOLERANCE_PER_RADIUS * Math.max(a.radiusM, b.radiusM, c.radiusM);
     const isQueryStale =
       closingQuery.toleranceM > toleranceM ||
-      !isClosingWithin(closingQuery, a.endIndex, c.startIndex);
+      !isClosingWithin(closingQuery, a.end.index, c.start.index);
     if (isQueryStale && this.canImprove(maxScore)) {
-      closingQuery = closingSource.findClosing(a.endIndex, c.startIndex, toleranceM);
+      closingQuery = closingSource.findClosing(a.end.index, c.start.index, toleranceM);
       maxScore = boundScore(rules, shape, getMinClosingM(closingQuery));
     }
     return this.canImprove(maxScore) ? { a, b, c, closingQuery, maxScore } : undefined;
