@@ -8,7 +8,13 @@ import {
   type LatLon,
 } from '@flight-logger/core';
 
-import { climbInThermal, isDescentDue, TRIM_AIRSPEED_KMH, type Simulation } from './manoeuvres';
+import {
+  climbInThermal,
+  GLIDE_SINK_MPS,
+  isDescentDue,
+  TRIM_AIRSPEED_KMH,
+  type Simulation,
+} from './manoeuvres';
 
 /** A turnpoint relative to the takeoff, scaled by the distance that the flight's duration allows. */
 interface RelativeTurnpoint {
@@ -18,7 +24,6 @@ interface RelativeTurnpoint {
 
 const CROSS_COUNTRY_SPEED_KMH = 19;
 const CLOUD_BASE_ABOVE_TAKEOFF_M = 1500;
-const GLIDE_SINK_MPS = 1.2;
 const TURNPOINT_RADIUS_M = 400;
 const MIN_GLIDE_DURATION_MS = MINUTE_MS;
 const MIN_HEIGHT_ABOVE_GROUND_M = 250;

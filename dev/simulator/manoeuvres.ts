@@ -17,6 +17,7 @@ export interface Simulation {
 }
 
 export const TRIM_AIRSPEED_KMH = 38;
+export const GLIDE_SINK_MPS = 1.2;
 const CIRCLING_AIRSPEED_KMH = 34;
 const DESCENT_SINK_MPS = 1.6;
 const FINAL_APPROACH_MS = 25 * SECOND_MS;

@@ -1,7 +1,7 @@
 import { getDestination, getGreatCircleDistanceM, HOUR_MS, MINUTE_MS } from '@flight-logger/core';
 
 import { flyCrossCountry } from './crossCountry';
-import { isDescentDue, TRIM_AIRSPEED_KMH, type Simulation } from './manoeuvres';
+import { GLIDE_SINK_MPS, isDescentDue, TRIM_AIRSPEED_KMH, type Simulation } from './manoeuvres';
 
 interface ProfileDefinition {
   defaultDurationMs: number;
@@ -18,6 +18,7 @@ const PARAMOTOR_AIRSPEED_KMH = 45;
 const PARAMOTOR_CRUISE_HEIGHT_M = 200;
 const PARAMOTOR_CLIMB_MPS = 1.5;
 const WINCH_CLIMB_MPS = 3.5;
+const WINCH_TOW_TIME_SHARE = 0.265;
 // The share of an altitude error that the pilot corrects each second.
 const ALTITUDE_CORRECTION_RATE = 0.02;
 
@@ -92,12 +93,17 @@ function cruiseUnderPower(simulation: Simulation): void {
   }
 }
 
-function climbOnWinch(simulation: Simulation): void {
+function flyWinchCircuit(simulation: Simulation): void {
+  const { aircraft, landingMs } = simulation;
+  const takeoff = aircraft.position;
+  const releaseMs = takeoff.timeMs + WINCH_TOW_TIME_SHARE * (landingMs - takeoff.timeMs);
+
   while (!isDescentDue(simulation)) {
-    simulation.aircraft.flyOneSecond({
+    const isOnTow = aircraft.position.timeMs < releaseMs;
+    aircraft.flyOneSecond({
       airspeedKmh: TRIM_AIRSPEED_KMH,
-      turnDeg: 0,
-      climbMps: WINCH_CLIMB_MPS,
+      turnDeg: isOnTow ? 0 : aircraft.getTurnToTargetDeg(takeoff) / 2,
+      climbMps: isOnTow ? WINCH_CLIMB_MPS : -GLIDE_SINK_MPS,
     });
   }
 }
@@ -109,7 +115,7 @@ export const FLIGHT_PROFILES = {
   downwind: { defaultDurationMs: 2 * HOUR_MS, hillHeightM: 500, fly: flyDownwind },
   ridge: { defaultDurationMs: 45 * MINUTE_MS, hillHeightM: 100, fly: soarRidge },
   paramotor: { defaultDurationMs: HOUR_MS, hillHeightM: 0, fly: cruiseUnderPower },
-  winch: { defaultDurationMs: 5 * MINUTE_MS, hillHeightM: 0, fly: climbOnWinch },
+  winch: { defaultDurationMs: 5 * MINUTE_MS, hillHeightM: 0, fly: flyWinchCircuit },
 } satisfies Record<string, ProfileDefinition>;
 
 export type FlightProfile = keyof typeof FLIGHT_PROFILES;
