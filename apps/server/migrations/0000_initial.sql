@@ -69,6 +69,37 @@ CREATE TABLE "flights" (
 	CONSTRAINT "manual_distance_needs_manual_source" CHECK (source = 'manual' or manual_distance_m is null)
 );
 --> statement-breakpoint
+CREATE TABLE "follow_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_positions" (
+	"pilot_id" uuid PRIMARY KEY NOT NULL,
+	"t" timestamp with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"alt_m" integer,
+	"speed_kmh" double precision,
+	"state" text NOT NULL,
+	"source" text NOT NULL,
+	"state_changed_at" timestamp with time zone NOT NULL,
+	"last_flying_at" timestamp with time zone,
+	"is_timeout_alert_sent" boolean DEFAULT false NOT NULL,
+	"is_no_response_alert_sent" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trail_points" (
+	"pilot_id" uuid NOT NULL,
+	"t" timestamp with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"alt_m" integer,
+	CONSTRAINT "trail_points_pilot_id_t_pk" PRIMARY KEY("pilot_id","t")
+);
+--> statement-breakpoint
 CREATE TABLE "friendships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"requester_id" uuid NOT NULL,
@@ -100,6 +131,41 @@ CREATE TABLE "settings" (
 	"vario_unit" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_sessionId_unique" UNIQUE("session_id"),
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "landing_reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"reported_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lift_offers" (
+	"report_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	CONSTRAINT "lift_offers_report_id_driver_id_pk" PRIMARY KEY("report_id","driver_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sos_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"pressed_at" timestamp with time zone NOT NULL,
+	"position" jsonb,
+	"cancelled_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sos_views" (
+	"sos_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	CONSTRAINT "sos_views_sos_id_viewer_id_pk" PRIMARY KEY("sos_id","viewer_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sync_records" (
 	"pilot_id" uuid NOT NULL,
 	"entity_type" text NOT NULL,
@@ -126,10 +192,20 @@ CREATE TABLE "rate_limits" (
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_pilot_id_accounts_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_links" ADD CONSTRAINT "follow_links_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trail_points" ADD CONSTRAINT "trail_points_pilot_id_live_positions_pilot_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."live_positions"("pilot_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_profiles_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_profiles_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settings" ADD CONSTRAINT "settings_id_profiles_id_fk" FOREIGN KEY ("id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "landing_reports" ADD CONSTRAINT "landing_reports_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lift_offers" ADD CONSTRAINT "lift_offers_report_id_landing_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."landing_reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lift_offers" ADD CONSTRAINT "lift_offers_driver_id_profiles_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sos_events" ADD CONSTRAINT "sos_events_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sos_views" ADD CONSTRAINT "sos_views_sos_id_sos_events_id_fk" FOREIGN KEY ("sos_id") REFERENCES "public"."sos_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sos_views" ADD CONSTRAINT "sos_views_viewer_id_profiles_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
@@ -137,7 +213,10 @@ CREATE INDEX "flights_pilot_id_start_at_index" ON "flights" USING btree ("pilot_
 CREATE INDEX "flights_site_id_start_at_index" ON "flights" USING btree ("site_id","start_at");--> statement-breakpoint
 CREATE INDEX "flights_start_at_index" ON "flights" USING btree ("start_at");--> statement-breakpoint
 CREATE INDEX "flights_track_sha256_index" ON "flights" USING btree ("track_sha256");--> statement-breakpoint
+CREATE INDEX "follow_links_pilot_id_index" ON "follow_links" USING btree ("pilot_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_requester_id_addressee_id_index" ON "friendships" USING btree ("requester_id","addressee_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair_index" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id)) WHERE status <> 'blocked';--> statement-breakpoint
+CREATE INDEX "landing_reports_pilot_id_reported_at_index" ON "landing_reports" USING btree ("pilot_id","reported_at");--> statement-breakpoint
+CREATE INDEX "sos_events_pilot_id_index" ON "sos_events" USING btree ("pilot_id");--> statement-breakpoint
 CREATE INDEX "sync_records_pilot_id_revision_index" ON "sync_records" USING btree ("pilot_id","revision");
