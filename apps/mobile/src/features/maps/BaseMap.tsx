@@ -1,0 +1,65 @@
+import type { MapTheme } from '@flight-logger/contract';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import { useServices } from '../../RuntimeContext';
+import type { MapRegion, MapViewProps } from '../../services/mapView';
+import { useTheme } from '../../ui/theme';
+import { createGridSource, getGrid, type Grid } from './grid';
+import { MapFooter } from './MapFooter';
+import { useMapStyle } from './useMapStyle';
+
+interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'onStyleLoad' | 'onLoadError'> {
+  /** The default follows the app's theme. */
+  theme?: MapTheme;
+  /** The default fills the parent. */
+  style?: StyleProp<ViewStyle>;
+  /** Controls drawn over the map. The attribution takes the bottom edge. */
+  children?: ReactNode;
+}
+
+/** The server's map under the given sources and markers. A grid shows where tiles are missing. */
+export function BaseMap(props: BaseMapProps): ReactNode {
+  const {
+    theme,
+    style = styles.fill,
+    children,
+    sources = [],
+    onRegionChange,
+    ...viewProps
+  } = props;
+  const { MapView } = useServices();
+  const appTheme = useTheme().isDark ? 'dark' : 'light';
+  const mapTheme = theme ?? appTheme;
+  const { isDegraded, ...styleProps } = useMapStyle(mapTheme);
+  const [grid, setGrid] = useState<Grid>();
+  const gridSources = useMemo(
+    () => (isDegraded && grid ? [createGridSource(grid, mapTheme)] : []),
+    [isDegraded, grid, mapTheme],
+  );
+
+  function handleRegionChange(region: MapRegion): void {
+    const nextGrid = getGrid(region.bounds);
+    setGrid((previousGrid) => (shallow(previousGrid, nextGrid) ? previousGrid : nextGrid));
+    onRegionChange?.(region);
+  }
+
+  return (
+    <View style={[styles.map, style]}>
+      <MapView
+        {...viewProps}
+        {...styleProps}
+        sources={[...gridSources, ...sources]}
+        onRegionChange={handleRegionChange}
+      />
+      <MapFooter isDegraded={isDegraded} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  fill: { flex: 1 },
+});
