@@ -87,7 +87,7 @@ CREATE TABLE "live_positions" (
 	"source" text NOT NULL,
 	"state_changed_at" timestamp with time zone NOT NULL,
 	"last_flying_at" timestamp with time zone,
-	"is_timeout_alert_sent" boolean DEFAULT false NOT NULL,
+	"timed_out_fix_at" timestamp with time zone,
 	"is_no_response_alert_sent" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
