@@ -1,55 +1,63 @@
-import type { ServerMessage } from '@flight-logger/contract';
+import { encodeMessage, Subscription, type ChannelGrant, type Subscriber } from './subscription';
 
-export interface Subscriber {
-  pilotId: string;
-  channels: Set<string>;
-  sendText(text: string): void;
-}
+/** Returns undefined to deny the subscription. */
+type ChannelAuthorizer = (viewerId: string, ownerId: string) => Promise<ChannelGrant | undefined>;
 
-type ChannelAuthorizer = (viewerId: string, ownerId: string) => boolean | Promise<boolean>;
-
-export function encodeMessage(message: ServerMessage): string {
-  return JSON.stringify(message);
-}
+export const authorizeOwner: ChannelAuthorizer = async (viewerId, ownerId) =>
+  viewerId === ownerId ? {} : undefined;
 
 /** The subscriptions of this process's sockets. A channel is named "kind:ownerId". */
 export class ChannelHub {
   private readonly authorizerByKind = new Map<string, ChannelAuthorizer>();
-  private readonly subscribersByChannel = new Map<string, Set<Subscriber>>();
+  private readonly subscriptionsByChannel = new Map<string, Map<Subscriber, Subscription>>();
 
   /** A kind that has no authorizer denies every subscription. */
-  defineKind(kind: string, canSubscribe: ChannelAuthorizer): void {
-    this.authorizerByKind.set(kind, canSubscribe);
+  defineKind(kind: string, authorizer: ChannelAuthorizer): void {
+    this.authorizerByKind.set(kind, authorizer);
   }
 
-  async subscribe(subscriber: Subscriber, channel: string): Promise<void> {
+  /** Registers the subscription before it is authorized, so that a revocation finds it. */
+  subscribe(subscriber: Subscriber, channel: string): Promise<void> {
+    this.unsubscribe(subscriber, channel);
     const [kind, ownerId] = channel.split(':');
-    const isPermitted = await this.authorizerByKind.get(kind)?.(subscriber.pilotId, ownerId);
-    if (!isPermitted) {
-      subscriber.sendText(encodeMessage({ type: 'denied', channel }));
-      return;
-    }
-    const subscribers = this.subscribersByChannel.get(channel) ?? new Set();
-    this.subscribersByChannel.set(channel, subscribers.add(subscriber));
+    const subscription = new Subscription(
+      subscriber,
+      channel,
+      async () => this.authorizerByKind.get(kind)?.(subscriber.pilotId, ownerId),
+      () => this.removeSubscription(subscriber, channel),
+    );
+    const subscriptions = this.subscriptionsByChannel.get(channel) ?? new Map();
+    this.subscriptionsByChannel.set(channel, subscriptions.set(subscriber, subscription));
     subscriber.channels.add(channel);
-    subscriber.sendText(encodeMessage({ type: 'subscribed', channel }));
+    return subscription.authorize();
   }
 
   unsubscribe(subscriber: Subscriber, channel: string): void {
-    subscriber.channels.delete(channel);
-    const subscribers = this.subscribersByChannel.get(channel);
-    subscribers?.delete(subscriber);
-    if (subscribers?.size === 0) {
-      this.subscribersByChannel.delete(channel);
-    }
+    this.subscriptionsByChannel.get(channel)?.get(subscriber)?.end();
+  }
+
+  /** Ends this process's subscriptions to channel that are no longer permitted. */
+  reauthorize(channel: string): void {
+    this.subscriptionsByChannel.get(channel)?.forEach((subscription) => {
+      void subscription.authorize();
+    });
   }
 
   /** Sends to this process's subscribers. Call it from an event handler to reach all processes. */
   broadcast(channel: string, data: unknown): void {
-    const subscribers = this.subscribersByChannel.get(channel);
-    if (subscribers) {
+    const subscriptions = this.subscriptionsByChannel.get(channel);
+    if (subscriptions) {
       const text = encodeMessage({ type: 'message', channel, data });
-      subscribers.forEach((subscriber) => subscriber.sendText(text));
+      subscriptions.forEach((subscription) => subscription.deliver(data, text));
+    }
+  }
+
+  private removeSubscription(subscriber: Subscriber, channel: string): void {
+    subscriber.channels.delete(channel);
+    const subscriptions = this.subscriptionsByChannel.get(channel);
+    subscriptions?.delete(subscriber);
+    if (subscriptions?.size === 0) {
+      this.subscriptionsByChannel.delete(channel);
     }
   }
 }

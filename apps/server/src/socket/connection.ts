@@ -10,7 +10,7 @@ import type { ServerContext } from '../context';
 import type { Authenticator } from '../features/accounts/authenticator';
 import type { TokenClaims } from '../features/accounts/tokens';
 import { HttpError } from '../http/errors';
-import { encodeMessage, type Subscriber } from './channelHub';
+import { encodeMessage, type Subscriber } from './subscription';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_BUFFERED_BYTES = 512 * 1024;
@@ -99,7 +99,12 @@ export class Connection {
     // The claims are set first, so that a sign-out during the session lookup finds this socket.
     this.claims = await this.authenticator.verifyToken(accessToken);
     const { pilotId, expiresAtMs } = await this.authenticator.verifySession(accessToken);
-    this.subscriber = { pilotId, channels: new Set(), sendText: (text) => this.sendText(text) };
+    this.subscriber = {
+      pilotId,
+      channels: new Set(),
+      sendText: (text) => this.sendText(text),
+      closeWithError: (error) => this.closeWithError(error),
+    };
     clearTimeout(this.expiryTimer);
     const lifetimeMs = expiresAtMs - this.context.clock.getTimeMs();
     this.expiryTimer = setTimeout(() => this.closeUnauthorized(), lifetimeMs);

@@ -8,6 +8,7 @@ import {
 import { normalizeSearchText } from '@flight-logger/core';
 import { eq, inArray } from 'drizzle-orm';
 
+import { refreshLiveAccess } from '../live/refresh';
 import type { EntityRepository } from '../sync/repository';
 import { profiles, settings } from './tables';
 
@@ -32,5 +33,8 @@ export const settingsRepository: EntityRepository<Settings, SettingsFields> = {
 
   async update(transaction, { id }, changes) {
     await transaction.update(settings).set(changes).where(eq(settings.id, id));
+    if (changes.liveShare) {
+      await refreshLiveAccess(transaction, [id]);
+    }
   },
 };
