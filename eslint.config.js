@@ -10,6 +10,8 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/']),
   javascript.configs.recommended,
   typescript.configs.recommended,
+  // The type checker knows the browser's globals.
+  { files: ['apps/server/public/**/*.js'], rules: { 'no-undef': 'off' } },
   {
     rules: {
       eqeqeq: 'error',
@@ -17,7 +19,14 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },
-  { files: ['**/*.cjs'], languageOptions: { sourceType: 'commonjs' } },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: false, jest: false, beforeEach: false },
+    },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -38,6 +47,14 @@ export default defineConfig(
     // Files in a dom/ directory run in a web view.
     ignores: [...TEST_FILES, '**/dom/**'],
     rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['lucide-react-native', 'date-fns', 'echarts'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import a subpath: Metro bundles everything that the index exports.',
+        })),
+      ],
       'no-restricted-globals': [
         'error',
         ...['Buffer', 'crypto', 'document', 'window', 'navigator', 'localStorage'].map((name) => ({

@@ -2,7 +2,9 @@ import { parseConfig, type Environment } from '../apps/server/src/config';
 import type { ServerDependencies } from '../apps/server/src/context';
 import { createLogger } from '../apps/server/src/logger';
 import { createSmtpMailer } from '../apps/server/src/mail/mailer';
+import { FakePushSender } from './fakes/fakePushSender';
 import { inlineFlightAnalyzer } from './fakes/inlineFlightAnalyzer';
+import { createDevelopmentMapData } from './maps/mapData';
 
 const DEVELOPMENT_SETTINGS = {
   TOKEN_SECRET: 'a-secret-for-development-and-tests-only',
@@ -18,6 +20,8 @@ export function createDevelopmentDependencies(settings: Environment): ServerDepe
     logger: createLogger(config.LOG_LEVEL),
     clock: { getTimeMs: Date.now },
     mailer: createSmtpMailer(config),
+    pushSender: new FakePushSender(),
     flightAnalyzer: inlineFlightAnalyzer,
+    maps: createDevelopmentMapData(config),
   };
 }

@@ -8,7 +8,11 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 );
 
 await build({
-  entryPoints: { main: 'src/main.ts', analysisWorker: 'src/features/flights/analysisWorker.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    admin: 'src/cli/admin.ts',
+    analysisWorker: 'src/features/flights/analysisWorker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
+import { mapSettingsSchema } from './features/maps/settings';
+
 const configSchema = z.object({
   DATABASE_URL: z.string(),
   TOKEN_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   DATA_DIRECTORY: z.string(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -13,6 +16,7 @@ const configSchema = z.object({
     .regex(/^\d+\.\d+\.\d+$/)
     .default('0.1.0'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...mapSettingsSchema.shape,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -3,6 +3,8 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { EventListener } from './db/events';
+import type { PositionPipeline } from './features/live/positionPipeline';
+import type { PushSender } from './features/push/pushSender';
 import type { RouteHandler } from './http/handler';
 import type { RateLimiter } from './http/rateLimiter';
 import type { JobHandler } from './jobs/job';
@@ -10,6 +12,7 @@ import type { Mailer } from './mail/mailer';
 import type { ChannelHub } from './socket/channelHub';
 import type { TrackStorage } from './storage/trackStorage';
 import type { FlightAnalyzer } from './features/flights/analyzer';
+import type { MapData } from './features/maps/mapData';
 
 export interface Clock {
   getTimeMs(): number;
@@ -21,7 +24,9 @@ export interface ServerDependencies {
   logger: Logger;
   clock: Clock;
   mailer: Mailer;
+  pushSender: PushSender;
   flightAnalyzer: FlightAnalyzer;
+  maps: MapData;
 }
 
 /** What features receive: the dependencies, and the infrastructure built on the configuration. */
@@ -29,6 +34,7 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   events: EventListener;
   channels: ChannelHub;
+  positions: PositionPipeline;
   rateLimiter: RateLimiter;
   trackStorage: TrackStorage;
 }

@@ -2,6 +2,8 @@ import { parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
 import { runEntryPoint, waitForTerminationSignal } from './entryPoint';
 import { createWorkerFlightAnalyzer } from './features/flights/analyzer';
+import { createMapData, openMapSources } from './features/maps/mapData';
+import { createExpoPushSender } from './features/push/pushSender';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { startServer } from './server';
@@ -15,6 +17,8 @@ await runEntryPoint(async () => {
     logger,
     clock: { getTimeMs: Date.now },
     mailer: createSmtpMailer(config),
+    maps: createMapData(openMapSources(config)),
+    pushSender: createExpoPushSender(config),
     flightAnalyzer: createWorkerFlightAnalyzer(new URL('analysisWorker.js', import.meta.url)),
   });
   logger.info({ port: server.port }, 'Server started');

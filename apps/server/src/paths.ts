@@ -4,3 +4,4 @@ import path from 'node:path';
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '..');
 
 export const MIGRATIONS_DIRECTORY = path.join(SERVER_DIRECTORY, 'migrations');
+export const FOLLOW_PAGE_DIRECTORY = path.join(SERVER_DIRECTORY, 'public', 'follow');

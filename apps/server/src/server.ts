@@ -9,6 +9,7 @@ import type { ServerContext, ServerDependencies } from './context';
 import { createDatabase, createPool } from './db/database';
 import { EventListener } from './db/events';
 import { createFeatures } from './features';
+import { PositionPipeline } from './features/live/positionPipeline';
 import { RateLimiter } from './http/rateLimiter';
 import { startJobRunner } from './jobs/runner';
 import { ChannelHub } from './socket/channelHub';
@@ -36,9 +37,11 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { config, logger } = dependencies;
   const pool = createPool(config.DATABASE_URL, logger);
+  const database = createDatabase(pool);
   const context: ServerContext = {
     ...dependencies,
-    database: createDatabase(pool),
+    database,
+    positions: new PositionPipeline(database, () => dependencies.clock.getTimeMs()),
     events: new EventListener(config.DATABASE_URL, logger),
     channels: new ChannelHub(),
     rateLimiter: new RateLimiter(pool, config.TOKEN_SECRET),

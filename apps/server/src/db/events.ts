@@ -29,7 +29,7 @@ export class EventListener {
   private readonly subscriptions: { name: string; handle: (payload: unknown) => unknown }[] = [];
   private readonly reconnectHandlers: (() => unknown)[] = [];
   private client?: pg.Client;
-  private reconnectTimer?: NodeJS.Timeout;
+  private reconnectTimer?: ReturnType<typeof setTimeout>;
   private isStopped = false;
 
   constructor(

@@ -15,17 +15,17 @@ export interface RequestTimes {
 function getEditTimeMs(write: EntityWrite, fieldName: string, times: RequestTimes): number {
   const updatedAt: string | undefined = write.updatedAt[fieldName];
   const serverUpdatedAt = write.serverUpdatedAt?.[fieldName];
+  const receivedTimeMs = serverUpdatedAt ? Date.parse(serverUpdatedAt) : 0;
   if (!updatedAt) {
-    // The client repeats a value that it once received, as it does after a restore from backup.
-    return serverUpdatedAt ? Date.parse(serverUpdatedAt) : times.serverTimeMs;
+    // With serverUpdatedAt, the client is repeating what it once received, after a restore.
+    return write.serverUpdatedAt ? receivedTimeMs : times.serverTimeMs;
   }
   const ageMs = Math.max(0, times.clientTimeMs - Date.parse(updatedAt));
   // An edit follows the value that it replaced, even if the phone's clock was changed in between.
-  const earliestTimeMs = serverUpdatedAt ? Date.parse(serverUpdatedAt) + 1 : 0;
-  return Math.max(times.serverTimeMs - ageMs, earliestTimeMs);
+  return Math.max(times.serverTimeMs - ageMs, receivedTimeMs + 1);
 }
 
-/** Converts a write's times to the server's clock. A field with no time counts as edited now. */
+/** Converts a write's times to the server's clock. A write with no times counts as made now. */
 export function convertToServerTime(write: EntityWrite, times: RequestTimes): TimedFields {
   const updatedAt: FieldTimes = {};
   for (const fieldName of Object.keys(write.fields)) {
@@ -44,4 +44,10 @@ export function selectNewerFields(write: TimedFields, storedUpdatedAt: FieldTime
     }
   }
   return newer;
+}
+
+/** Returns a write that the server itself makes at timeMs, for putEntity or patchEntity. */
+export function stampFields(fields: object, timeMs: number): TimedFields {
+  const write = { fields: { ...fields }, updatedAt: {} };
+  return convertToServerTime(write, { serverTimeMs: timeMs, clientTimeMs: timeMs });
 }

@@ -2,6 +2,7 @@ import { routes } from '@flight-logger/contract';
 
 import type { ServerContext, ServerFeature } from '../../context';
 import { handleRoute } from '../../http/handler';
+import { authorizeOwner } from '../../socket/channelHub';
 import { getSyncPage } from './changes';
 import type { EntityRepository } from './repository';
 import { pilotDataChangedEvent } from './revisions';
@@ -10,7 +11,7 @@ export function createSyncFeature(
   context: ServerContext,
   repositories: EntityRepository[],
 ): ServerFeature {
-  context.channels.defineKind('sync', (viewerId, ownerId) => viewerId === ownerId);
+  context.channels.defineKind('sync', authorizeOwner);
   context.events.subscribe(pilotDataChangedEvent, ({ pilotId, latestCursor }) =>
     context.channels.broadcast(`sync:${pilotId}`, latestCursor),
   );

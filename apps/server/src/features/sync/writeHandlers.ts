@@ -1,5 +1,4 @@
 import {
-  CLIENT_TIME_HEADER,
   type Entity,
   type EntityWrite,
   type WriteResult,
@@ -8,7 +7,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
-import { HttpError } from '../../http/errors';
+import { getClientTimeMs } from '../../http/clientTime';
 import { handleRoute, type Caller, type RouteHandler, type RouteInput } from '../../http/handler';
 import { loadChanges } from './changes';
 import { convertToServerTime, type TimedFields } from './conflicts';
@@ -21,11 +20,7 @@ type WriteInput<Body> = RouteInput<Entity, { latestCursor?: string }, Body> & Ca
 
 function getTimedFields(context: ServerContext, input: WriteInput<EntityWrite>): TimedFields {
   const serverTimeMs = context.clock.getTimeMs();
-  const clientTime = input.request.get(CLIENT_TIME_HEADER);
-  const clientTimeMs = clientTime ? Date.parse(clientTime) : serverTimeMs;
-  if (Number.isNaN(clientTimeMs)) {
-    throw new HttpError('invalid_request', `${CLIENT_TIME_HEADER} must be an ISO 8601 instant`);
-  }
+  const clientTimeMs = getClientTimeMs(input.request, serverTimeMs);
   return convertToServerTime(input.body, { serverTimeMs, clientTimeMs });
 }
 

@@ -1,0 +1,38 @@
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { createElement } from 'react';
+
+import type { Services } from '../services';
+import { createAppState } from './appState';
+import { getAppVersion, getServerUrl } from './configuration';
+import { externalFiles } from './externalFiles';
+import { fileStore } from './fileStore';
+import { createKeyValueStore, secureStore } from './keyValueStores';
+import { NativeChartView } from './NativeChartView';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeMapView } from './NativeMapView';
+import { createNetwork } from './network';
+import { dialogs, system } from './system';
+
+export function createDeviceServices(): Services {
+  return {
+    serverUrl: getServerUrl(),
+    appVersion: getAppVersion(),
+    appState: createAppState(),
+    clock: { getTimeMs: Date.now },
+    crypto: {
+      createId: randomUUID,
+      digestSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+    },
+    dialogs,
+    externalFiles,
+    fileStore,
+    keyValueStore: createKeyValueStore(),
+    network: createNetwork(),
+    secureStore,
+    system,
+    // With inline requires, this wrapper delays loading the chart library until the first chart.
+    ChartView: (props) => createElement(NativeChartView, props),
+    DateTimePicker: NativeDateTimePicker,
+    MapView: NativeMapView,
+  };
+}

@@ -1,0 +1,38 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ScreenHeader } from '../../navigation/screenOptions';
+import { Card } from '../../ui/Card';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { StatGrid } from '../../ui/StatGrid';
+import { useFormat } from '../profile/useFormat';
+import { getFlightTitle } from './FlightRow';
+import { useFlight } from './queries';
+
+export function FlightDetailScreen({ route }: StaticScreenProps<{ flightId: string }>): ReactNode {
+  const { flight, query } = useFlight(route.params.flightId);
+  const format = useFormat();
+  if (!flight) {
+    return <QueryState query={query} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={getFlightTitle(flight)} />
+      <Card>
+        <StatGrid
+          stats={[
+            { label: 'Free distance', quantity: format.distance(flight.freeDistanceM) },
+            { label: 'Total distance', quantity: format.distance(flight.distanceM) },
+            { label: 'Max altitude', quantity: format.altitude(flight.maxAltM) },
+            { label: 'Gain', quantity: format.altitude(flight.gainM) },
+            { label: 'Max climb', quantity: format.vario(flight.maxClimbMs) },
+            { label: 'Max speed', quantity: format.speed(flight.maxSpeedKmh) },
+            { label: 'Average speed', quantity: format.speed(flight.avgSpeedKmh) },
+            { label: 'Max sink', quantity: format.vario(flight.maxSinkMs) },
+          ]}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { useRuntime } from '../../RuntimeContext';
+import { Button } from '../../ui/Button';
+import { formatCount } from '../../ui/formatCount';
+import { ErrorNotice } from '../../ui/Notice';
+import { useAction } from '../../ui/useAction';
+import { useConfirm } from '../../ui/useConfirm';
+import { useSyncStatus } from '../sync/useSyncStatus';
+
+export function SignOutButton(): ReactNode {
+  const { session } = useRuntime();
+  const { unsyncedCount } = useSyncStatus();
+  const confirm = useConfirm();
+  const signOut = useAction(async () => {
+    const message =
+      unsyncedCount > 0
+        ? `Not on the server yet: ${formatCount(unsyncedCount, 'change')}. Everything stays on this phone and syncs when you sign in here again.`
+        : 'Everything is synced.';
+    if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) {
+      session.signOut();
+    }
+  });
+  return (
+    <>
+      <ErrorNotice error={signOut.error} />
+      <Button label="Sign out" variant="secondary" onPress={signOut.run} />
+    </>
+  );
+}

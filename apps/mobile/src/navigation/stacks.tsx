@@ -1,0 +1,47 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { accountScreens } from '../features/accounts/screens';
+import { flightScreens } from '../features/flights/screens';
+import { profileScreens } from '../features/profile/screens';
+import { syncScreens } from '../features/sync/screens';
+import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { Tabs } from './Tabs';
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+  orientation: 'portrait',
+};
+
+const SignedOutStack = createNativeStackNavigator({
+  screenOptions: SCREEN_OPTIONS,
+  screens: accountScreens,
+});
+
+const SignedInStack = createNativeStackNavigator({
+  screenOptions: SCREEN_OPTIONS,
+  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  screens: {
+    Tabs: { screen: Tabs, options: { headerShown: false, title: 'Back' } },
+    // An expired session is renewed here, without leaving the pilot's data or a recording.
+    ...accountScreens,
+    ...flightScreens,
+    ...profileScreens,
+    ...syncScreens,
+  },
+});
+
+export const SignedOutNavigation = createStaticNavigation(SignedOutStack);
+export const SignedInNavigation = createStaticNavigation(SignedInStack);
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   React Navigation types useNavigation through this global interface. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof SignedInStack> {}
+  }
+}

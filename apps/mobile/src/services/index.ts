@@ -1,0 +1,36 @@
+import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Clock } from './clock';
+import type { ExternalFiles } from './externalFiles';
+import type { Bytes, FileStore } from './fileStore';
+import type { KeyValueStore, SecureStore } from './keyValueStore';
+import type { MapViewProps } from './mapView';
+import type { Network } from './network';
+import type { Dialogs, System } from './system';
+import type { ChartViewProps, DateTimePickerProps } from './views';
+
+/** What the app needs with no screen mounted. None of it imports React Native's components. */
+export interface RuntimeServices {
+  serverUrl: string;
+  appVersion: string;
+  appState: StoreApi<{ isForeground: boolean }>;
+  clock: Clock;
+  crypto: { createId(): string; digestSha256(bytes: Bytes): Promise<ArrayBuffer> };
+  externalFiles: ExternalFiles;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+  network: Network;
+  secureStore: SecureStore;
+  system: System;
+}
+
+/** The native views and dialogs that screens need. */
+export interface ViewServices {
+  dialogs: Dialogs;
+  ChartView: ComponentType<ChartViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
+}
+
+export type Services = RuntimeServices & ViewServices;

@@ -1,0 +1,59 @@
+import { entityTypes, flightSummarySchema, type Flight } from '@flight-logger/contract';
+
+import type { RuntimeServices } from '../services';
+import type { KeyValueStore } from '../services/keyValueStore';
+import { Collection } from './collection';
+import { pickFields } from './localRecord';
+import { setMembership } from './recordStore';
+
+const SUMMARY_FIELD_NAMES = Object.keys(flightSummarySchema.shape);
+
+/** A flight is synced only once the server has confirmed its file's hash. */
+export function isAwaitingUpload(flight: Flight): boolean {
+  return flight.trackSha256 !== null && flight.trackFileKey === null;
+}
+
+/** Flights, with their track files. A file is absent until it is first opened on this phone. */
+export class FlightCollection extends Collection<Flight> {
+  readonly awaitingUploadIds: Set<string>;
+
+  constructor(
+    pilotStorage: KeyValueStore,
+    private readonly pilotDirectory: string,
+    private readonly services: Pick<RuntimeServices, 'clock' | 'fileStore'>,
+  ) {
+    super(entityTypes.flights, pilotStorage, services.clock);
+    this.awaitingUploadIds = new Set(
+      this.getAll()
+        .filter(isAwaitingUpload)
+        .map(({ id }) => id),
+    );
+    this.records.subscribe((id) => {
+      const flight = this.get(id);
+      setMembership(this.awaitingUploadIds, id, flight !== undefined && isAwaitingUpload(flight));
+      if (!flight) {
+        services.fileStore.deleteFile(this.getTrackPath(id));
+      }
+    });
+  }
+
+  getTrackPath(flightId: string): string {
+    return `${this.pilotDirectory}/tracks/${flightId}.igc`;
+  }
+
+  hasTrackFile(flightId: string): boolean {
+    return this.services.fileStore.hasFile(this.getTrackPath(flightId));
+  }
+
+  protected override keepComputedFields(merged: Flight, local: Flight, server: Flight): Flight {
+    const hasMergedInputs = (flight: Flight): boolean =>
+      flight.startAt === merged.startAt &&
+      flight.endAt === merged.endAt &&
+      flight.manualDistanceM === merged.manualDistanceM;
+    const isServerSummaryCurrent = server.analysisVersion !== null && hasMergedInputs(server);
+    if (isServerSummaryCurrent || !hasMergedInputs(local)) {
+      return merged;
+    }
+    return { ...merged, ...pickFields(local, SUMMARY_FIELD_NAMES) };
+  }
+}

@@ -1,0 +1,50 @@
+import {
+  DEFAULT_PROFILE_FIELDS,
+  DEFAULT_SETTINGS_FIELDS,
+  entityTypes,
+  type Profile,
+  type Settings,
+} from '@flight-logger/contract';
+import { formatInstant } from '@flight-logger/core';
+
+import type { RuntimeServices } from '../services';
+import type { KeyValueStore } from '../services/keyValueStore';
+import { createScopedStore } from '../storage/scopedStore';
+import { Collection } from './collection';
+import { FlightCollection } from './flightCollection';
+import { Singleton } from './singleton';
+
+/** Everything that this phone holds for one pilot. It needs no session and no network. */
+export class PilotData {
+  /** The FileStore directory for this pilot's files. */
+  readonly directory: string;
+  /** This pilot's part of the key-value store. Features keep state that does not sync here too. */
+  readonly storage: KeyValueStore;
+  readonly profile: Singleton<Profile>;
+  readonly settings: Singleton<Settings>;
+  readonly flights: FlightCollection;
+
+  constructor(
+    readonly pilotId: string,
+    services: RuntimeServices,
+  ) {
+    const { clock } = services;
+    this.directory = `pilots/${pilotId}`;
+    this.storage = createScopedStore(services.keyValueStore, this.directory);
+    this.profile = new Singleton(entityTypes.profiles, this.storage, clock, {
+      ...DEFAULT_PROFILE_FIELDS,
+      id: pilotId,
+      createdAt: formatInstant(clock.getTimeMs()),
+    });
+    this.settings = new Singleton(entityTypes.settings, this.storage, clock, {
+      ...DEFAULT_SETTINGS_FIELDS,
+      id: pilotId,
+    });
+    this.flights = new FlightCollection(this.storage, this.directory, services);
+  }
+
+  /** In sending order: a privacy change never waits behind a season of flights. */
+  getCollections(): Collection[] {
+    return [this.settings.collection, this.profile.collection, this.flights];
+  }
+}

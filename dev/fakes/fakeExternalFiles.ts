@@ -1,0 +1,17 @@
+import type { ExternalFile, ExternalFiles } from '../../apps/mobile/src/services/externalFiles';
+
+export function createExternalFile(name: string, content: string | Uint8Array): ExternalFile {
+  const bytes = new Uint8Array(
+    typeof content === 'string' ? new TextEncoder().encode(content) : content,
+  );
+  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+export class FakeExternalFiles implements ExternalFiles {
+  /** What the next use of the picker returns. */
+  selectedFiles: ExternalFile[] = [];
+
+  async pickFiles(): Promise<ExternalFile[]> {
+    return this.selectedFiles.splice(0);
+  }
+}

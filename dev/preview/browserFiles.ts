@@ -1,0 +1,40 @@
+import type { ExternalFile, ExternalFiles } from '../../apps/mobile/src/services/externalFiles';
+import type { FileStore } from '../../apps/mobile/src/services/fileStore';
+import { FakeSystem } from '../fakes/fakeSystem';
+
+function wrapFile(file: File): ExternalFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
+export const browserExternalFiles: ExternalFiles = {
+  pickFiles: ({ isMultiple }) =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        multiple: isMultiple,
+      });
+      input.onchange = () => resolve(Array.from(input.files ?? [], wrapFile));
+      input.oncancel = () => resolve([]);
+      input.click();
+    }),
+};
+
+/** Downloads a file in place of the share sheet. */
+export class BrowserSystem extends FakeSystem {
+  constructor(private readonly fileStore: FileStore) {
+    super();
+  }
+
+  override async shareFile(path: string, mimeType: string): Promise<void> {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(
+      new Blob([await this.fileStore.readBytes(path)], { type: mimeType }),
+    );
+    link.download = path.slice(path.lastIndexOf('/') + 1);
+    link.click();
+  }
+}
