@@ -80,15 +80,22 @@ export interface BlankMapStyle {
   layers: BackgroundLayerSpecification[];
 }
 
-/** A map that fills its parent. Features use it through BaseMap. */
-export interface MapViewProps {
+/** What a map draws, and how it reports loading it. */
+export interface MapContent {
   /** A style's URL, or a style that needs no network. */
   mapStyle: string | BlankMapStyle;
+  /** Lowest first. */
+  sources?: MapSource[];
+  onStyleLoad?: () => void;
+  /** The view requests failed tiles again by itself, but not a failed style. */
+  onLoadError?: (resource: 'style' | 'tiles') => void;
+}
+
+/** A map that fills its parent. Features use it through BaseMap. */
+export interface MapViewProps extends MapContent {
   accessibilityLabel: string;
   /** Applied only when its value changes. While undefined, the map stays where the pilot put it. */
   camera?: MapCamera;
-  /** Lowest first. */
-  sources?: MapSource[];
   markers?: MapMarker[];
   /** When false, touches go to the parent view. The default is true. */
   isInteractive?: boolean;
@@ -97,9 +104,6 @@ export interface MapViewProps {
   onGestureStart?: () => void;
   /** Called for the first view and after each movement. */
   onRegionChange?: (region: MapRegion) => void;
-  onStyleLoad?: () => void;
-  /** The view requests failed tiles again by itself, but not a failed style. */
-  onLoadError?: (resource: 'style' | 'tiles') => void;
 }
 
 export const CAMERA_PADDING_PT = 36;

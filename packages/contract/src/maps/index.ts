@@ -8,8 +8,6 @@ const MAX_TILE_ZOOM = 22;
 
 /** The lowest layer of every map style. */
 export const MAP_BACKGROUND_LAYER_ID = 'background';
-/** The style's elevation source, present when the server has a terrain archive. */
-export const MAP_TERRAIN_SOURCE_ID = 'terrain';
 
 const mapThemeSchema = z.enum(['light', 'dark']);
 export type MapTheme = z.infer<typeof mapThemeSchema>;

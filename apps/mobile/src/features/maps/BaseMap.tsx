@@ -53,7 +53,7 @@ export function BaseMap(props: BaseMapProps): ReactNode {
         sources={[...gridSources, ...sources]}
         onRegionChange={handleRegionChange}
       />
-      <MapFooter isDegraded={isDegraded} />
+      <MapFooter notice={isDegraded ? 'Map unavailable: saved areas only' : undefined} />
       {children}
     </View>
   );

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, PRESSED_OPACITY, RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 /** A column of MapButtons in the top right corner of a BaseMap. */
 export function MapControls({ children }: { children: ReactNode }): ReactNode {
@@ -23,18 +24,17 @@ export function MapButton({ label, icon: Icon, isSelected, onPress }: MapButtonP
   const color = isSelected ? 'onFill' : 'text';
   const backgroundColor = isSelected ? colors.accent : colors.surface;
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
+      style={[styles.button, { backgroundColor }]}
     >
       <Icon size={18} color={colors[color]} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   button: {
-    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.s,
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.s,
     boxShadow: '0 1px 4px #10202f40',
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../RuntimeContext';
 import { Text } from '../../ui/Text';
-import { LIGHT_THEME, MIN_TOUCH_SIZE, PRESSED_OPACITY, SPACING } from '../../ui/theme';
+import { LIGHT_THEME, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { fetchAttributions } from './mapInfo';
 
 const OFFLINE_ATTRIBUTION = '© OpenStreetMap contributors. Go online to see the other sources.';
 
-/** The attribution and the notice about missing tiles, over the bottom edge of a map. */
-export function MapFooter({ isDegraded }: { isDegraded: boolean }): ReactNode {
+/** The attribution and a notice about missing tiles, over the bottom edge of a map. */
+export function MapFooter({ notice }: { notice?: string }): ReactNode {
   const services = useServices();
 
   async function showAttributions(): Promise<void> {
@@ -23,21 +24,20 @@ export function MapFooter({ isDegraded }: { isDegraded: boolean }): ReactNode {
 
   return (
     <View style={styles.footer}>
-      {isDegraded && (
+      {notice !== undefined && (
         <Text variant="captionBold" maxFontSizeMultiplier={1.3} style={styles.notice}>
-          Map unavailable: saved areas only
+          {notice}
         </Text>
       )}
-      <Pressable
-        role="button"
+      <Touchable
         aria-label="Map data sources"
         onPress={() => void showAttributions()}
-        style={({ pressed }) => [styles.button, pressed && { opacity: PRESSED_OPACITY }]}
+        style={styles.button}
       >
         <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.attribution}>
           © OpenStreetMap
         </Text>
-      </Pressable>
+      </Touchable>
     </View>
   );
 }
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     color: LIGHT_THEME.colors.warning,
     backgroundColor: LIGHT_THEME.colors.warningSoft,
   },
-  button: { minHeight: MIN_TOUCH_SIZE, marginLeft: 'auto', justifyContent: 'flex-end' },
+  button: { marginLeft: 'auto', justifyContent: 'flex-end' },
   attribution: {
     paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.xs,

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useIsOnline } from '../../api/useIsOnline';
 import { useServices } from '../../RuntimeContext';
-import type { MapViewProps } from '../../services/mapView';
+import type { MapContent } from '../../services/mapView';
 import { createBlankStyle } from './grid';
 import { fetchAttributions } from './mapInfo';
 
@@ -13,7 +13,7 @@ const RETRY_INTERVAL_MS = 20_000;
 
 type FailedResource = 'style' | 'tiles';
 
-interface MapStyleState extends Pick<MapViewProps, 'mapStyle' | 'onStyleLoad' | 'onLoadError'> {
+interface MapStyleState extends Omit<MapContent, 'sources'> {
   /** True if tiles may be missing. Cached and downloaded ones are still drawn. */
   isDegraded: boolean;
 }
@@ -40,13 +40,13 @@ function useServerProbe(isEnabled: boolean, onReachable: () => void): void {
 }
 
 /** Selects the server's style, or a blank one while that cannot be loaded. */
-export function useMapStyle(theme: MapTheme): MapStyleState {
+export function useMapStyle(theme: MapTheme, { isViewReady = true } = {}): MapStyleState {
   const { serverUrl } = useServices();
   const isOnline = useIsOnline();
   const [failedResource, setFailedResource] = useState<FailedResource>();
   const [loadedStyleUrl, setLoadedStyleUrl] = useState<string>();
   const styleUrl = failedResource === 'style' ? undefined : getMapStyleUrl(serverUrl, theme);
-  const isLoading = styleUrl !== undefined && styleUrl !== loadedStyleUrl;
+  const isLoading = isViewReady && styleUrl !== undefined && styleUrl !== loadedStyleUrl;
 
   const onStyleLoad = useCallback(() => setLoadedStyleUrl(styleUrl), [styleUrl]);
   const onLoadError = useCallback((resource: FailedResource) => {

@@ -1,8 +1,4 @@
-import {
-  MAP_BACKGROUND_LAYER_ID,
-  MAP_TERRAIN_SOURCE_ID,
-  type MapTheme,
-} from '@flight-logger/contract';
+import { MAP_BACKGROUND_LAYER_ID, type MapTheme } from '@flight-logger/contract';
 import { DARK, layers as createBasemapLayers, LIGHT, type Flavor } from '@protomaps/basemaps';
 
 import type { MapData } from './mapData';
@@ -11,6 +7,7 @@ import type { TileArchive } from './tileArchive';
 type StyleLayer = ReturnType<typeof createBasemapLayers>[number];
 
 const BASEMAP_SOURCE_ID = 'basemap';
+const TERRAIN_SOURCE_ID = 'terrain';
 
 const FLAVORS: Record<MapTheme, Flavor> = {
   light: { ...LIGHT, earth: '#e9ebdf', water: '#a6cfea', city_label: '#2b3743' },
@@ -43,7 +40,7 @@ function createLayers({ basemap, terrain }: MapData, theme: MapTheme): StyleLaye
   return layers.toSpliced(waterIndex === -1 ? layers.length : waterIndex, 0, {
     id: 'hillshade',
     type: 'hillshade',
-    source: MAP_TERRAIN_SOURCE_ID,
+    source: TERRAIN_SOURCE_ID,
     paint: {
       'hillshade-exaggeration': 0.45,
       'hillshade-shadow-color': HILLSHADE_COLORS[theme].shadow,
@@ -75,7 +72,7 @@ export async function createMapStyle(
         type: 'vector',
         ...(await describeTiles(basemap, `${mapsUrl}/basemap`)),
       },
-      [MAP_TERRAIN_SOURCE_ID]: terrain && {
+      [TERRAIN_SOURCE_ID]: terrain && {
         type: 'raster-dem',
         encoding: 'terrarium',
         tileSize: 512,

@@ -1,7 +1,6 @@
-import { MAP_BACKGROUND_LAYER_ID } from '@flight-logger/contract';
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 
-import type { MapSource } from '../../apps/mobile/src/services/mapView';
+import type { MapSource } from '../../../services/mapView';
 
 function addSource(map: MapLibreMap, { id, data, cluster, hasShortLines }: MapSource): void {
   map.addSource(id, {
@@ -17,7 +16,7 @@ function addSource(map: MapLibreMap, { id, data, cluster, hasShortLines }: MapSo
 }
 
 function addLayers(map: MapLibreMap, sources: MapSource[]): void {
-  const lowestTileLayerId = map.getLayersOrder().find((id) => id !== MAP_BACKGROUND_LAYER_ID);
+  const [, lowestTileLayerId] = map.getLayersOrder();
   for (const source of sources) {
     const beforeId = source.isBelowTiles ? lowestTileLayerId : undefined;
     source.layers.forEach((layer) => map.addLayer({ ...layer, source: source.id }, beforeId));

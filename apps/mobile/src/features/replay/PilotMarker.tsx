@@ -1,0 +1,40 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ReplayFlight } from '../../services/terrainView';
+import { Text } from '../../ui/Text';
+
+const SIZE_PT = 22;
+
+/** A dot in the flight's colour, with the pilot's initial if hasLabel is set. */
+export const PilotMarker = memo(function PilotMarker({
+  flight,
+  hasLabel,
+}: {
+  flight: ReplayFlight;
+  hasLabel: boolean;
+}): ReactNode {
+  const [initial] = flight.pilotName;
+  return (
+    <View aria-hidden style={[styles.marker, { backgroundColor: flight.color }]}>
+      {hasLabel && (
+        <Text variant="captionBold" allowFontScaling={false} style={styles.label}>
+          {initial}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  marker: {
+    width: SIZE_PT,
+    height: SIZE_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZE_PT / 2,
+    borderWidth: 2,
+    borderColor: '#ffffff',
+  },
+  label: { fontSize: 11, color: '#ffffff' },
+});

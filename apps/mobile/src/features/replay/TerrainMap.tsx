@@ -1,0 +1,86 @@
+import Mountain from 'lucide-react-native/icons/mountain';
+import { useEffect, useMemo, useReducer, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../RuntimeContext';
+import type { Playback, ReplayFlight, TerrainViewHandle } from '../../services/terrainView';
+import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { Column } from '../../ui/Stack';
+import { useTheme } from '../../ui/theme';
+import { getBounds } from '../maps/geometry';
+import { createGridSource, getGrid } from '../maps/grid';
+import { MapFooter } from '../maps/MapFooter';
+import { useMapStyle } from '../maps/useMapStyle';
+import { getReplayTimeMs } from './playback';
+import { getPositions } from './replayFlight';
+
+const SKY_COLORS = { light: '#b9d8f3', dark: '#101c2b' };
+
+interface TerrainMapProps {
+  /** Sent to the view only when the array's identity changes, so memoize it. */
+  flights: ReplayFlight[];
+  /** Without it, no pilot is drawn. */
+  playback?: Playback;
+  isFollowing?: boolean;
+}
+
+/** Flights at their altitude over the terrain, or over a grid where that cannot be loaded. */
+export function TerrainMap({ flights, playback, isFollowing = false }: TerrainMapProps): ReactNode {
+  const { TerrainView, clock } = useServices();
+  const theme = useTheme().isDark ? 'dark' : 'light';
+  const viewRef = useRef<TerrainViewHandle>(null);
+  const [startCount, countStart] = useReducer((count: number) => count + 1, 0);
+  const [hasRendererError, setHasRendererError] = useState(false);
+  const { isDegraded, ...styleProps } = useMapStyle(theme, { isViewReady: startCount > 0 });
+  const mainTrack = flights[0].track;
+  const bounds = useMemo(() => getBounds(getPositions(mainTrack)), [mainTrack]);
+
+  useEffect(() => {
+    if (startCount > 0) {
+      viewRef.current?.setFlights(flights);
+    }
+  }, [startCount, flights]);
+
+  useEffect(() => {
+    if (startCount > 0 && playback) {
+      const timeMs = getReplayTimeMs(playback, clock.getTimeMs());
+      viewRef.current?.setPlayback({ ...playback, timeMs, wallClockMs: Date.now() });
+    }
+  }, [startCount, playback, clock]);
+
+  if (hasRendererError) {
+    return (
+      <Column isFlexible style={styles.centered}>
+        <EmptyState
+          icon={Mountain}
+          title="3D is not available"
+          message="This phone could not start 3D graphics. Use the 2D map instead."
+        />
+      </Column>
+    );
+  }
+  return (
+    <Column gap="none" isFlexible aria-label="3D view of the flight">
+      {startCount === 0 && (
+        <Column style={[StyleSheet.absoluteFill, styles.centered]}>
+          <LoadingState />
+        </Column>
+      )}
+      <TerrainView
+        {...styleProps}
+        ref={viewRef}
+        bounds={bounds}
+        sources={isDegraded ? [createGridSource(getGrid(bounds), theme)] : []}
+        skyColor={SKY_COLORS[theme]}
+        isFollowing={isFollowing}
+        onReady={countStart}
+        onRendererError={() => setHasRendererError(true)}
+      />
+      <MapFooter notice={isDegraded ? 'Terrain unavailable' : undefined} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+});
