@@ -109,6 +109,32 @@ CREATE TABLE "friendships" (
 	"is_addressee_retrieve" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"turnpoints" jsonb NOT NULL,
+	"race" jsonb,
+	"optimised_distance_m" integer NOT NULL,
+	"date" date,
+	"published" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"plan_id" uuid,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"turnpoints" jsonb NOT NULL,
+	"race" jsonb,
+	"optimised_distance_m" integer NOT NULL,
+	"start_lat" double precision NOT NULL,
+	"start_lon" double precision NOT NULL,
+	"published_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "shared_routes_planId_unique" UNIQUE("plan_id")
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"display_name" text NOT NULL,
@@ -197,6 +223,8 @@ ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_pilot_id_profiles_id
 ALTER TABLE "trail_points" ADD CONSTRAINT "trail_points_pilot_id_live_positions_pilot_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."live_positions"("pilot_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_profiles_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_profiles_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_routes" ADD CONSTRAINT "shared_routes_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_id_accounts_id_fk" FOREIGN KEY ("id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settings" ADD CONSTRAINT "settings_id_profiles_id_fk" FOREIGN KEY ("id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -217,6 +245,8 @@ CREATE INDEX "follow_links_pilot_id_index" ON "follow_links" USING btree ("pilot
 CREATE UNIQUE INDEX "friendships_requester_id_addressee_id_index" ON "friendships" USING btree ("requester_id","addressee_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair_index" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id)) WHERE status <> 'blocked';--> statement-breakpoint
+CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "shared_routes_published_at_index" ON "shared_routes" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "landing_reports_pilot_id_reported_at_index" ON "landing_reports" USING btree ("pilot_id","reported_at");--> statement-breakpoint
 CREATE INDEX "sos_events_pilot_id_index" ON "sos_events" USING btree ("pilot_id");--> statement-breakpoint
 CREATE INDEX "sync_records_pilot_id_revision_index" ON "sync_records" USING btree ("pilot_id","revision");
