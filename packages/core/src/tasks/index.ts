@@ -1,7 +1,7 @@
 export { getCourseTurnpoints } from './course';
 export { isFaiTriangleTask } from './faiTriangle';
 export { getGoalLine } from './goalLine';
-export { optimiseTask, type OptimisedRoute } from './optimiseTask';
+export { getTaskDistanceM, optimiseTask, type OptimisedRoute } from './optimiseTask';
 export type { NavigationFix, ReachedTurnpoint } from './reachedTurnpoints';
 export * from './task';
 export {

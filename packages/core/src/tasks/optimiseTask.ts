@@ -49,3 +49,8 @@ export function optimiseTask(task: Task): OptimisedRoute {
   const [origin, ...cylinders] = getCourseCylinders(task);
   return optimiseRoute(getEarthModel(task), origin, cylinders);
 }
+
+/** Returns the optimised distance in whole metres, as a plan stores it. */
+export function getTaskDistanceM(task: Task): number {
+  return Math.round(optimiseTask(task).distanceM);
+}
