@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { App } from '../../apps/mobile/src/App';
+import TerrainPage from '../../apps/mobile/src/features/replay/dom/TerrainPage';
 import { createAppRuntime, type AppRuntime } from '../../apps/mobile/src/runtime';
 import type { Services } from '../../apps/mobile/src/services';
 import type { KeyValueStore } from '../../apps/mobile/src/services/keyValueStore';
@@ -48,6 +49,7 @@ export function createPreviewApp(): ReactNode {
     ChartView: BrowserChartView,
     DateTimePicker: BrowserDateTimePicker,
     MapView: BrowserMapView,
+    TerrainView: TerrainPage,
   };
   const runtime = createAppRuntime(services);
   window.preview = { fakes, runtime };

@@ -7,6 +7,7 @@ import type { Services, ViewServices } from '../../apps/mobile/src/services';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
 import { FakeDialogHost, FakeDialogs } from '../../dev/fakes/FakeDialogs';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
+import { FakeTerrainView } from '../../dev/fakes/FakeTerrainView';
 import { TestPhone } from './phone';
 import { createPilot, type TestPilot } from './pilots';
 import { startServerProcess, type ServerProcess } from './serverProcess';
@@ -54,6 +55,7 @@ export function renderApp(phone: TestPhone, views: Partial<ViewServices> = {}): 
     ChartView: () => null,
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
+    TerrainView: FakeTerrainView,
     ...views,
   };
   render(

@@ -10,6 +10,7 @@ import { createKeyValueStore, secureStore } from './keyValueStores';
 import { NativeChartView } from './NativeChartView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
+import { NativeTerrainView } from './NativeTerrainView';
 import { createNetwork } from './network';
 import { dialogs, system } from './system';
 
@@ -34,5 +35,6 @@ export function createDeviceServices(): Services {
     ChartView: (props) => createElement(NativeChartView, props),
     DateTimePicker: NativeDateTimePicker,
     MapView: NativeMapView,
+    TerrainView: NativeTerrainView,
   };
 }

@@ -6,7 +6,10 @@ import {
 
 import { accountScreens } from '../features/accounts/screens';
 import { flightScreens } from '../features/flights/screens';
+import { exportScreens } from '../features/export/screens';
+import { importScreens } from '../features/import/screens';
 import { profileScreens } from '../features/profile/screens';
+import { replayScreens } from '../features/replay/screens';
 import { syncScreens } from '../features/sync/screens';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Tabs } from './Tabs';
@@ -30,7 +33,10 @@ const SignedInStack = createNativeStackNavigator({
     // An expired session is renewed here, without leaving the pilot's data or a recording.
     ...accountScreens,
     ...flightScreens,
+    ...exportScreens,
+    ...importScreens,
     ...profileScreens,
+    ...replayScreens,
     ...syncScreens,
   },
 });

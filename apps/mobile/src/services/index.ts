@@ -6,6 +6,7 @@ import type { ExternalFiles } from './externalFiles';
 import type { Bytes, FileStore } from './fileStore';
 import type { KeyValueStore, SecureStore } from './keyValueStore';
 import type { MapViewProps } from './mapView';
+import type { TerrainViewProps } from './terrainView';
 import type { Network } from './network';
 import type { Dialogs, System } from './system';
 import type { ChartViewProps, DateTimePickerProps } from './views';
@@ -31,6 +32,7 @@ export interface ViewServices {
   ChartView: ComponentType<ChartViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
+  TerrainView: ComponentType<TerrainViewProps>;
 }
 
 export type Services = RuntimeServices & ViewServices;

@@ -7,6 +7,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { StatGrid } from '../../ui/StatGrid';
 import { useFormat } from '../profile/useFormat';
+import { FlightMapHeader } from '../replay/FlightMapHeader';
 import { getFlightTitle } from './FlightRow';
 import { useFlight } from './queries';
 
@@ -19,6 +20,7 @@ export function FlightDetailScreen({ route }: StaticScreenProps<{ flightId: stri
   return (
     <Screen>
       <ScreenHeader title={getFlightTitle(flight)} />
+      {flight.source !== 'manual' && <FlightMapHeader flight={flight} />}
       <Card>
         <StatGrid
           stats={[

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../RuntimeContext';
 import { Screen, TabScreen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
+import { ImportButton } from '../import/ImportButton';
 import { SyncNotice } from '../sync/SyncNotice';
 import { LastFlights } from './LastFlights';
 import { ProfilePrompt } from './ProfilePrompt';
@@ -13,7 +14,9 @@ export function HomeScreen(): ReactNode {
     <TabScreen title="Home">
       <Screen onRefresh={() => account.sync.task.run()}>
         <SyncNotice />
-        <Row></Row>
+        <Row>
+          <ImportButton />
+        </Row>
         <ProfilePrompt />
         <LastFlights />
       </Screen>
