@@ -41,7 +41,7 @@ export function getMinClosingM(query: ClosingQuery): number {
   return Math.max(0, query.closing.distanceM - query.toleranceM);
 }
 
-export function measureClosing(start: Fix, end: Fix): TriangleClosing {
+function measureClosing(start: Fix, end: Fix): TriangleClosing {
   return { startIndex: start.index, endIndex: end.index, distanceM: getLegM(start, end) };
 }
 
@@ -53,7 +53,10 @@ export class ClosingFinder {
   private maxVisitCount = 0;
   private readonly recentQueries: ClosingQuery[] = [];
 
-  constructor(private readonly root: FixRange) {}
+  constructor(
+    private readonly root: FixRange,
+    private readonly maxVisitsPerQuery = MAX_VISITS_PER_QUERY,
+  ) {}
 
   /** Returns a completed query with these limits, or a wider one whose pair lies within them. */
   findClosing(maxStartIndex: number, minEndIndex: number, toleranceM: number): ClosingQuery {
@@ -76,7 +79,7 @@ export class ClosingFinder {
 
     // Half the tolerance lets the result serve the next, finer queries too.
     const query = { maxStartIndex, minEndIndex, toleranceM: toleranceM / 2, closing };
-    this.maxVisitCount = this.visitCount + MAX_VISITS_PER_QUERY;
+    this.maxVisitCount = this.visitCount + this.maxVisitsPerQuery;
     this.visitPair(query, this.root, this.root, 0);
     this.recentQueries.push(query);
     if (this.recentQueries.length > CACHE_SIZE) {
@@ -85,11 +88,15 @@ export class ClosingFinder {
     return query;
   }
 
+  /** Returns a lower bound of the closings that query admits between start and end. */
+  private boundPairM(query: ClosingQuery, start: FixRange, end: FixRange): number {
+    const isOutside = start.start.index > query.maxStartIndex || end.end.index < query.minEndIndex;
+    return isOutside ? Infinity : getArcM(start.getGapM(end));
+  }
+
   private visitPair(query: ClosingQuery, start: FixRange, end: FixRange, gapM: number): void {
     const { distanceM } = query.closing;
-    const isOutside = start.start.index > query.maxStartIndex || end.end.index < query.minEndIndex;
-    const canBeCloser = getArcM(gapM) < distanceM - query.toleranceM;
-    if (isOutside || !canBeCloser || distanceM <= NEGLIGIBLE_CLOSING_M) {
+    if (gapM >= distanceM - query.toleranceM || distanceM <= NEGLIGIBLE_CLOSING_M) {
       return;
     }
     if (this.visitCount >= this.maxVisitCount) {
@@ -98,14 +105,15 @@ export class ClosingFinder {
     }
     this.visitCount++;
 
+    if (getLegM(start.start, end.end) < distanceM) {
+      query.closing = measureClosing(start.start, end.end);
+    }
     if (start.radiusM > end.radiusM) {
       const children = start.getChildren();
       this.visitNearerFirst(query, children[0], end, children[1], end);
     } else if (end.radiusM > 0) {
       const children = end.getChildren();
       this.visitNearerFirst(query, start, children[1], start, children[0]);
-    } else {
-      query.closing = measureClosing(start.start, end.end);
     }
   }
 
@@ -116,8 +124,8 @@ export class ClosingFinder {
     otherStart: FixRange,
     otherEnd: FixRange,
   ): void {
-    const gapM = start.getGapM(end);
-    const otherGapM = otherStart.getGapM(otherEnd);
+    const gapM = this.boundPairM(query, start, end);
+    const otherGapM = this.boundPairM(query, otherStart, otherEnd);
     if (gapM <= otherGapM) {
       this.visitPair(query, start, end, gapM);
       this.visitPair(query, otherStart, otherEnd, otherGapM);

@@ -1,15 +1,14 @@
 import type { Positions } from './positions';
 
-interface Deviation {
+/** How far the fixes of a range are from its axis, the segment that joins its end fixes. */
+export interface Deviation {
+  /** The greatest distance of a fix from the nearest point of the axis. */
   deviationM: number;
-  farthestIndex: number;
+  /** The same, but no fix is matched to a point behind an earlier match, so turning back counts. */
+  orderedDeviationM: number;
 }
 
-/**
- * Returns how far every stride-th fix between startIndex and endIndex deviates from the axis, the
- * segment that joins those two fixes. Each fix is matched to the nearest point of the axis that
- * is not behind the previous match, so flying backwards counts as deviation too.
- */
+/** Measures every stride-th fix between startIndex and endIndex. */
 export function measureDeviation(
   positions: Positions,
   startIndex: number,
@@ -22,28 +21,27 @@ export function measureDeviation(
   const axisX = positions[3 * endIndex] - startX;
   const axisY = positions[3 * endIndex + 1] - startY;
   const axisZ = positions[3 * endIndex + 2] - startZ;
-  const axisSquared = axisX * axisX + axisY * axisY + axisZ * axisZ;
-  const inverseAxisSquared = axisSquared > 0 ? 1 / axisSquared : 0;
+  const axisM = Math.sqrt(axisX * axisX + axisY * axisY + axisZ * axisZ);
+  const inverseAxis = axisM > 0 ? 1 / axisM : 0;
 
-  let axisFraction = 0;
+  let orderedM = 0;
   let maxSquared = 0;
-  let farthestIndex = (startIndex + endIndex) >> 1;
+  let maxOrderedSquared = 0;
   for (let index = startIndex + stride; index < endIndex; index += stride) {
     const x = positions[3 * index] - startX;
     const y = positions[3 * index + 1] - startY;
     const z = positions[3 * index + 2] - startZ;
-    const nearestFraction = (x * axisX + y * axisY + z * axisZ) * inverseAxisSquared;
-    if (nearestFraction > axisFraction) {
-      axisFraction = nearestFraction < 1 ? nearestFraction : 1;
-    }
-    const offsetX = x - axisFraction * axisX;
-    const offsetY = y - axisFraction * axisY;
-    const offsetZ = z - axisFraction * axisZ;
-    const squared = offsetX * offsetX + offsetY * offsetY + offsetZ * offsetZ;
-    if (squared > maxSquared) {
-      maxSquared = squared;
-      farthestIndex = index;
-    }
+    const alongM = (x * axisX + y * axisY + z * axisZ) * inverseAxis;
+    const acrossSquared = x * x + y * y + z * z - alongM * alongM;
+
+    // Comparisons, because each call of Math.min or Math.max is costly without a JIT compiler.
+    let nearestM = alongM > 0 ? alongM : 0;
+    nearestM = nearestM < axisM ? nearestM : axisM;
+    orderedM = nearestM > orderedM ? nearestM : orderedM;
+    const squared = acrossSquared + (alongM - nearestM) * (alongM - nearestM);
+    const orderedSquared = acrossSquared + (alongM - orderedM) * (alongM - orderedM);
+    maxSquared = squared > maxSquared ? squared : maxSquared;
+    maxOrderedSquared = orderedSquared > maxOrderedSquared ? orderedSquared : maxOrderedSquared;
   }
-  return { deviationM: Math.sqrt(maxSquared), farthestIndex };
+  return { deviationM: Math.sqrt(maxSquared), orderedDeviationM: Math.sqrt(maxOrderedSquared) };
 }

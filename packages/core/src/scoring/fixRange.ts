@@ -1,4 +1,4 @@
-import { measureDeviation } from './deviation';
+import { measureDeviation, type Deviation } from './deviation';
 import { getChordM, getFix, type Fix, type Positions } from './positions';
 
 /**
@@ -6,32 +6,35 @@ import { getChordM, getFix, type Fix, type Positions } from './positions';
  * deviationM of the axis, which is the segment from start to end, and within radiusM of its centre.
  */
 export class FixRange {
+  readonly deviationM: number;
+  readonly orderedDeviationM: number;
   readonly radiusM: number;
 
   constructor(
     readonly positions: Positions,
     readonly start: Fix,
     readonly end: Fix,
-    readonly deviationM: number,
-    private readonly splitIndex: number,
+    deviation: Deviation,
     private children?: [FixRange, FixRange],
   ) {
-    this.radiusM = getChordM(start, end) / 2 + deviationM;
+    this.deviationM = deviation.deviationM;
+    this.orderedDeviationM = deviation.orderedDeviationM;
+    this.radiusM = getChordM(start, end) / 2 + deviation.deviationM;
   }
 
   static scanFixes(positions: Positions, start: Fix, end: Fix): FixRange {
-    const { deviationM, farthestIndex } = measureDeviation(positions, start.index, end.index);
-    return new FixRange(positions, start, end, deviationM, farthestIndex);
+    return new FixRange(positions, start, end, measureDeviation(positions, start.index, end.index));
   }
 
   /**
-   * Splits at the fix that deviates most, which both children contain. A range of two fixes splits
-   * into single fixes. Requires radiusM > 0.
+   * Splits at the middle fix, which both children contain. A range of two fixes splits into
+   * single fixes. Requires radiusM > 0.
    */
   getChildren(): [FixRange, FixRange] {
     if (!this.children) {
       const { positions, start, end } = this;
-      const joint = end.index - start.index > 1 ? getFix(positions, this.splitIndex) : undefined;
+      const middleIndex = (start.index + end.index) >> 1;
+      const joint = middleIndex > start.index ? getFix(positions, middleIndex) : undefined;
       this.children = [
         FixRange.scanFixes(positions, start, joint ?? start),
         FixRange.scanFixes(positions, joint ?? end, end),

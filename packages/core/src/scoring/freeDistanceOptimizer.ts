@@ -19,7 +19,7 @@ function getMaxDeviationM(stages: FixRange[][]): number {
   let maxDeviationM = 0;
   for (const ranges of stages) {
     for (const range of ranges) {
-      maxDeviationM = Math.max(maxDeviationM, range.deviationM);
+      maxDeviationM = Math.max(maxDeviationM, range.orderedDeviationM);
     }
   }
   return maxDeviationM;
@@ -28,7 +28,7 @@ function getMaxDeviationM(stages: FixRange[][]): number {
 function splitRanges(ranges: FixRange[], thresholdM: number): FixRange[] {
   const nextRanges: FixRange[] = [];
   for (const range of ranges) {
-    if (range.deviationM > thresholdM) {
+    if (range.orderedDeviationM > thresholdM) {
       nextRanges.push(...range.getChildren());
     } else {
       nextRanges.push(range);
@@ -50,6 +50,8 @@ export class FreeDistanceOptimizer {
   private bestRoute: Fix[] = [];
   private bestDistanceM = 0;
 
+  constructor(private readonly toleranceM = SEARCH_TOLERANCE_M) {}
+
   getBest(): FreeDistance {
     return {
       distanceM: this.bestDistanceM,
@@ -67,13 +69,13 @@ export class FreeDistanceOptimizer {
       const thresholdM = maxDeviationM * SPLIT_DEVIATION_RATIO;
       stages = prunedStages.map((ranges) => splitRanges(ranges, thresholdM));
       // The deviation shrinks by a similar factor in each round.
-      yield 1 - Math.log1p(maxDeviationM) / Math.log1p(root.deviationM + SEARCH_TOLERANCE_M);
+      yield 1 - Math.log1p(maxDeviationM) / Math.log1p(root.orderedDeviationM + this.toleranceM);
     }
 
     for (let count = 0; this.hasReachedWorkLimit && count < MAX_IMPROVEMENT_COUNT; count++) {
       const previousDistanceM = this.bestDistanceM;
       this.considerRoute(yield* improveRoute(root, this.bestRoute));
-      if (this.bestDistanceM < previousDistanceM + SEARCH_TOLERANCE_M) {
+      if (this.bestDistanceM < previousDistanceM + this.toleranceM) {
         return;
       }
     }
@@ -82,7 +84,7 @@ export class FreeDistanceOptimizer {
   private *pruneStages(stages: FixRange[][]): Steps<FixRange[][]> {
     const routeBounds = new RouteBounds(stages);
     this.considerRoute(yield* routeBounds.findBestRoute());
-    const viable = yield* routeBounds.findViableRanges(this.bestDistanceM + SEARCH_TOLERANCE_M);
+    const viable = yield* routeBounds.findViableRanges(this.bestDistanceM + this.toleranceM);
     this.hasReachedWorkLimit ||= viable.some((bounds) => bounds.length > MAX_RANGES_PER_STAGE);
     const kept = this.hasReachedWorkLimit ? viable.map(selectHighestBounds) : viable;
     return kept.map((bounds) => bounds.map((bound) => bound.range));

@@ -5,12 +5,14 @@ import type { FixRange } from './fixRange';
 import type { Fix } from './positions';
 import { buildRangeTree } from './rangeTree';
 import { getScore } from './rules';
-import type { Steps } from './stepwiseSearch';
+import { limitSteps, type Steps } from './stepwiseSearch';
 import { TriangleOptimizer } from './triangleOptimizer';
 
 const PERIMETER_TOLERANCE_M = 0.5;
 // Each of three corners adds its offset from the hull to two sides.
 const HULL_PERIMETER_ERROR_M = 6 * HULL_TOLERANCE_M;
+// Each edge of the hull can cost a scan of the whole track.
+const MAX_HULL_STEP_COUNT = 12_000;
 const MAX_WORK = 20_000;
 
 interface LargestTriangle {
@@ -21,13 +23,14 @@ interface LargestTriangle {
 
 /**
  * Finds the triangle with the longest perimeter, whatever its shape and closing. Its corners are on
- * the convex hull, where a ridge or a lap appears once however often it was flown.
+ * the convex hull, where a ridge or a lap appears once however often it was flown. Returns
+ * undefined if there is no hull, or at a work limit.
  */
 export function* findLargestTriangle(
   points: readonly LatLon[],
   trackRoot: FixRange,
 ): Steps<LargestTriangle | undefined> {
-  const ring = yield* findConvexHull(trackRoot);
+  const ring = yield* limitSteps(findConvexHull(trackRoot), MAX_HULL_STEP_COUNT);
   if (!ring) {
     return undefined;
   }

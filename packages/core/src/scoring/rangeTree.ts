@@ -6,8 +6,6 @@ import type { Steps } from './stepwiseSearch';
 
 // Only ranges up to this size are scanned fix by fix, which bounds the cost of any one split.
 const BLOCK_FIX_COUNT = 256;
-// Keeps the tree's depth logarithmic.
-const MIN_CHILD_SHARE = 1 / 8;
 
 /** Returns the range that spans consecutive blocks, bounded from their end fixes and deviations. */
 function joinBlocks(blocks: FixRange[]): FixRange {
@@ -17,15 +15,19 @@ function joinBlocks(blocks: FixRange[]): FixRange {
   const { positions, start } = blocks[0];
   const { end } = blocks[blocks.length - 1];
   const joints = measureDeviation(positions, start.index, end.index, BLOCK_FIX_COUNT);
-  const blockDeviationM = blocks.reduce((maxM, block) => Math.max(maxM, block.deviationM), 0);
+  const deviation = { ...joints };
+  for (const block of blocks) {
+    deviation.deviationM = Math.max(deviation.deviationM, joints.deviationM + block.deviationM);
+    deviation.orderedDeviationM = Math.max(
+      deviation.orderedDeviationM,
+      joints.orderedDeviationM + block.orderedDeviationM,
+    );
+  }
 
-  const minCount = Math.ceil(blocks.length * MIN_CHILD_SHARE);
-  const farthestCount = Math.round((joints.farthestIndex - start.index) / BLOCK_FIX_COUNT);
-  const leftCount = Math.min(Math.max(farthestCount, minCount), blocks.length - minCount);
+  const leftCount = blocks.length >> 1;
   const left = joinBlocks(blocks.slice(0, leftCount));
   const right = joinBlocks(blocks.slice(leftCount));
-  const deviationM = joints.deviationM + blockDeviationM;
-  return new FixRange(positions, start, end, deviationM, left.end.index, [left, right]);
+  return new FixRange(positions, start, end, deviation, [left, right]);
 }
 
 /** Projects one block of points per step and returns the root range. Requires at least 1 point. */

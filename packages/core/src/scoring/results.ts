@@ -19,19 +19,25 @@ export interface TriangleClosing {
   distanceM: number;
 }
 
-export interface XcScore {
+export interface RouteScore {
   routeType: RouteType;
   /** For a triangle, the perimeter minus the closing distance. */
   distanceM: number;
   /** Contest points, unrounded. */
   score: number;
+}
+
+export interface XcScore extends RouteScore {
   /** The three corners of a triangle, or the five indices of FreeDistance for a free flight. */
   turnpointIndices: number[];
   /** Present for triangles only. */
   closing?: TriangleClosing;
 }
 
-export function scoreFreeFlight(freeDistance: FreeDistance, rules: ScoringRules): XcScore {
-  const score = getScore(freeDistance.distanceM, rules.freeFlightPointsPerKm);
-  return { routeType: 'free_flight', score, ...freeDistance };
+export function scoreFreeFlight(distanceM: number, rules: ScoringRules): RouteScore {
+  return {
+    routeType: 'free_flight',
+    distanceM,
+    score: getScore(distanceM, rules.freeFlightPointsPerKm),
+  };
 }

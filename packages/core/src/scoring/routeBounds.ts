@@ -7,7 +7,7 @@ const LEGS_PER_STEP = 1000;
 /** An end fix of one or two candidate ranges of a stage. */
 interface Vertex {
   fix: Fix;
-  /** The greater deviation of those ranges, by which it lengthens each adjacent leg. */
+  /** The greater ordered deviation of those ranges, by which it lengthens each adjacent leg. */
   deviationM: number;
   /** Upper bounds of the route before and after this vertex, without its own deviation. */
   beforeM: number;
@@ -42,8 +42,8 @@ function createStage(ranges: FixRange[], adjacentLegCount: number): Stage {
   const vertices: Vertex[] = [];
   const edges = ranges.map((range) => ({
     range,
-    start: addVertex(vertices, range.start, range.deviationM),
-    end: addVertex(vertices, range.end, range.deviationM),
+    start: addVertex(vertices, range.start, range.orderedDeviationM),
+    end: addVertex(vertices, range.end, range.orderedDeviationM),
   }));
   return { adjacentLegCount, vertices, edges };
 }
@@ -134,7 +134,7 @@ export class RouteBounds {
       const bounds: RangeBound[] = [];
       for (const { range, start, end } of stage.edges) {
         const endFixDistanceM = Math.max(start.beforeM + start.afterM, end.beforeM + end.afterM);
-        const maxDistanceM = endFixDistanceM + stage.adjacentLegCount * range.deviationM;
+        const maxDistanceM = endFixDistanceM + stage.adjacentLegCount * range.orderedDeviationM;
         if (maxDistanceM > minDistanceM) {
           bounds.push({ range, maxDistanceM });
         }

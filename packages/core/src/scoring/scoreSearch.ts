@@ -34,7 +34,9 @@ export class ScoreSearch extends StepwiseSearch {
 
   /** Returns the best route found so far. */
   getScore(): XcScore {
-    return this.triangleOptimizer?.best ?? scoreFreeFlight(this.getFreeDistance(), this.rules);
+    const { distanceM, turnpointIndices } = this.getFreeDistance();
+    const freeFlight = { ...scoreFreeFlight(distanceM, this.rules), turnpointIndices };
+    return this.triangleOptimizer?.best ?? freeFlight;
   }
 
   /** Returns the longest free route found so far; once done, the result of findFreeDistance. */

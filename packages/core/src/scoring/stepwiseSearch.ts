@@ -15,6 +15,21 @@ export function* scaleProgress<Result>(
   return step.value;
 }
 
+/** Runs steps, but gives up and returns undefined after maxCount of them. */
+export function* limitSteps<Result>(
+  steps: Steps<Result>,
+  maxCount: number,
+): Steps<Result | undefined> {
+  for (let count = 0; count < maxCount; count++) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    yield count / maxCount;
+  }
+  return undefined;
+}
+
 /** A search that its caller runs in short steps, so that it never blocks the JavaScript thread. */
 export abstract class StepwiseSearch {
   /** An estimate from 0 to 1 that never decreases. */

@@ -1,10 +1,10 @@
 import type { FixRange } from './fixRange';
 import { getArcM, getChordM, getLegM, type Fix } from './positions';
-import type { TriangleClosing, XcScore } from './results';
+import type { RouteScore } from './results';
 import { getScore, type TriangleRule } from './rules';
 
 /** Upper bounds over a set of triangles; exact values for a single triangle. */
-interface TriangleShape {
+export interface TriangleShape {
   perimeterM: number;
   shortestSideM: number;
   shortestSideRatio: number;
@@ -106,26 +106,18 @@ export function boundScore(
 }
 
 /** Scores one triangle under its best rule. Returns undefined unless it scores over minScore. */
-export function scoreTriangle(
+export function scoreShape(
   rules: readonly TriangleRule[],
-  corners: Fix[],
-  closing: TriangleClosing,
+  shape: TriangleShape,
+  closingM: number,
   minScore: number,
-): XcScore | undefined {
-  const shape = measureShape(corners);
-  const score = boundScore(rules, shape, closing.distanceM);
-  if (score <= minScore) {
-    return undefined;
+): RouteScore | undefined {
+  let best: RouteScore | undefined;
+  for (let index = 0; index < rules.length; index++) {
+    const score = boundRuleScore(rules[index], shape, closingM);
+    if (score > (best?.score ?? minScore)) {
+      best = { routeType: rules[index].routeType, distanceM: shape.perimeterM - closingM, score };
+    }
   }
-  const [{ routeType }] = rules.filter(
-    (rule) => boundRuleScore(rule, shape, closing.distanceM) === score,
-  );
-  const turnpointIndices = corners.map((corner) => corner.index);
-  return {
-    routeType,
-    distanceM: shape.perimeterM - closing.distanceM,
-    score,
-    turnpointIndices,
-    closing,
-  };
+  return best;
 }

@@ -11,16 +11,11 @@ import type { Fix } from './positions';
 import type { TriangleClosing, XcScore } from './results';
 import type { TriangleRule } from './rules';
 import type { Steps } from './stepwiseSearch';
-import { boundScore, scoreTriangle, ShapeBounder } from './triangleBounds';
+import { boundScore, measureShape, scoreShape, ShapeBounder } from './triangleBounds';
 
 // Work is counted in splits. A split costs about as much as this many visits of a closing query.
 const VISITS_PER_SPLIT = 10;
 const WORK_PER_STEP = 10;
-// Best-first order reaches single triangles late, so after this many candidates the search follows
-// one down to the end. That yields a good result early, and if the work limit ends the search.
-const DESCENT_INTERVAL = 64;
-// Deviation loosens every bound, but a range's length only those of the closing and the FAI shape.
-const DEVIATION_WEIGHT = 1;
 // Large ranges have loose bounds anyway, so an exact closing would be wasted on them.
 const CLOSING_TOLERANCE_PER_RADIUS = 0.25;
 
@@ -42,8 +37,9 @@ interface Candidate {
   maxScore: number;
 }
 
+/** Deviation counts twice: it loosens every bound, and length only those of closing and shape. */
 function getSplitPriority(range: FixRange): number {
-  return range.radiusM + DEVIATION_WEIGHT * range.deviationM;
+  return range.radiusM + range.deviationM;
 }
 
 /** Finds the triangle that scores most, by best-first branch and bound over triples of ranges. */
@@ -51,6 +47,7 @@ export class TriangleOptimizer {
   best: XcScore | undefined;
   private bestScore: number;
   private maxPerimeterM = Infinity;
+  private maxScore = Infinity;
   private splitCount = 0;
   private readonly shapeBounder = new ShapeBounder();
   private readonly queue = new FlatQueue<Candidate>();
@@ -66,47 +63,38 @@ export class TriangleOptimizer {
 
   /** True once no triangle can beat the result by more than scoreTolerance. */
   get isOptimal(): boolean {
-    const largestShape = {
-      perimeterM: this.maxPerimeterM,
-      shortestSideM: Infinity,
-      shortestSideRatio: 1,
-    };
-    const maxQueuedScore = this.queue.peek()?.maxScore ?? 0;
-    return (
-      !this.canImprove(maxQueuedScore) ||
-      !this.canImprove(boundScore(this.options.rules, largestShape, 0))
-    );
+    return !this.canImprove(Math.min(this.queue.peek()?.maxScore ?? 0, this.maxScore));
   }
 
   /** Searches until the result is optimal or the total work reaches maxWork. Can be resumed. */
   *searchUntil(maxWork: number): Steps {
-    let popCount = 0;
+    let stepEndWork = this.getWork() + WORK_PER_STEP;
     while (!this.isOptimal && this.getWork() < maxWork) {
-      const stepEndWork = this.getWork() + WORK_PER_STEP;
-      while (this.queue.length > 0 && this.getWork() < stepEndWork) {
-        let child = this.splitCandidate(this.queue.pop());
-        if (++popCount % DESCENT_INTERVAL === 0) {
-          for (; child; child = this.splitCandidate(child)) {
-            yield this.getWork() / maxWork;
-          }
+      // Following the better child until it is pruned finds good triangles early.
+      let candidate = this.queue.pop();
+      while (candidate) {
+        candidate = this.splitCandidate(candidate);
+        if (this.getWork() >= stepEndWork) {
+          stepEndWork = this.getWork() + WORK_PER_STEP;
+          yield Math.min(1, this.getWork() / maxWork);
         }
-        this.enqueueCandidate(child);
       }
-      yield Math.min(1, this.getWork() / maxWork);
     }
   }
 
   /** Tightens every bound, given that no triangle of the track exceeds maxPerimeterM. */
   limitPerimeter(maxPerimeterM: number): void {
+    const shape = { perimeterM: maxPerimeterM, shortestSideM: Infinity, shortestSideRatio: 1 };
     this.maxPerimeterM = maxPerimeterM;
+    this.maxScore = boundScore(this.options.rules, shape, 0);
   }
 
   /** Makes the triangle the result if it is the best so far. */
   considerTriangle(corners: Fix[], closing: TriangleClosing): void {
     const { rules } = this.options;
-    const triangle = scoreTriangle(rules, corners, closing, this.bestScore);
+    const triangle = scoreShape(rules, measureShape(corners), closing.distanceM, this.bestScore);
     if (triangle) {
-      this.best = triangle;
+      this.best = { ...triangle, turnpointIndices: corners.map((fix) => fix.index), closing };
       this.bestScore = triangle.score;
     }
   }
@@ -126,10 +114,7 @@ export class TriangleOptimizer {
   }
 
   /** Splits the loosest range of parent. Returns the better child, and enqueues the other. */
-  private splitCandidate(parent: Candidate | undefined): Candidate | undefined {
-    if (!parent || !this.canImprove(parent.maxScore)) {
-      return undefined;
-    }
+  private splitCandidate(parent: Candidate): Candidate | undefined {
     this.splitCount++;
     const { a, b, c } = parent;
     // The query's pair of fixes is a valid closing for these corners.
