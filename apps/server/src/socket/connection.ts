@@ -23,7 +23,7 @@ const INTERNAL_ERROR_CLOSE_CODE = 1011;
 export class Connection {
   claims?: TokenClaims;
   private subscriber?: Subscriber;
-  private expiryTimer: NodeJS.Timeout;
+  private expiryTimer: ReturnType<typeof setTimeout>;
   private isPongPending = false;
   private queue: Promise<void> = Promise.resolve();
   private queuedMessageCount = 0;

@@ -8,11 +8,11 @@ export interface Subscriber {
 }
 
 /** One viewer's permission to receive a channel. */
-export interface ChannelGrant {
+export interface ChannelGrant<Data = unknown> {
   /** Sent at once, unless it is what the subscriber received last. */
   currentData?: unknown;
-  /** Properties that replace those of each broadcast's data, for this viewer. */
-  dataOverrides?: object;
+  /** Returns this viewer's form of a broadcast's data, or undefined to skip the broadcast. */
+  mapData?(data: Data): Data | undefined;
 }
 
 export function encodeMessage(message: ServerMessage): string {
@@ -96,8 +96,10 @@ export class Subscription {
   }
 
   private sendBroadcast(data: unknown, text: string): void {
-    const overrides = this.grant?.dataOverrides;
-    this.sendText(overrides ? this.encodeData(Object.assign({}, data, overrides)) : text);
+    const viewerData = this.grant?.mapData ? this.grant.mapData(data) : data;
+    if (viewerData !== undefined) {
+      this.sendText(viewerData === data ? text : this.encodeData(viewerData));
+    }
   }
 
   private encodeData(data: unknown): string {

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import { livePositionSchema, trailSchema } from '../live';
 import { defineRoute } from '../route';
-import { landingReportSchema } from '../safety';
 import {
   createTextSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
+  latLonSchema,
   MAX_NAME_LENGTH,
 } from '../scalars';
 
@@ -24,12 +23,20 @@ const followLinkSchema = z.object({
 });
 export type FollowLink = z.infer<typeof followLinkSchema>;
 
-/** While sharing is off, only displayName is set. */
+/** Ready to display: the server formats it in the pilot's units, and ages it by its own clock. */
 const followViewSchema = z.object({
   displayName: z.string(),
-  position: livePositionSchema.nullable(),
-  trail: trailSchema,
-  landingStatus: landingReportSchema.shape.status.nullable(),
+  /** Null while sharing is off, or when there is no fix from the last 24 h. */
+  position: latLonSchema
+    .extend({
+      statusText: z.string(),
+      ageText: z.string(),
+      altitudeText: z.string(),
+      speedText: z.string(),
+      isStale: z.boolean(),
+    })
+    .nullable(),
+  trail: z.array(latLonSchema),
 });
 export type FollowView = z.infer<typeof followViewSchema>;
 
@@ -80,7 +87,7 @@ export const followLinkRoutes = {
   getFollowPageAsset: defineRoute({
     method: 'get',
     path: '/follow-assets/:fileName',
-    summary: 'Get the script or the style sheet of the follow page',
+    summary: 'Get a script or a style sheet of the follow page',
     access: 'public',
     params: z.object({ fileName: z.string() }),
     responseContentType: '*/*',

@@ -1,4 +1,4 @@
-import { getLiveChannel, getLiveRefreshChannel } from '@flight-logger/contract';
+import { getLiveChannel, getLiveRefreshChannel, livePositionSchema } from '@flight-logger/contract';
 import { z } from 'zod';
 
 import type { Database } from '../../db/database';
@@ -10,8 +10,7 @@ const MAX_ITEM_COUNT_PER_EVENT = 30;
 
 export const positionsAcceptedEvent = {
   name: 'positions_accepted',
-  // The process that accepted a position has validated it, and the others only forward it.
-  payloadSchema: z.array(z.object({ pilotId: z.string(), position: z.unknown() })),
+  payloadSchema: z.array(z.object({ pilotId: z.string(), position: livePositionSchema })),
 };
 
 /** The ids of the pilots whose audience may have changed. */

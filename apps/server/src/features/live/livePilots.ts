@@ -1,4 +1,4 @@
-import type { LiveMessage, LivePilot, LivePosition } from '@flight-logger/contract';
+import type { LivePilot, LivePosition } from '@flight-logger/contract';
 import { and, desc, eq, gt, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import {
@@ -8,7 +8,6 @@ import {
   isRetrieveMember,
 } from '../../access/live';
 import type { Database } from '../../db/database';
-import type { ChannelGrant } from '../../socket/subscription';
 import { profiles } from '../profile/tables';
 import { selectActiveSos, selectAlert, selectLandingReport } from '../safety/subqueries';
 import { sosEvents } from '../safety/tables';
@@ -102,19 +101,4 @@ export async function findPilotSnapshot(
 ): Promise<PilotSnapshot | undefined> {
   const [pilot] = await listSnapshots(database, viewerId, eq(profiles.id, pilotId), nowMs);
   return pilot;
-}
-
-export function createLiveGrant({ position, sos }: PilotSnapshot): ChannelGrant {
-  if (!sos) {
-    return { currentData: position ?? undefined };
-  }
-  const currentData: LiveMessage = position ?? {
-    t: sos.pressedAt,
-    lat: null,
-    lon: null,
-    altM: null,
-    speedKmh: null,
-    state: 'sos',
-  };
-  return { currentData, dataOverrides: { state: 'sos' } };
 }
