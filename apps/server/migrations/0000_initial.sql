@@ -29,6 +29,23 @@ CREATE TABLE "deletion_requests" (
 	"status" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "equipment" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"purchased_at" date,
+	"retired" boolean NOT NULL,
+	"prior_hours" double precision NOT NULL,
+	"prior_flight_count" integer NOT NULL,
+	"repack_due_at" date,
+	"repack_interval_months" integer,
+	"wing_class" text,
+	"trim_speed_kmh" double precision,
+	"sink_rate_mps" double precision
+);
+--> statement-breakpoint
 CREATE TABLE "flights" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"pilot_id" uuid NOT NULL,
@@ -217,6 +234,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_pilot_id_accounts_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_links" ADD CONSTRAINT "follow_links_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -237,6 +255,7 @@ ALTER TABLE "sos_views" ADD CONSTRAINT "sos_views_viewer_id_profiles_id_fk" FORE
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "equipment_owner_id_index" ON "equipment" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "flights_pilot_id_start_at_index" ON "flights" USING btree ("pilot_id","start_at");--> statement-breakpoint
 CREATE INDEX "flights_site_id_start_at_index" ON "flights" USING btree ("site_id","start_at");--> statement-breakpoint
 CREATE INDEX "flights_start_at_index" ON "flights" USING btree ("start_at");--> statement-breakpoint
