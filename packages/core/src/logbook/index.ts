@@ -1,2 +1,12 @@
+export * from './achievements';
+export type { Badge, BadgeMetric } from './badgeDefinitions';
+export * from './badges';
+export * from './countedFlights';
+export * from './filterFlights';
 export * from './flightSummary';
+export * from './flightTimeline';
 export * from './flightTimes';
+export * from './gliderName';
+export * from './logbookFlight';
+export { getPersonalBests, type BestCategory, type PersonalBest } from './personalBests';
+export * from './totals';

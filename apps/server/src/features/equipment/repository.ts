@@ -1,0 +1,33 @@
+import {
+  entityTypes,
+  MAX_EQUIPMENT_COUNT,
+  type Equipment,
+  type EquipmentFields,
+} from '@flight-logger/contract';
+import { eq, inArray } from 'drizzle-orm';
+
+import { HttpError } from '../../http/errors';
+import type { CollectionRepository } from '../sync/repository';
+import { equipment } from './tables';
+
+export const equipmentRepository: CollectionRepository<Equipment, EquipmentFields> = {
+  entityType: entityTypes.equipment,
+
+  findByIds: (database, ids) => database.select().from(equipment).where(inArray(equipment.id, ids)),
+
+  async insert(transaction, { id, pilotId }, fields) {
+    const itemCount = await transaction.$count(equipment, eq(equipment.ownerId, pilotId));
+    if (itemCount >= MAX_EQUIPMENT_COUNT) {
+      throw new HttpError('limit_exceeded', `At most ${MAX_EQUIPMENT_COUNT} equipment items`);
+    }
+    await transaction.insert(equipment).values({ ...fields, id, ownerId: pilotId });
+  },
+
+  async update(transaction, { id }, changes) {
+    await transaction.update(equipment).set(changes).where(eq(equipment.id, id));
+  },
+
+  async delete(transaction, { id }) {
+    await transaction.delete(equipment).where(eq(equipment.id, id));
+  },
+};
