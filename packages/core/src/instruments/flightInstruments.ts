@@ -1,4 +1,4 @@
-import type { TrackPoint } from '../track';
+import type { LatLon } from '../geo';
 import { Altimeter, type AltimeterReading } from './altimeter';
 import type { VarioSentence } from './bluetooth/varioSentence';
 import { CirclingDetector } from './circlingDetector';
@@ -31,10 +31,12 @@ export class FlightInstruments {
   private readonly glideRatioEstimator = new GlideRatioEstimator();
   private readonly thermalAssistant = new ThermalAssistant();
 
-  /** Takes a fix that has passed the accuracy and jump filters. fix.baroAltM is not used. */
-  addFix(fix: TrackPoint): void {
-    const { timeMs, lat, lon } = fix;
-    this.altimeter.addSample('gps', { timeMs, altitudeM: fix.gpsAltM });
+  /** Takes a fix that has passed the accuracy and jump filters. A 2D fix has no gpsAltM. */
+  addFix(fix: LatLon & { timeMs: number; gpsAltM?: number }): void {
+    const { timeMs, lat, lon, gpsAltM } = fix;
+    if (gpsAltM !== undefined) {
+      this.altimeter.addSample('gps', { timeMs, altitudeM: gpsAltM });
+    }
     const velocity = this.velocityEstimator.addFix(fix);
     if (!velocity) {
       return;

@@ -3,9 +3,9 @@ import {
   MEAN_EARTH_RADIUS_M,
   normalizeBearingDeg,
   RADIANS_PER_DEGREE,
+  type LatLon,
 } from '../geo';
 import { SECOND_MS } from '../time';
-import type { TrackPoint } from '../track';
 import { KMH_PER_MPS } from '../units';
 import { isSampleStale, MAX_SAMPLE_GAP_MS } from './sampleAge';
 
@@ -32,7 +32,9 @@ export function getVectorBearingDeg(east: number, north: number): number {
   return normalizeBearingDeg(Math.atan2(east, north) / RADIANS_PER_DEGREE);
 }
 
-function getGroundVelocity(from: TrackPoint, to: TrackPoint): GroundVelocity {
+type TimedPosition = LatLon & { timeMs: number };
+
+function getGroundVelocity(from: TimedPosition, to: TimedPosition): GroundVelocity {
   const intervalMs = to.timeMs - from.timeMs;
   const mpsPerDegree = (METRES_PER_DEGREE * SECOND_MS) / intervalMs;
   const eastDeg = getAngleDifferenceDeg(from.lon, to.lon) * Math.cos(to.lat * RADIANS_PER_DEGREE);
@@ -45,11 +47,11 @@ function getGroundVelocity(from: TrackPoint, to: TrackPoint): GroundVelocity {
 }
 
 export class GroundVelocityEstimator {
-  private previousFix: TrackPoint | undefined;
+  private previousFix: TimedPosition | undefined;
   private velocity: GroundVelocity | undefined;
 
   /** Returns the new velocity, or undefined if the previous fix is too recent or too old. */
-  addFix(fix: TrackPoint): GroundVelocity | undefined {
+  addFix(fix: TimedPosition): GroundVelocity | undefined {
     const { previousFix } = this;
     const isContinuous =
       previousFix !== undefined && Math.abs(fix.timeMs - previousFix.timeMs) <= MAX_SAMPLE_GAP_MS;

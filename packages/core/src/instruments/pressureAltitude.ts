@@ -9,3 +9,9 @@ export function getPressureAltitudeM(pressurePa: number): number {
   const temperatureRatio = (pressurePa / SEA_LEVEL_PRESSURE_PA) ** PRESSURE_EXPONENT;
   return (SEA_LEVEL_TEMPERATURE_K / LAPSE_RATE_K_PER_M) * (1 - temperatureRatio);
 }
+
+/** The inverse of getPressureAltitudeM. */
+export function getStandardPressurePa(pressureAltitudeM: number): number {
+  const temperatureRatio = 1 - (LAPSE_RATE_K_PER_M * pressureAltitudeM) / SEA_LEVEL_TEMPERATURE_K;
+  return SEA_LEVEL_PRESSURE_PA * temperatureRatio ** (1 / PRESSURE_EXPONENT);
+}

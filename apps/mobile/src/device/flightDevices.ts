@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@flight-logger/core';
+import { getBatteryLevelAsync, isBatteryOptimizationEnabledAsync } from 'expo-battery';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Barometer as ExpoBarometer } from 'expo-sensors';
+
+import type { Barometer, Battery, KeepAwake } from '../services/flightDevices';
+
+// Android sends the first sample after this interval, which gives about 10 Hz. iOS ignores it.
+const MIN_SAMPLE_INTERVAL_MS = 75;
+const PA_PER_HPA = 100;
+const KEEP_AWAKE_TAG = 'flight-computer';
+
+export const barometer: Barometer = {
+  subscribe(listener) {
+    ExpoBarometer.setUpdateInterval(MIN_SAMPLE_INTERVAL_MS);
+    const subscription = ExpoBarometer.addListener(({ timestamp, pressure }) =>
+      listener({ sensorTimeMs: timestamp * SECOND_MS, pressurePa: pressure * PA_PER_HPA }),
+    );
+    return () => subscription.remove();
+  },
+};
+
+export const battery: Battery = {
+  async getLevel() {
+    const level = await getBatteryLevelAsync();
+    return level < 0 ? undefined : level;
+  },
+  isOptimisationEnabled: () => isBatteryOptimizationEnabledAsync(),
+  async openOptimisationSettings() {
+    await startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS);
+  },
+};
+
+export const keepAwake: KeepAwake = {
+  setEnabled: (isEnabled) =>
+    isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+};

@@ -1,0 +1,21 @@
+import type { KeyValueStore } from '../../services/keyValueStore';
+import { createPersistentStore, type PersistentStore } from '../../storage/storedValue';
+
+/** The flight computer's options. They belong to the phone and do not sync. */
+interface FlightPreferences {
+  isSoundOn: boolean;
+  isSinkAlarmOn: boolean;
+  page: 'map' | 'digits';
+  mapZoom: number;
+}
+
+export type PreferenceStore = PersistentStore<FlightPreferences>;
+
+export function createPreferenceStore(storage: KeyValueStore): PreferenceStore {
+  return createPersistentStore<FlightPreferences>(storage, 'flightPreferences', {
+    isSoundOn: false,
+    isSinkAlarmOn: false,
+    page: 'map',
+    mapZoom: 13,
+  });
+}

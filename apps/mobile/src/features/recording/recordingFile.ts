@@ -1,0 +1,90 @@
+import {
+  DAY_MS,
+  formatIgcFix,
+  formatIgcHeader,
+  HOUR_MS,
+  MIN_FIX_COUNT,
+  parseIgc,
+  type TrackPoint,
+} from '@flight-logger/core';
+
+import type { FileStore } from '../../services/fileStore';
+
+const LINE_BREAK = '\r\n';
+const FIX_LINE_LENGTH = formatIgcFix({ timeMs: 0, lat: 0, lon: 0, gpsAltM: 0 }).length;
+// Bounds the cost of a failed write, however long the disk has been full.
+const MAX_LINES_PER_WRITE = 100;
+
+/** Returns the non-empty lines, each with a line break. */
+function splitLines(text: string): string[] {
+  return (text.match(/.+/g) ?? []).map((line) => line + LINE_BREAK);
+}
+
+function isFixLine(line: string): boolean {
+  return line.startsWith('B');
+}
+
+/** Fixes carry no date, and readers infer midnight only across a short gap. */
+function needsDateHeader(previousMs: number, timeMs: number): boolean {
+  const isNewDay = Math.floor(timeMs / DAY_MS) !== Math.floor(previousMs / DAY_MS);
+  return isNewDay && timeMs - previousMs > HOUR_MS;
+}
+
+/** The IGC file of a recording. It is only ever appended to, so no crash can damage earlier fixes. */
+export class RecordingFile {
+  private readonly pendingLines: string[] = [];
+  private isCreated: boolean;
+  private mayEndMidLine = true;
+
+  constructor(
+    private readonly fileStore: FileStore,
+    readonly path: string,
+  ) {
+    this.isCreated = fileStore.hasFile(path);
+  }
+
+  /** Throws if the write fails. The fix then stays in memory and is written with the next one. */
+  appendFix(point: TrackPoint, previousMs = point.timeMs): void {
+    if (!this.isCreated && this.pendingLines.length === 0) {
+      this.pendingLines.push(...splitLines(formatIgcHeader({ startMs: point.timeMs })));
+    } else if (needsDateHeader(previousMs, point.timeMs)) {
+      const headerLines = splitLines(formatIgcHeader({ startMs: point.timeMs }));
+      this.pendingLines.push(...headerLines.filter((line) => line.startsWith('HFDTE')));
+    }
+    this.pendingLines.push(formatIgcFix(point));
+    while (this.pendingLines.length > 0) {
+      this.writeText(this.pendingLines.slice(0, MAX_LINES_PER_WRITE).join(''));
+      this.pendingLines.splice(0, MAX_LINES_PER_WRITE);
+    }
+  }
+
+  /**
+   * Returns every fix so far, without the partial and repeated lines of interrupted writes. points
+   * is unfiltered, and empty if there are too few fixes for an IGC file.
+   */
+  async readContent(): Promise<{ text: string; points: TrackPoint[] }> {
+    const bytes = this.isCreated ? await this.fileStore.readBytes(this.path) : new Uint8Array();
+    const uniqueLines = new Set([
+      ...splitLines(new TextDecoder().decode(bytes)),
+      ...this.pendingLines,
+    ]);
+    const lines = [...uniqueLines].filter(
+      (line) => !isFixLine(line) || line.length === FIX_LINE_LENGTH,
+    );
+    const text = lines.join('');
+    const hasEnoughFixes = lines.filter(isFixLine).length >= MIN_FIX_COUNT;
+    return { text, points: hasEnoughFixes ? parseIgc(text).points : [] };
+  }
+
+  private writeText(text: string): void {
+    if (this.isCreated) {
+      const bytes = new TextEncoder().encode(this.mayEndMidLine ? LINE_BREAK + text : text);
+      this.mayEndMidLine = true;
+      this.fileStore.appendBytes(this.path, bytes);
+    } else {
+      this.fileStore.writeBytes(this.path, new TextEncoder().encode(text));
+      this.isCreated = true;
+    }
+    this.mayEndMidLine = false;
+  }
+}

@@ -1,0 +1,65 @@
+import type { VarioTone } from '@flight-logger/core';
+
+import type {
+  Barometer,
+  Battery,
+  KeepAwake,
+  PressureSample,
+  VarioAudio,
+} from '../../apps/mobile/src/services/flightDevices';
+
+export class FakeBarometer implements Barometer {
+  private readonly listeners = new Set<(sample: PressureSample) => void>();
+
+  subscribe(listener: (sample: PressureSample) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emitSample(sample: PressureSample): void {
+    this.listeners.forEach((listener) => listener(sample));
+  }
+}
+
+export class FakeBattery implements Battery {
+  level = 0.71;
+  isOptimised = false;
+
+  async getLevel(): Promise<number> {
+    return this.level;
+  }
+
+  async isOptimisationEnabled(): Promise<boolean> {
+    return this.isOptimised;
+  }
+
+  /** Acts as a pilot who turns the optimisation off there. */
+  async openOptimisationSettings(): Promise<void> {
+    this.isOptimised = false;
+  }
+}
+
+export class FakeVarioAudio implements VarioAudio {
+  tone?: VarioTone;
+  chimeCount = 0;
+
+  setTone(tone: VarioTone | undefined): void {
+    this.tone = tone;
+  }
+
+  playChime(): void {
+    this.chimeCount++;
+  }
+
+  async releaseOutput(): Promise<void> {
+    this.tone = undefined;
+  }
+}
+
+export class FakeKeepAwake implements KeepAwake {
+  isEnabled = false;
+
+  async setEnabled(isEnabled: boolean): Promise<void> {
+    this.isEnabled = isEnabled;
+  }
+}
