@@ -93,6 +93,15 @@ CREATE TABLE "follow_links" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "forecasts" (
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"is_fetching" boolean NOT NULL,
+	"forecast" jsonb,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "forecasts_lat_lon_pk" PRIMARY KEY("lat","lon")
+);
+--> statement-breakpoint
 CREATE TABLE "live_positions" (
 	"pilot_id" uuid PRIMARY KEY NOT NULL,
 	"t" timestamp with time zone NOT NULL,
@@ -209,6 +218,38 @@ CREATE TABLE "sos_views" (
 	CONSTRAINT "sos_views_sos_id_viewer_id_pk" PRIMARY KEY("sos_id","viewer_id")
 );
 --> statement-breakpoint
+CREATE TABLE "site_clusters" (
+	"level" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"site_count" integer NOT NULL,
+	"lat_sum" double precision NOT NULL,
+	"lon_sum" double precision NOT NULL,
+	CONSTRAINT "site_clusters_level_x_y_pk" PRIMARY KEY("level","x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "site_confirmations" (
+	"site_id" uuid NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	CONSTRAINT "site_confirmations_site_id_pilot_id_pk" PRIMARY KEY("site_id","pilot_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"search_words" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(string_to_array(search_name, ' '))) STORED,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"alt_m" integer,
+	"wind_dirs" text[] NOT NULL,
+	"notes" text NOT NULL,
+	"attribution" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"confirmations" integer DEFAULT 0 NOT NULL,
+	"created_by" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "sync_records" (
 	"pilot_id" uuid NOT NULL,
 	"entity_type" text NOT NULL,
@@ -252,6 +293,9 @@ ALTER TABLE "lift_offers" ADD CONSTRAINT "lift_offers_driver_id_profiles_id_fk" 
 ALTER TABLE "sos_events" ADD CONSTRAINT "sos_events_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_views" ADD CONSTRAINT "sos_views_sos_id_sos_events_id_fk" FOREIGN KEY ("sos_id") REFERENCES "public"."sos_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_views" ADD CONSTRAINT "sos_views_viewer_id_profiles_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_confirmations" ADD CONSTRAINT "site_confirmations_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_confirmations" ADD CONSTRAINT "site_confirmations_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
@@ -268,4 +312,9 @@ CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");--> stat
 CREATE INDEX "shared_routes_published_at_index" ON "shared_routes" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "landing_reports_pilot_id_reported_at_index" ON "landing_reports" USING btree ("pilot_id","reported_at");--> statement-breakpoint
 CREATE INDEX "sos_events_pilot_id_index" ON "sos_events" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "site_confirmations_pilot_id_index" ON "site_confirmations" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "sites_position_index" ON "sites" USING gist (point(lon, lat));--> statement-breakpoint
+CREATE INDEX "sites_search_words_index" ON "sites" USING gin ("search_words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "sites_search_name_id_index" ON "sites" USING btree ("search_name","id");--> statement-breakpoint
+CREATE INDEX "sites_created_by_index" ON "sites" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "sync_records_pilot_id_revision_index" ON "sync_records" USING btree ("pilot_id","revision");
