@@ -43,6 +43,8 @@ export const XCONTEST_RULES: ScoringRules = {
   ],
 };
 
+const KM_PER_M = 0.001;
+
 export function getScore(distanceM: number, pointsPerKm: number): number {
-  return (distanceM / 1000) * pointsPerKm;
+  return distanceM * KM_PER_M * pointsPerKm;
 }

@@ -37,11 +37,6 @@ interface Candidate {
   maxScore: number;
 }
 
-/** Deviation counts twice: it loosens every bound, and length only those of closing and shape. */
-function getSplitPriority(range: FixRange): number {
-  return range.radiusM + range.deviationM;
-}
-
 /** Finds the triangle that scores most, by best-first branch and bound over triples of ranges. */
 export class TriangleOptimizer {
   best: XcScore | undefined;
@@ -113,7 +108,7 @@ export class TriangleOptimizer {
     }
   }
 
-  /** Splits the loosest range of parent. Returns the better child, and enqueues the other. */
+  /** Splits the largest range of parent. Returns the better child, and enqueues the other. */
   private splitCandidate(parent: Candidate): Candidate | undefined {
     this.splitCount++;
     const { a, b, c } = parent;
@@ -122,18 +117,18 @@ export class TriangleOptimizer {
       this.considerTriangle([a.end, b.start, c.start], parent.closingQuery.closing);
     }
 
-    const maxPriority = Math.max(getSplitPriority(a), getSplitPriority(b), getSplitPriority(c));
-    if (maxPriority === 0) {
+    const maxRadiusM = Math.max(a.radiusM, b.radiusM, c.radiusM);
+    if (maxRadiusM === 0) {
       return undefined;
     }
-    if (getSplitPriority(a) === maxPriority) {
+    if (a.radiusM === maxRadiusM) {
       const halves = a.getChildren();
       return this.selectChild(
         this.createChild(parent, halves[0], b, c),
         this.createChild(parent, halves[1], b, c),
       );
     }
-    if (getSplitPriority(c) === maxPriority) {
+    if (c.radiusM === maxRadiusM) {
       const halves = c.getChildren();
       return this.selectChild(
         this.createChild(parent, a, b, halves[0]),
