@@ -1,0 +1,27 @@
+import { getTakeoffPosition, type LatLon } from '@flight-logger/core';
+import { useMemo } from 'react';
+
+import { useAccount } from '../../RuntimeContext';
+import { useSingleton } from '../../sync/hooks';
+import { useOwnFlights } from '../flights/queries';
+import { useSite } from './queries';
+
+export interface SearchOrigin {
+  position: LatLon;
+  /** Completes "Nearest to". */
+  label: string;
+}
+
+/** Returns the phone's position, or else the home site, or else the pilot's last takeoff. */
+export function useSearchOrigin(): SearchOrigin | undefined {
+  const { homeSiteId } = useSingleton(useAccount().data.profile);
+  const homeSite = useSite(homeSiteId).site;
+  const lastFlight = useOwnFlights().find(getTakeoffPosition);
+  return useMemo(() => {
+    if (homeSite) {
+      return { position: { lat: homeSite.lat, lon: homeSite.lon }, label: homeSite.name };
+    }
+    const position = lastFlight && getTakeoffPosition(lastFlight);
+    return position && { position, label: 'your last takeoff' };
+  }, [homeSite, lastFlight]);
+}

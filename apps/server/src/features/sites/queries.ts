@@ -1,0 +1,132 @@
+import {
+  MAX_AREA_SITE_COUNT,
+  SITE_PAGE_SIZE,
+  type Site,
+  type SiteDetail,
+  type SiteFilter,
+} from '@flight-logger/contract';
+import {
+  getCircleBounds,
+  getGreatCircleDistanceM,
+  getSearchWords,
+  selectTakeoffSite,
+  sortByDistance,
+  TAKEOFF_SITE_RADIUS_M,
+  type LatLon,
+  type SiteBounds,
+} from '@flight-logger/core';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import { canViewFlight } from '../../access/flights';
+import type { Database } from '../../db/database';
+import { createNotFoundError } from '../../http/errors';
+import { flights } from '../flights/tables';
+import { getHaversine, getPlanarDistance, isInBounds } from './spatial';
+import { siteConfirmations, sites } from './tables';
+
+const ROUNDING_MARGIN_M = 1;
+
+interface SiteQuery {
+  condition: SQL | undefined;
+  order?: SQL;
+  limit: number;
+}
+
+function findSites(database: Database, viewerId: string, query: SiteQuery): Promise<Site[]> {
+  const isOwn = sql<boolean>`${sites.createdBy} is not distinct from ${viewerId}`;
+  return database
+    .select({ ...getTableColumns(sites), isOwn })
+    .from(sites)
+    .where(query.condition)
+    .orderBy(...(query.order ? [query.order] : []))
+    .limit(query.limit);
+}
+
+/** The rule of the core's filterSitesByName. A search word holds no tsquery operator. */
+function matchesSearch(searchText: string): SQL | undefined {
+  const prefixes = getSearchWords(searchText).map((word) => `'${word}':*`);
+  return prefixes.length > 0
+    ? sql`${sites.searchWords} @@ ${prefixes.join(' & ')}::tsquery`
+    : undefined;
+}
+
+/** The index's planar order is wrong away from the equator, but its results bound the search. */
+async function findNearestSites(
+  database: Database,
+  viewerId: string,
+  origin: LatLon,
+  { condition, limit }: SiteQuery,
+): Promise<Site[]> {
+  const order = getPlanarDistance(origin);
+  const candidates = await findSites(database, viewerId, { condition, order, limit });
+  if (candidates.length < limit) {
+    const sortedById = candidates.toSorted((first, second) => (first.id < second.id ? -1 : 1));
+    return sortByDistance(sortedById, origin);
+  }
+  const radiusM = Math.max(...candidates.map((site) => getGreatCircleDistanceM(origin, site)));
+  return findSites(database, viewerId, {
+    condition: and(condition, isInBounds(getCircleBounds(origin, radiusM + ROUNDING_MARGIN_M))),
+    order: sql`${getHaversine(origin)}, ${sites.id}`,
+    limit,
+  });
+}
+
+export async function listSites(
+  database: Database,
+  viewerId: string,
+  { search = '', lat, lon, offset = 0 }: SiteFilter,
+): Promise<Site[]> {
+  const query = { condition: matchesSearch(search), limit: offset + SITE_PAGE_SIZE };
+  const nameOrder = sql`${sites.searchName}, ${sites.id}`;
+  const matches =
+    lat === undefined || lon === undefined
+      ? await findSites(database, viewerId, { ...query, order: nameOrder })
+      : await findNearestSites(database, viewerId, { lat, lon }, query);
+  return matches.slice(offset);
+}
+
+export function listSitesInBounds(
+  database: Database,
+  viewerId: string,
+  bounds: SiteBounds,
+): Promise<Site[]> {
+  return findSites(database, viewerId, {
+    condition: isInBounds(bounds),
+    limit: MAX_AREA_SITE_COUNT,
+  });
+}
+
+export async function findTakeoffSite(
+  database: Database,
+  pilotId: string,
+  takeoff: LatLon,
+): Promise<Site | undefined> {
+  const bounds = getCircleBounds(takeoff, TAKEOFF_SITE_RADIUS_M);
+  return selectTakeoffSite(await listSitesInBounds(database, pilotId, bounds), takeoff);
+}
+
+export async function getSite(database: Database, viewerId: string, id: string): Promise<Site> {
+  const [site] = await findSites(database, viewerId, { condition: eq(sites.id, id), limit: 1 });
+  if (!site) {
+    throw createNotFoundError('Site');
+  }
+  return site;
+}
+
+export async function getSiteDetail(
+  database: Database,
+  viewerId: string,
+  id: string,
+): Promise<SiteDetail> {
+  const site = await getSite(database, viewerId, id);
+  const ownConfirmationCount = await database.$count(
+    siteConfirmations,
+    and(eq(siteConfirmations.siteId, id), eq(siteConfirmations.pilotId, viewerId)),
+  );
+  const flightCount = await database.$count(
+    flights,
+    and(eq(flights.siteId, id), canViewFlight(viewerId)),
+  );
+  const canConfirm = site.status === 'pending' && !site.isOwn && ownConfirmationCount === 0;
+  return { ...site, canConfirm, flightCount };
+}

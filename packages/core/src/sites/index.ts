@@ -1,0 +1,3 @@
+export * from './nearestSites';
+export * from './siteBounds';
+export * from './siteSearch';
