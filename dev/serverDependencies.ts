@@ -1,7 +1,9 @@
 import { parseConfig, type Environment } from '../apps/server/src/config';
 import type { ServerDependencies } from '../apps/server/src/context';
+import { createOpenMeteoProvider } from '../apps/server/src/features/forecast/openMeteo';
 import { createLogger } from '../apps/server/src/logger';
 import { createSmtpMailer } from '../apps/server/src/mail/mailer';
+import { fakeForecastProvider } from './fakes/fakeForecastProvider';
 import { FakePushSender } from './fakes/fakePushSender';
 import { inlineFlightAnalyzer } from './fakes/inlineFlightAnalyzer';
 import { createDevelopmentMapData } from './maps/mapData';
@@ -22,6 +24,9 @@ export function createDevelopmentDependencies(settings: Environment): ServerDepe
     mailer: createSmtpMailer(config),
     pushSender: new FakePushSender(),
     flightAnalyzer: inlineFlightAnalyzer,
+    forecastSource: config.FORECAST_URL
+      ? createOpenMeteoProvider(config.FORECAST_URL)
+      : fakeForecastProvider,
     maps: createDevelopmentMapData(config),
   };
 }

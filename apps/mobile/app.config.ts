@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.flightlogger.mobile';
 const BRAND_COLOR = '#0b63c5';
+const BAROMETER_PURPOSE = 'The vario uses the barometer to measure your climb.';
+const IGC_TYPE_IDENTIFIER = 'org.fai.igc';
+const IGC_MEDIA_TYPES = ['application/vnd.fai.igc', 'application/x-igc', 'application/igc'];
 
 if (
   process.env.EAS_BUILD_PROFILE?.match(/preview|production/) &&
@@ -26,10 +29,56 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
+      // The app receives a copy of an opened file, which needs no security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: IGC_TYPE_IDENTIFIER,
+          UTTypeDescription: 'IGC flight track',
+          UTTypeConformsTo: ['public.data'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': ['igc'],
+            'public.mime-type': IGC_MEDIA_TYPES,
+          },
+        },
+      ],
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'IGC flight track',
+          LSHandlerRank: 'Default',
+          LSItemContentTypes: [IGC_TYPE_IDENTIFIER],
+        },
+        // IGC has no standard identifier, and iOS may use the one that another app declares.
+        {
+          CFBundleTypeName: 'Flight archive or task',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.zip-archive', 'public.data'],
+        },
+      ],
     },
   },
   android: {
     package: APPLICATION_ID,
+    permissions: [
+      // The location task schedules persisted jobs, which crashes without this permission.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without this, expo-sensors reads the barometer at 5 Hz.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+    ],
+    // A content URI often has no extension, and most senders give an IGC file a generic type.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [
+          ...IGC_MEDIA_TYPES,
+          'application/octet-stream',
+          'application/xctsk',
+          'application/zip',
+          'text/plain',
+        ].map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
@@ -40,6 +89,30 @@ const config: ExpoConfig = {
     ],
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position is used to record your flights, and is shared only with whom you choose.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: BAROMETER_PURPOSE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['expo-sensors', { motionPermission: BAROMETER_PURPOSE }],
+    ['expo-notifications', { icon: './assets/icon-foreground.png', color: BRAND_COLOR }],
+    [
+      'react-native-audio-api',
+      {
+        // The location service already keeps the process running.
+        androidForegroundService: false,
+        androidPermissions: [],
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
   ],
 };
 

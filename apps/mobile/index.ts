@@ -6,6 +6,7 @@ import { createDeviceServices } from './src/device';
 import { createAppRuntime } from './src/runtime';
 
 const services = createDeviceServices();
+// This defines the location task, so it must run on a background launch too, where nothing renders.
 const runtime = createAppRuntime(services);
 
 registerRootComponent(() => createElement(App, { runtime, services }));

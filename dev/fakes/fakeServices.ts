@@ -3,6 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { RuntimeServices } from '../../apps/mobile/src/services';
 import { FakeClock } from './fakeClock';
 import { FakeExternalFiles } from './fakeExternalFiles';
+import { FakeBarometer, FakeBattery, FakeKeepAwake, FakeVarioAudio } from './fakeFlightDevices';
+import { FakeLocalNotifications } from './fakeLocalNotifications';
+import { FakeLocationSource } from './fakeLocationSource';
 import { FakeNetwork, type Transport } from './fakeNetwork';
 import { FakeSystem } from './fakeSystem';
 import { MemoryFileStore, MemoryKeyValueStore } from './memoryStores';
@@ -11,6 +14,8 @@ import { MemoryFileStore, MemoryKeyValueStore } from './memoryStores';
 export class FakeServices implements RuntimeServices {
   appVersion = '0.1.0';
   readonly appState = createStore(() => ({ isForeground: true }));
+  readonly barometer = new FakeBarometer();
+  readonly battery = new FakeBattery();
   readonly clock = new FakeClock();
   readonly crypto: RuntimeServices['crypto'] = {
     createId: () => crypto.randomUUID(),
@@ -18,10 +23,14 @@ export class FakeServices implements RuntimeServices {
   };
   readonly externalFiles = new FakeExternalFiles();
   readonly fileStore = new MemoryFileStore();
+  readonly keepAwake = new FakeKeepAwake();
   readonly keyValueStore = new MemoryKeyValueStore();
+  readonly localNotifications = new FakeLocalNotifications();
+  readonly location = new FakeLocationSource();
   readonly network: FakeNetwork;
   readonly secureStore = new MemoryKeyValueStore();
   readonly system = new FakeSystem();
+  readonly varioAudio = new FakeVarioAudio();
 
   constructor(
     readonly serverUrl: string,

@@ -4,6 +4,7 @@ import { ApiClient, type TokenSource } from './api/apiClient';
 import { createQueryClient } from './api/queryClient';
 import { SocketClient } from './api/socketClient';
 import type { DiagnosticLog } from './diagnostics/diagnosticLog';
+import { SiteCache } from './features/sites/siteCache';
 import type { RuntimeServices } from './services';
 import type { PilotData } from './sync/pilotData';
 import { SyncEngine } from './sync/syncEngine';
@@ -16,6 +17,7 @@ export class Account {
   readonly socket: SocketClient;
   readonly sync: SyncEngine;
   readonly tracks: TrackTransfer;
+  readonly sites: SiteCache;
   readonly queryClient: QueryClient = createQueryClient();
 
   constructor(
@@ -29,6 +31,7 @@ export class Account {
     this.socket = new SocketClient(services, tokens, log);
     this.sync = new SyncEngine(data, this.api, log);
     this.tracks = new TrackTransfer(services, data.flights, this.api, this.sync.task, log);
+    this.sites = new SiteCache(data, this.api, services.clock, log);
     this.socket.subscribe(`sync:${data.pilotId}`, {
       onSubscribed: () => void this.synchronize(),
       onMessage: (latestCursor) => {
@@ -48,6 +51,7 @@ export class Account {
   /** Retries at once, without waiting for a backoff. */
   reconnect(): void {
     this.socket.reconnect();
+    void this.sites.refreshTask.run();
     void this.synchronize();
   }
 
@@ -55,6 +59,7 @@ export class Account {
     this.socket.stop();
     this.sync.stop();
     this.tracks.stop();
+    this.sites.stop();
     this.queryClient.clear();
   }
 }

@@ -1,4 +1,6 @@
 import { BaseRuntime } from './baseRuntime';
+import { FlightRecorder } from './features/recording/flightRecorder';
+import { LocationUpdates } from './features/recording/locationUpdates';
 import type { RuntimeServices } from './services';
 
 /**
@@ -6,7 +8,14 @@ import type { RuntimeServices } from './services';
  * location task, benchmarks and integration tests can all use it.
  */
 export class AppRuntime extends BaseRuntime {
+  readonly location: LocationUpdates = new LocationUpdates(this, (fixes) =>
+    this.recorder.recordFixes(fixes),
+  );
+  readonly recorder: FlightRecorder = new FlightRecorder(this, this.location);
+
   override stop(): void {
+    this.recorder.stop();
+    this.location.stop();
     super.stop();
   }
 }

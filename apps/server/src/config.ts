@@ -8,7 +8,10 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  FORECAST_URL: z.url({ protocol: /^https?$/ }).optional(),
   DATA_DIRECTORY: z.string(),
+  /** The default is every interface. */
+  LISTEN_ADDRESS: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   MIN_APP_VERSION: z

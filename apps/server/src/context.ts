@@ -1,3 +1,4 @@
+import type { ForecastProvider } from '@flight-logger/core';
 import type { Logger } from 'pino';
 
 import type { Config } from './config';
@@ -27,6 +28,8 @@ export interface ServerDependencies {
   pushSender: PushSender;
   flightAnalyzer: FlightAnalyzer;
   maps: MapData;
+  /** Fills the forecast table. */
+  forecastSource: ForecastProvider;
 }
 
 /** What features receive: the dependencies, and the infrastructure built on the configuration. */

@@ -2,6 +2,7 @@ import { parseConfig } from './config';
 import { migrateDatabase } from './db/migrate';
 import { runEntryPoint, waitForTerminationSignal } from './entryPoint';
 import { createWorkerFlightAnalyzer } from './features/flights/analyzer';
+import { createOpenMeteoProvider } from './features/forecast/openMeteo';
 import { createMapData, openMapSources } from './features/maps/mapData';
 import { createExpoPushSender } from './features/push/pushSender';
 import { createLogger } from './logger';
@@ -17,6 +18,7 @@ await runEntryPoint(async () => {
     logger,
     clock: { getTimeMs: Date.now },
     mailer: createSmtpMailer(config),
+    forecastSource: createOpenMeteoProvider(config.FORECAST_URL),
     maps: createMapData(openMapSources(config)),
     pushSender: createExpoPushSender(config),
     flightAnalyzer: createWorkerFlightAnalyzer(new URL('analysisWorker.js', import.meta.url)),

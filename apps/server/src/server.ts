@@ -55,7 +55,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const jobRunner = await startJobRunner(jobHandlers, pool, logger);
   const app = createApp(context, routeHandlers);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
-  await once(httpServer.listen(config.PORT), 'listening');
+  await once(httpServer.listen(config.PORT, config.LISTEN_ADDRESS), 'listening');
   const stopSocketServer = startSocketServer(httpServer, context);
 
   return {

@@ -1,27 +1,37 @@
 import { accountRoutes } from './accounts';
+import { exportRoutes } from './export';
 import { flightRoutes } from './flights';
 import { mapRoutes } from './maps';
+import { planRoutes } from './plans';
 import { replayRoutes } from './replay';
 import { followLinkRoutes } from './followLinks';
 import { liveRoutes } from './live';
 import { pushRoutes } from './push';
 import { safetyRoutes } from './safety';
+import { forecastRoutes } from './forecast';
+import { siteRoutes } from './sites';
 import { createWriteRoutes, entityTypes, syncRoutes } from './sync';
 
 const profileWriteRoutes = createWriteRoutes(entityTypes.profiles);
 const settingsWriteRoutes = createWriteRoutes(entityTypes.settings);
 const flightWriteRoutes = createWriteRoutes(entityTypes.flights);
+const equipmentWriteRoutes = createWriteRoutes(entityTypes.equipment);
+const planWriteRoutes = createWriteRoutes(entityTypes.plans);
 
 /** Every endpoint of the server. */
 export const routes = {
   ...accountRoutes,
+  ...exportRoutes,
   ...flightRoutes,
   ...mapRoutes,
+  ...planRoutes,
   ...replayRoutes,
   ...followLinkRoutes,
   ...liveRoutes,
   ...pushRoutes,
   ...safetyRoutes,
+  ...siteRoutes,
+  ...forecastRoutes,
   ...syncRoutes,
   putProfile: profileWriteRoutes.put,
   patchProfile: profileWriteRoutes.patch,
@@ -30,4 +40,10 @@ export const routes = {
   putFlight: flightWriteRoutes.put,
   patchFlight: flightWriteRoutes.patch,
   deleteFlight: flightWriteRoutes.delete,
+  putEquipment: equipmentWriteRoutes.put,
+  patchEquipment: equipmentWriteRoutes.patch,
+  deleteEquipment: equipmentWriteRoutes.delete,
+  putPlan: planWriteRoutes.put,
+  patchPlan: planWriteRoutes.patch,
+  deletePlan: planWriteRoutes.delete,
 };

@@ -6,19 +6,25 @@ import { createAppState } from './appState';
 import { getAppVersion, getServerUrl } from './configuration';
 import { externalFiles } from './externalFiles';
 import { fileStore } from './fileStore';
+import { barometer, battery, keepAwake } from './flightDevices';
 import { createKeyValueStore, secureStore } from './keyValueStores';
+import { createLocalNotifications } from './localNotifications';
+import { location } from './location';
 import { NativeChartView } from './NativeChartView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 import { NativeTerrainView } from './NativeTerrainView';
 import { createNetwork } from './network';
 import { dialogs, system } from './system';
+import { NativeVarioAudio } from './varioAudio';
 
 export function createDeviceServices(): Services {
   return {
     serverUrl: getServerUrl(),
     appVersion: getAppVersion(),
     appState: createAppState(),
+    barometer,
+    battery,
     clock: { getTimeMs: Date.now },
     crypto: {
       createId: randomUUID,
@@ -27,10 +33,14 @@ export function createDeviceServices(): Services {
     dialogs,
     externalFiles,
     fileStore,
+    keepAwake,
     keyValueStore: createKeyValueStore(),
+    localNotifications: createLocalNotifications(),
+    location,
     network: createNetwork(),
     secureStore,
     system,
+    varioAudio: new NativeVarioAudio(),
     // With inline requires, this wrapper delays loading the chart library until the first chart.
     ChartView: (props) => createElement(NativeChartView, props),
     DateTimePicker: NativeDateTimePicker,

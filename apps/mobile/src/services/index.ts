@@ -4,7 +4,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from './clock';
 import type { ExternalFiles } from './externalFiles';
 import type { Bytes, FileStore } from './fileStore';
+import type { Barometer, Battery, KeepAwake, VarioAudio } from './flightDevices';
 import type { KeyValueStore, SecureStore } from './keyValueStore';
+import type { LocalNotifications } from './localNotifications';
+import type { LocationSource } from './location';
 import type { MapViewProps } from './mapView';
 import type { TerrainViewProps } from './terrainView';
 import type { Network } from './network';
@@ -16,14 +19,20 @@ export interface RuntimeServices {
   serverUrl: string;
   appVersion: string;
   appState: StoreApi<{ isForeground: boolean }>;
+  barometer: Barometer;
+  battery: Battery;
   clock: Clock;
   crypto: { createId(): string; digestSha256(bytes: Bytes): Promise<ArrayBuffer> };
   externalFiles: ExternalFiles;
   fileStore: FileStore;
+  keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
+  localNotifications: LocalNotifications;
+  location: LocationSource;
   network: Network;
   secureStore: SecureStore;
   system: System;
+  varioAudio: VarioAudio;
 }
 
 /** The native views and dialogs that screens need. */

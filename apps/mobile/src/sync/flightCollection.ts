@@ -1,4 +1,5 @@
 import { entityTypes, flightSummarySchema, type Flight } from '@flight-logger/contract';
+import { FlightTimeline } from '@flight-logger/core';
 
 import type { RuntimeServices } from '../services';
 import type { KeyValueStore } from '../services/keyValueStore';
@@ -16,6 +17,7 @@ export function isAwaitingUpload(flight: Flight): boolean {
 /** Flights, with their track files. A file is absent until it is first opened on this phone. */
 export class FlightCollection extends Collection<Flight> {
   readonly awaitingUploadIds: Set<string>;
+  readonly timeline: FlightTimeline<Flight>;
 
   constructor(
     pilotStorage: KeyValueStore,
@@ -23,6 +25,7 @@ export class FlightCollection extends Collection<Flight> {
     private readonly services: Pick<RuntimeServices, 'clock' | 'fileStore'>,
   ) {
     super(entityTypes.flights, pilotStorage, services.clock);
+    this.timeline = new FlightTimeline(this.getAll());
     this.awaitingUploadIds = new Set(
       this.getAll()
         .filter(isAwaitingUpload)
@@ -30,6 +33,7 @@ export class FlightCollection extends Collection<Flight> {
     );
     this.records.subscribe((id) => {
       const flight = this.get(id);
+      this.timeline.setFlight(id, flight);
       setMembership(this.awaitingUploadIds, id, flight !== undefined && isAwaitingUpload(flight));
       if (!flight) {
         services.fileStore.deleteFile(this.getTrackPath(id));

@@ -2,11 +2,13 @@ import {
   DEFAULT_PROFILE_FIELDS,
   DEFAULT_SETTINGS_FIELDS,
   entityTypes,
+  type Equipment,
   type Profile,
   type Settings,
 } from '@flight-logger/contract';
 import { formatInstant } from '@flight-logger/core';
 
+import { PlanCollection } from '../features/plans/planCollection';
 import type { RuntimeServices } from '../services';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { createScopedStore } from '../storage/scopedStore';
@@ -23,6 +25,8 @@ export class PilotData {
   readonly profile: Singleton<Profile>;
   readonly settings: Singleton<Settings>;
   readonly flights: FlightCollection;
+  readonly equipment: Collection<Equipment>;
+  readonly plans: PlanCollection;
 
   constructor(
     readonly pilotId: string,
@@ -41,10 +45,18 @@ export class PilotData {
       id: pilotId,
     });
     this.flights = new FlightCollection(this.storage, this.directory, services);
+    this.equipment = new Collection(entityTypes.equipment, this.storage, clock);
+    this.plans = new PlanCollection(this.storage, pilotId, services);
   }
 
   /** In sending order: a privacy change never waits behind a season of flights. */
   getCollections(): Collection[] {
-    return [this.settings.collection, this.profile.collection, this.flights];
+    return [
+      this.settings.collection,
+      this.profile.collection,
+      this.equipment,
+      this.plans,
+      this.flights,
+    ];
   }
 }

@@ -1,13 +1,19 @@
 import type { ServerContext, ServerFeature } from '../context';
 import { createAccountsFeature } from './accounts/routes';
+import { equipmentRepository } from './equipment/repository';
+import { createEquipmentFeature } from './equipment/routes';
 import { createFlightsFeature } from './flights/routes';
 import { flightRepository } from './flights/repository';
 import { createMapsFeature } from './maps/routes';
+import { planRepository } from './plans/repository';
+import { createPlansFeature } from './plans/routes';
 import { createReplayFeature } from './replay/routes';
 import { createFollowLinksFeature } from './followLinks/routes';
 import { createLiveFeature } from './live/routes';
 import { createPushFeature } from './push/routes';
 import { createSafetyFeature } from './safety/routes';
+import { createForecastFeature } from './forecast/routes';
+import { createSitesFeature } from './sites/routes';
 import { createProfileFeature } from './profile/routes';
 import { profileRepository, settingsRepository } from './profile/repository';
 import { createSyncFeature } from './sync/routes';
@@ -21,9 +27,19 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createFollowLinksFeature(context),
     createAccountsFeature(context),
     createFlightsFeature(context),
+    createEquipmentFeature(context),
     createMapsFeature(context),
+    createPlansFeature(context),
     createReplayFeature(context),
     createProfileFeature(context),
-    createSyncFeature(context, [flightRepository, profileRepository, settingsRepository]),
+    createSitesFeature(context),
+    createForecastFeature(context),
+    createSyncFeature(context, [
+      equipmentRepository,
+      flightRepository,
+      planRepository,
+      profileRepository,
+      settingsRepository,
+    ]),
   ];
 }

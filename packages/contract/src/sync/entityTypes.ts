@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
+import { equipmentFieldsSchema, equipmentSchema } from '../equipment';
 import { flightFieldsSchema, flightSchema } from '../flights';
+import { planFieldsSchema, planSchema } from '../plans';
 import {
   profileFieldsSchema,
   profileSchema,
@@ -26,4 +28,6 @@ export const entityTypes = {
   profiles: { name: 'profiles', schema: profileSchema, fieldsSchema: profileFieldsSchema },
   settings: { name: 'settings', schema: settingsSchema, fieldsSchema: settingsFieldsSchema },
   flights: { name: 'flights', schema: flightSchema, fieldsSchema: flightFieldsSchema },
+  equipment: { name: 'equipment', schema: equipmentSchema, fieldsSchema: equipmentFieldsSchema },
+  plans: { name: 'plans', schema: planSchema, fieldsSchema: planFieldsSchema },
 } satisfies Record<string, EntityType>;

@@ -50,6 +50,15 @@ export function addTextRecord(textBySubject: Map<string, string>, record: string
   }
 }
 
+/** Returns the header's gliderType from the start of a file, without parsing its fixes. */
+export function findGliderType(text: string): string | undefined {
+  const textBySubject = new Map<string, string>();
+  for (const [record] of text.matchAll(/H[FOP]GTY.*/g)) {
+    addTextRecord(textBySubject, record);
+  }
+  return textSchema.parse(textBySubject.get('GTY'));
+}
+
 export function createHeader(date: string, textBySubject: Map<string, string>): IgcHeader {
   return headerSchema.parse({
     date,

@@ -6,12 +6,21 @@ import { Card } from '../../ui/Card';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { StatGrid } from '../../ui/StatGrid';
+import { NewAchievements } from '../badges/NewAchievements';
 import { useFormat } from '../profile/useFormat';
 import { FlightMapHeader } from '../replay/FlightMapHeader';
+import { FlightBestTags } from '../stats/FlightBestTags';
 import { getFlightTitle } from './FlightRow';
 import { useFlight } from './queries';
 
-export function FlightDetailScreen({ route }: StaticScreenProps<{ flightId: string }>): ReactNode {
+type FlightDetailScreenProps = StaticScreenProps<{
+  flightId: string;
+  /** Set directly after a save, to announce the badges and bests of these flights. */
+  savedFlightIds?: string[];
+}>;
+
+export function FlightDetailScreen({ route }: FlightDetailScreenProps): ReactNode {
+  const { savedFlightIds } = route.params;
   const { flight, query } = useFlight(route.params.flightId);
   const format = useFormat();
   if (!flight) {
@@ -21,7 +30,9 @@ export function FlightDetailScreen({ route }: StaticScreenProps<{ flightId: stri
     <Screen>
       <ScreenHeader title={getFlightTitle(flight)} />
       {flight.source !== 'manual' && <FlightMapHeader flight={flight} />}
+      {savedFlightIds && <NewAchievements flightIds={savedFlightIds} />}
       <Card>
+        <FlightBestTags flightId={flight.id} />
         <StatGrid
           stats={[
             { label: 'Free distance', quantity: format.distance(flight.freeDistanceM) },

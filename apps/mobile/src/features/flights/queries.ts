@@ -7,21 +7,19 @@ import {
   type TrackPoint,
 } from '@flight-logger/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import type { Account } from '../../account';
 import { UserFacingError } from '../../api/errorMessages';
 import { useAccount } from '../../RuntimeContext';
 import { isAwaitingUpload } from '../../sync/flightCollection';
-import { useEntities, useEntity } from '../../sync/hooks';
+import { useEntity } from '../../sync/hooks';
 
 /** Returns the pilot's own flights, newest first. */
-export function useOwnFlights(): Flight[] {
-  const flights = useEntities(useAccount().data.flights);
-  return useMemo(
-    () => [...flights].sort((first, second) => (first.startAt < second.startAt ? 1 : -1)),
-    [flights],
-  );
+export function useOwnFlights(): readonly Flight[] {
+  const { records, timeline } = useAccount().data.flights;
+  useSyncExternalStore(records.subscribe, () => records.writeCount);
+  return timeline.getNewestFirst();
 }
 
 interface FlightLookup {
