@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { ExternalFile, ExternalFiles } from '../../apps/mobile/src/services/externalFiles';
 import type { FileStore } from '../../apps/mobile/src/services/fileStore';
 import { FakeSystem } from '../fakes/fakeSystem';
@@ -7,10 +9,13 @@ function wrapFile(file: File): ExternalFile {
     name: file.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readRange: async (offset, byteCount) =>
+      new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
   };
 }
 
 export const browserExternalFiles: ExternalFiles = {
+  incoming: createStore(() => ({})),
   pickFiles: ({ isMultiple }) =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
@@ -9,7 +9,7 @@ export function ImportButton(): ReactNode {
   return (
     <Button
       label="Import"
-      icon={Download}
+      icon={FileUp}
       variant="secondary"
       isFlexible
       onPress={() => navigation.navigate('Import')}

@@ -1,0 +1,64 @@
+import { createQuantity, formatDuration, formatLocalTime } from '@flight-logger/core';
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { Card } from '../../ui/Card';
+import { formatDate } from '../../ui/dates';
+import { Column, Row } from '../../ui/Stack';
+import { StatGrid } from '../../ui/StatGrid';
+import { Caption, Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { TrackThumbnail } from '../flights/TrackThumbnail';
+import { useFormat } from '../profile/useFormat';
+import type { PreviewFlight } from './preview';
+
+interface PreviewFlightCardProps {
+  flight: PreviewFlight;
+  /** False for a file's only flight, which needs no choice. */
+  hasSwitch: boolean;
+  isSelected: boolean;
+  onChange(isSelected: boolean): void;
+}
+
+export function PreviewFlightCard({
+  flight,
+  hasSwitch,
+  isSelected,
+  onChange,
+}: PreviewFlightCardProps): ReactNode {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { draft, isLikelyFlight } = flight;
+  const times = [draft.startAt, draft.endAt]
+    .map((instant) => formatLocalTime(Date.parse(instant), draft.utcOffsetMinutes))
+    .join(' to ');
+  return (
+    <Card>
+      <Row>
+        <TrackThumbnail thumbnail={draft.thumbnail} />
+        <Column gap="none" isFlexible>
+          <Text variant="label">{formatDate(draft.localDate)}</Text>
+          <Caption>{times}</Caption>
+        </Column>
+        {hasSwitch && (
+          <Switch
+            aria-label={`Import ${times}`}
+            value={isSelected}
+            onValueChange={onChange}
+            trackColor={{ true: colors.accent }}
+          />
+        )}
+      </Row>
+      <StatGrid
+        stats={[
+          { label: 'Duration', quantity: createQuantity(formatDuration(draft.durationMs), '') },
+          { label: 'Free distance', quantity: format.distance(draft.freeDistanceM) },
+          { label: 'Max altitude', quantity: format.altitude(draft.maxAltM) },
+        ]}
+      />
+      {!isLikelyFlight && (
+        <Caption color="warning">This looks like a walk or a drive, not a flight.</Caption>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+export type ImportErrorCode =
+  | 'invalid_zip'
+  | 'too_many_entries'
+  | 'zip_too_large'
+  | 'invalid_entry'
+  | 'encrypted_entry'
+  | 'unsupported_compression'
+  | 'nested_zip'
+  | 'no_igc_files'
+  | 'no_consistent_fixes'
+  | 'no_takeoff'
+  | 'invalid_backup'
+  | 'backup_too_large'
+  | 'multiple_backups'
+  | 'missing_track';
+
+export class ImportError extends Error {
+  override readonly name = 'ImportError';
+
+  constructor(
+    readonly code: ImportErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

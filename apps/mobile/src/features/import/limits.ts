@@ -1,0 +1,6 @@
+export const MEGABYTE = 1024 * 1024;
+export const GIGABYTE = 1024 * MEGABYTE;
+
+export const MAX_ZIP_ENTRY_COUNT = 20_000;
+export const MAX_ZIP_UNPACKED_BYTES = 10 * GIGABYTE;
+export const MAX_BACKUP_SIZE_BYTES = 64 * MEGABYTE;
