@@ -24,6 +24,13 @@ test('rejects FAI centres when a large cylinder shortens the flown side', () => 
   expect(isFaiTriangleTask(createRightTriangle(30_000, 30_000, 10_000))).toBe(false);
 });
 
+test('does not count a start on a leg as a corner', () => {
+  const corners = createRightTriangle(30_000, 30_000).turnpoints;
+  const turnpoints = [createTurnpoint(0, 5000), ...corners];
+
+  expect(isFaiTriangleTask({ type: 'triangle', turnpoints })).toBe(true);
+});
+
 test('rejects a task that does not close', () => {
   expect(isFaiTriangleTask({ ...createRightTriangle(30_000, 30_000), type: 'open' })).toBe(false);
 });

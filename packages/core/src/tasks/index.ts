@@ -1,4 +1,4 @@
-export { getCourseTurnpoints } from './course';
+export { getCourseTurnpoints, hasSameCentre } from './course';
 export { isFaiTriangleTask } from './faiTriangle';
 export { getGoalLine } from './goalLine';
 export { getTaskDistanceM, optimiseTask, type OptimisedRoute } from './optimiseTask';

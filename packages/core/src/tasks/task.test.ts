@@ -15,12 +15,14 @@ test('createTask keeps only the task fields of a plan', () => {
   expect(task).toEqual({ type: 'open', turnpoints });
 });
 
-test.each([2, 4])('rejects a triangle with %i turnpoints', (count) => {
+test.each([2, 5])('rejects a triangle with %i turnpoints', (count) => {
   const turnpoints = createTurnpoints(Array.from({ length: count }));
 
   const result = taskSchema.safeParse({ type: 'triangle', turnpoints });
 
-  expect(result.error.issues[0].message).toBe('A triangle has three turnpoints.');
+  expect(result.error.issues[0].message).toBe(
+    'A triangle has three turnpoints, or a start and three corners.',
+  );
 });
 
 test.each([

@@ -4,7 +4,7 @@ export const TASK_TYPES = ['open', 'out_return', 'triangle', 'goal'] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
 
 export const DEFAULT_TURNPOINT_RADIUS_M = 400;
-export const TRIANGLE_TURNPOINT_COUNT = 3;
+export const TRIANGLE_CORNER_COUNT = 3;
 
 /** What a pilot can enter in the planner. */
 export const PLANNER_LIMITS = {
@@ -62,7 +62,11 @@ function hasOrderedRoles(turnpoints: Turnpoint[]): boolean {
   );
 }
 
-/** `taskSchema.safeExtend(fields)` adds an entity's own fields and keeps these rules. */
+/** A triangle starts at its first corner, or at one more turnpoint before its three corners. */
+export function hasTriangleTurnpointCount({ length }: Turnpoint[]): boolean {
+  return length === TRIANGLE_CORNER_COUNT || length === TRIANGLE_CORNER_COUNT + 1;
+}
+
 export const taskSchema = z
   .object({
     type: z.enum(TASK_TYPES),
@@ -76,10 +80,10 @@ export const taskSchema = z
       ),
     race: raceSettingsSchema.optional(),
   })
-  .refine(
-    ({ type, turnpoints }) => type !== 'triangle' || turnpoints.length === TRIANGLE_TURNPOINT_COUNT,
-    { path: ['turnpoints'], error: 'A triangle has three turnpoints.' },
-  );
+  .refine(({ type, turnpoints }) => type !== 'triangle' || hasTriangleTurnpointCount(turnpoints), {
+    path: ['turnpoints'],
+    error: 'A triangle has three turnpoints, or a start and three corners.',
+  });
 export type Task = z.infer<typeof taskSchema>;
 
 /** Returns the task of a stored plan, without the plan's other fields. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getCourseTurnpoints, hasSameCentre } from '../course';
-import { TRIANGLE_TURNPOINT_COUNT, type RaceSettings, type Task, type Turnpoint } from '../task';
+import { hasTriangleTurnpointCount, type RaceSettings, type Task, type Turnpoint } from '../task';
 
 const ROLE_BY_TYPE = { TAKEOFF: 'takeoff', SSS: 'start', ESS: 'speed_section_end' } as const;
 const TYPE_BY_ROLE = { takeoff: 'TAKEOFF', start: 'SSS', speed_section_end: 'ESS' } as const;
@@ -95,7 +95,7 @@ export function convertFileToTask(file: FileDocument): Task {
   if (!isClosed || corners.length < 2) {
     return { type: 'open', turnpoints };
   }
-  const type = corners.length === TRIANGLE_TURNPOINT_COUNT ? 'triangle' : 'out_return';
+  const type = hasTriangleTurnpointCount(corners) ? 'triangle' : 'out_return';
   return { type, turnpoints: corners };
 }
 

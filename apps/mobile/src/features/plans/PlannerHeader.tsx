@@ -1,0 +1,50 @@
+import { PLANNER_LIMITS, type Task } from '@flight-logger/core';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+
+import { HeaderTitle } from '../../navigation/HeaderTitle';
+import { ScreenHeader } from '../../navigation/screenOptions';
+import { IconButton } from '../../ui/Button';
+import { Row } from '../../ui/Stack';
+import { canAddTurnpoint } from './taskEdits';
+import type { TaskHistory } from './useTaskHistory';
+
+function getMapHint(task: Task, selectedIndex: number | undefined): string {
+  if (selectedIndex !== undefined) {
+    return `Tap the map to move ${selectedIndex + 1}`;
+  }
+  return canAddTurnpoint(task)
+    ? 'Tap the map to add a turnpoint'
+    : `${PLANNER_LIMITS.maxTurnpointCount} turnpoints is the limit`;
+}
+
+interface PlannerHeaderProps {
+  title: string;
+  history: TaskHistory;
+  selectedIndex?: number;
+  onUndo(): void;
+  onImport(): void;
+}
+
+export function PlannerHeader(props: PlannerHeaderProps): ReactNode {
+  const { title, history, selectedIndex, onUndo, onImport } = props;
+  return (
+    <ScreenHeader
+      headerTitle={() => (
+        <HeaderTitle title={title} subtitle={getMapHint(history.task, selectedIndex)} />
+      )}
+      headerRight={() => (
+        <Row gap="none">
+          <IconButton
+            icon={Undo}
+            accessibilityLabel="Undo"
+            isDisabled={!history.canUndo}
+            onPress={onUndo}
+          />
+          <IconButton icon={QrCode} accessibilityLabel="Import a task" onPress={onImport} />
+        </Row>
+      )}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { getCourseTurnpoints, optimiseTask, type Task } from '@flight-logger/core';
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { RowGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { Column } from '../../ui/Stack';
+import { Caption } from '../../ui/Text';
+import { useToday } from '../../ui/useToday';
+import { getRaceDetails } from './raceDetails';
+import { TaskMap } from './TaskMap';
+import { TaskPanel } from './TaskPanel';
+import { getTaskBounds } from './taskSource';
+import { TurnpointRow } from './TurnpointRow';
+
+interface TaskOverviewProps {
+  task: Task;
+  /** The day whose UTC offset applies to the race times. The default is today. */
+  date?: string | null;
+  /** Scrolls below the turnpoints. */
+  children?: ReactNode;
+  /** Stays at the bottom of the screen. */
+  footer: ReactNode;
+}
+
+/** The body of a plan's or a route's screen. */
+export function TaskOverview({ task, date, children, footer }: TaskOverviewProps): ReactNode {
+  const today = useToday();
+  const route = useMemo(() => optimiseTask(task), [task]);
+  return (
+    <>
+      <TaskMap task={task} route={route} camera={{ bounds: getTaskBounds(task) }} />
+      <TaskPanel>
+        <ScrollView>
+          <Column>
+            <RowGroup>
+              {getCourseTurnpoints(task).map((turnpoint, index) => (
+                <TurnpointRow
+                  key={index}
+                  turnpoint={turnpoint}
+                  index={index % task.turnpoints.length}
+                  legDistanceM={route.legDistancesM[index - 1]}
+                />
+              ))}
+            </RowGroup>
+            {task.race && (
+              <Section title="Race" trailing={<Caption>local time</Caption>}>
+                <RowGroup>
+                  {getRaceDetails(task, date ?? today).map((detail) => (
+                    <ListRow key={detail.title} {...detail} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+            {children}
+          </Column>
+        </ScrollView>
+        {footer}
+      </TaskPanel>
+    </>
+  );
+}
