@@ -84,8 +84,8 @@ function sliceDates<Flight extends LogbookFlight>(
 }
 
 /**
- * Returns the flights that count in the totals of a period, YYYY or YYYY-MM, without reading the
- * rest of the logbook. newestFirst comes from a FlightTimeline.
+ * Returns the flights that count in the totals of a period (YYYY, YYYY-MM or YYYY-MM-DD) without
+ * reading the rest of the logbook. newestFirst comes from a FlightTimeline.
  */
 export function selectPeriodFlights<Flight extends LogbookFlight>(
   newestFirst: readonly Flight[],

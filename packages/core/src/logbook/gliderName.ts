@@ -15,10 +15,13 @@ function isNumber(word: string | undefined): boolean {
   return /^\d/.test(word ?? '');
 }
 
-/** A model's name ends at its first number, the generation. What follows, such as a size, may differ. */
+/**
+ * A model's name ends at its generation: the first number after the first word, which may be the
+ * make 777. What follows the generation, such as a size, may differ.
+ */
 function containsModel(gliderWords: string[], model: string): boolean {
   const modelWords = splitWords(model);
-  const generationIndex = modelWords.findIndex(isNumber);
+  const generationIndex = modelWords.findIndex((word, index) => index > 0 && isNumber(word));
   const hasGeneration = generationIndex >= 0;
   const nameWords = hasGeneration ? modelWords.slice(0, generationIndex + 1) : modelWords;
   return gliderWords.some(

@@ -12,7 +12,7 @@ import { PickerField } from '../../ui/PickerField';
 import type { Option } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
 import { AddWingSheet } from './AddWingSheet';
-import { compareEquipmentNames, getEquipmentName } from './equipment';
+import { compareEquipment, getEquipmentName } from './equipment';
 import { FLIGHT_EQUIPMENT_FIELDS, KIND_LABELS } from './kinds';
 
 interface FlightEquipmentFieldsProps {
@@ -27,10 +27,7 @@ export function getEquipmentOptions(
 ): Option<string | null>[] {
   return items
     .filter((item) => item.kind === kind)
-    .sort(
-      (first, second) =>
-        Number(first.retired) - Number(second.retired) || compareEquipmentNames(first, second),
-    )
+    .sort(compareEquipment)
     .map((item) => ({
       value: item.id,
       label: item.retired ? `${getEquipmentName(item)} (retired)` : getEquipmentName(item),

@@ -1,6 +1,7 @@
 import {
   getDefaultEquipmentFields,
   equipmentFieldsSchema,
+  equipmentKindSchema,
   MAX_EQUIPMENT_COUNT,
   type Equipment,
   type EquipmentFields,
@@ -21,8 +22,14 @@ export function getEquipmentName({ make, model }: Pick<Equipment, 'make' | 'mode
   return `${make} ${model}`.trim();
 }
 
-export function compareEquipmentNames(first: Equipment, second: Equipment): number {
-  return getEquipmentName(first).localeCompare(getEquipmentName(second));
+/** Orders by kind and then name, with retired items last. */
+export function compareEquipment(first: Equipment, second: Equipment): number {
+  const kinds = equipmentKindSchema.options;
+  return (
+    Number(first.retired) - Number(second.retired) ||
+    kinds.indexOf(first.kind) - kinds.indexOf(second.kind) ||
+    getEquipmentName(first).localeCompare(getEquipmentName(second))
+  );
 }
 
 /** Adds an item. A wing's class defaults to the pilot's, and its performance to that of its class. */

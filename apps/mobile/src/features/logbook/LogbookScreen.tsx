@@ -1,35 +1,72 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
 
-import { useAccount } from '../../RuntimeContext';
-import { formatDate } from '../../ui/dates';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
+import { useServices } from '../../RuntimeContext';
+import { IconButton } from '../../ui/Button';
 import { TabScreen } from '../../ui/Screen';
-import { SectionHeader } from '../../ui/Section';
-import { FlightRow } from '../flights/FlightRow';
-import { useOwnFlights } from '../flights/queries';
+import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
+import { useAction } from '../../ui/useAction';
+import { BadgesSection } from '../badges/BadgesSection';
+import { StatsSection } from '../stats/StatsSection';
+import { AllFlights } from './AllFlights';
+import { FlightSearch } from './FlightSearch';
+
+type LogbookSection = 'flights' | 'search' | 'stats' | 'badges';
+
+const SECTION_OPTIONS: Option<LogbookSection>[] = [
+  { value: 'flights', label: 'Flights' },
+  { value: 'stats', label: 'Stats' },
+  { value: 'badges', label: 'Badges' },
+];
 
 export function LogbookScreen(): ReactNode {
-  const account = useAccount();
-  const flights = useOwnFlights();
+  const { dialogs } = useServices();
+  const { navigate } = useNavigation();
+  const [section, setSection] = useState<LogbookSection>('flights');
+  const isSearching = section === 'search';
+  const addFlight = useAction(async () => {
+    const screenName = await dialogs.showDialog<'Import' | 'AddFlight' | undefined>({
+      title: 'Add flights',
+      buttons: [
+        { label: 'Cancel', choice: undefined, style: 'cancel' },
+        { label: 'Enter by hand', choice: 'AddFlight' },
+        { label: 'Import files', choice: 'Import' },
+      ],
+    });
+    if (screenName) {
+      navigate(screenName);
+    }
+  });
+
   return (
-    <TabScreen title="Logbook">
-      <List
-        items={flights}
-        getKey={(flight) => flight.id}
-        renderRow={(flight) => <FlightRow flight={flight} dateStyle="dayOfMonth" />}
-        getGroupKey={(flight) => flight.localDate.slice(0, 7)}
-        renderGroupHeader={(month) => <SectionHeader title={formatDate(month, 'month')} />}
-        empty={
-          <EmptyState
-            icon={BookOpen}
-            title="Your logbook is empty"
-            message="Record a flight or import an IGC file."
+    <TabScreen
+      title="Logbook"
+      actions={
+        <>
+          <IconButton
+            icon={isSearching ? X : Search}
+            accessibilityLabel={isSearching ? 'Close search' : 'Search flights'}
+            onPress={() => setSection(isSearching ? 'flights' : 'search')}
           />
-        }
-        onRefresh={() => account.sync.task.run()}
-      />
+          <IconButton icon={Plus} accessibilityLabel="Add flights" onPress={addFlight.run} />
+        </>
+      }
+      selector={
+        <SegmentedControl
+          label="Logbook section"
+          options={SECTION_OPTIONS}
+          value={isSearching ? 'flights' : section}
+          onChange={setSection}
+        />
+      }
+    >
+      {section === 'flights' && <AllFlights onAddFlight={addFlight.run} />}
+      {section === 'search' && <FlightSearch />}
+      {section === 'stats' && <StatsSection />}
+      {section === 'badges' && <BadgesSection />}
     </TabScreen>
   );
 }

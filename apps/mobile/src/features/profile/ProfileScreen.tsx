@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Backpack from 'lucide-react-native/icons/backpack';
+import FileDown from 'lucide-react-native/icons/file-down';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,6 +12,7 @@ import { Avatar } from '../../ui/Avatar';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, TabScreen } from '../../ui/Screen';
+import { OverdueReserveNotice } from '../equipment/OverdueReserveNotice';
 import { SignOutButton } from './SignOutButton';
 import { WING_CLASS_LABELS } from './wingClasses';
 
@@ -27,8 +31,14 @@ export function ProfileScreen(): ReactNode {
             onPress={() => navigate('EditProfile')}
           />
         </RowGroup>
+        <OverdueReserveNotice />
+        <RowGroup>
+          <ListRow icon={Backpack} title="Equipment" onPress={() => navigate('Equipment')} />
+          <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
+        </RowGroup>
         <RowGroup>
           <ListRow icon={RefreshCw} title="Sync" onPress={() => navigate('Sync')} />
+          <ListRow icon={FileDown} title="Export" onPress={() => navigate('Export')} />
         </RowGroup>
         <SignOutButton />
       </Screen>

@@ -1,0 +1,77 @@
+import type { BadgeMetric, BadgeStatus } from '@flight-logger/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../../RuntimeContext';
+import type { DialogButton } from '../../services/system';
+import { formatDate } from '../../ui/dates';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Caption, Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useAction } from '../../ui/useAction';
+import { useFormat } from '../profile/useFormat';
+import { METRICS } from '../stats/metrics';
+import { BadgeIcon } from './BadgeIcon';
+
+const RULE_FORMATTERS: Record<BadgeMetric, (target: string) => string> = {
+  flightCount: (target) => (target === '1' ? 'Log a flight.' : `Log ${target} flights.`),
+  totalAirtime: (target) => `Reach a total airtime of ${target}.`,
+  totalDistance: (target) => `Reach a total of ${target} of free distance.`,
+  siteCount: (target) => `Fly from ${target} different sites.`,
+  calendarMonthCount: () => 'Fly in each month from January to December, in any years.',
+  freeDistance: (target) => `Fly ${target} of free distance in one flight with a track.`,
+  faiTriangle: (target) => `Score a flight as an FAI triangle of ${target}.`,
+  airtime: (target) => `Stay up for ${target} in one flight with a track.`,
+  gain: (target) => `Climb ${target} above an earlier low point of the same flight.`,
+};
+
+/** A badge with its date or its progress. A tap shows its rule. */
+export function BadgeTile({ badge }: { badge: BadgeStatus }): ReactNode {
+  const { dialogs } = useServices();
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { name, metric, target, value, earningFlight } = badge;
+  const { icon, formatValue } = METRICS[metric];
+  const caption = earningFlight
+    ? formatDate(earningFlight.localDate, 'date')
+    : formatValue(value, format);
+  const status = earningFlight ? `Earned on ${caption}` : `Locked, ${caption} so far`;
+
+  const showRule = useAction(async () => {
+    const buttons: DialogButton<string | undefined>[] = [
+      { label: 'Close', choice: undefined, style: 'cancel' },
+    ];
+    if (earningFlight) {
+      buttons.push({ label: 'Open flight', choice: earningFlight.id });
+    }
+    const rule = RULE_FORMATTERS[metric](formatValue(target, format));
+    const flightId = await dialogs.showDialog({
+      title: name,
+      message: `${rule}\n${status}.`,
+      buttons,
+    });
+    if (flightId) {
+      navigate('FlightDetail', { flightId });
+    }
+  });
+
+  return (
+    <Touchable aria-label={`${name}: ${status}`} onPress={() => showRule.run()} style={styles.tile}>
+      <BadgeIcon icon={icon} size={60} isEarned={earningFlight !== undefined} />
+      <Text variant="captionBold" style={styles.text}>
+        {name}
+      </Text>
+      {!earningFlight && (
+        <ProgressBar progress={value / target} accessibilityLabel={`Progress to ${name}`} />
+      )}
+      <Caption style={styles.text}>{caption}</Caption>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.s },
+  text: { textAlign: 'center', marginHorizontal: -SPACING.s },
+});
