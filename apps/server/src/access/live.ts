@@ -59,7 +59,7 @@ export function isSharingEnabled(): SQL {
 }
 
 /** Narrows a query by index, which a permission that contains OR cannot do. */
-export function isPilotOrFriend(candidateId: PilotId, pilotId: string): SQL {
+export function isPilotOrFriend(candidateId: PilotId, pilotId: PilotId): SQL {
   return sql`${candidateId} = any(
     array(select viewer_id from ${selectAudience(pilotId)} audience) || ${pilotId}::uuid
   )`;

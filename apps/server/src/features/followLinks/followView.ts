@@ -56,7 +56,7 @@ export async function getFollowView(
       displayName: profiles.displayName,
       pilotSettings: settings,
       position: livePositions,
-      landingReport: selectLandingReport(pilotId, pilotId, nowMs),
+      landingReport: selectLandingReport(pilotId, pilotId, getRetentionCutoff(nowMs)),
       sos: selectActiveSos(pilotId, pilotId),
     })
     .from(profiles)

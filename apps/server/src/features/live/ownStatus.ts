@@ -1,19 +1,14 @@
 import type { OwnLiveStatus, OwnLiveView } from '@flight-logger/contract';
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import { canViewPosition, isRetrieveMember, selectAudience } from '../../access/live';
 import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../http/errors';
-import { sessions } from '../accounts/tables';
 import { countFollowLinks } from '../followLinks/queries';
 import { profiles, settings } from '../profile/tables';
 import { selectActiveSos, selectLandingReport } from '../safety/subqueries';
-
-export interface Publisher {
-  pilotId: string;
-  /** A tracker has none. */
-  sessionId?: string;
-}
+import { getRetentionCutoff } from './positions';
+import { isPublisherAuthorized, type Publisher } from './publisher';
 
 /** Returns the statuses by pilot id, without the publishers whose session has ended. */
 export async function findOwnStatuses(
@@ -21,21 +16,30 @@ export async function findOwnStatuses(
   publishers: Publisher[],
   nowMs: number,
 ): Promise<Map<string, OwnLiveStatus>> {
-  const pilotIds = sql.param(publishers.map(({ pilotId }) => pilotId));
-  const sessionIds = sql.param(publishers.map(({ sessionId }) => sessionId));
-  const { rows } = await database.execute<OwnLiveStatus & { id: string }>(sql`
-    select ${settings.id}, ${settings.liveShare} as "liveShare", counts.*,
-      ${selectActiveSos(settings.id, settings.id)} as sos,
-      ${selectLandingReport(settings.id, settings.id, nowMs)} as "landingReport"
-    from unnest(${pilotIds}::uuid[], ${sessionIds}::uuid[]) as publisher (pilot_id, session_id)
-    join ${settings} on ${settings.id} = publisher.pilot_id
-    cross join lateral (
-      select count(*) filter (where can_view_position)::integer as "viewerCount",
-        count(*) filter (where is_retrieve)::integer as "retrieveMemberCount"
-      from ${selectAudience(settings.id)} audience
-    ) counts
-    where publisher.session_id is null
-      or exists (select from ${sessions} where ${sessions.id} = publisher.session_id)`);
+  const { id, liveShare } = settings;
+  const publishersJson = JSON.stringify(publishers, ['pilotId', 'sessionId']);
+  const rows = await database
+    .select({
+      id,
+      liveShare,
+      viewerCount: sql<number>`counts.viewer_count`,
+      retrieveMemberCount: sql<number>`counts.retrieve_member_count`,
+      sos: selectActiveSos(id, id),
+      landingReport: selectLandingReport(id, id, getRetentionCutoff(nowMs)),
+    })
+    .from(sql`json_to_recordset(${publishersJson}) as publisher ("pilotId" uuid, "sessionId" uuid)`)
+    .innerJoin(settings, eq(id, sql`publisher."pilotId"`))
+    .crossJoinLateral(
+      sql`(
+      select count(*) filter (where can_view_position)::integer as viewer_count,
+        count(*) filter (where is_retrieve)::integer as retrieve_member_count
+      from ${selectAudience(id)} audience
+    ) counts`,
+    )
+    .where(isPublisherAuthorized(sql`publisher."sessionId"`))
+    // Planning this query takes longer than running it.
+    .prepare('find_own_statuses')
+    .execute();
   return new Map(rows.map((row) => [row.id, row]));
 }
 

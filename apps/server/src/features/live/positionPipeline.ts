@@ -11,12 +11,11 @@ import type { Database } from '../../db/database';
 import { HttpError } from '../../http/errors';
 import type { Caller } from '../../http/handler';
 import { BatchQueue } from './batchQueue';
-import { findOwnStatuses, type Publisher } from './ownStatus';
+import { findOwnStatuses } from './ownStatus';
 import { isFutureDated, normalizePosition } from './positions';
-import { storePositions, type PilotPosition } from './storePositions';
+import { storePositions, type PositionWrite } from './storePositions';
 
-type PositionWrite = Publisher & PilotPosition;
-type WriteResult = OwnLiveStatus & { outcome: FixOutcome };
+export type WriteResult = OwnLiveStatus & { outcome: FixOutcome };
 
 /** Returns a result for each write: undefined if its pilot or its session no longer exists. */
 export async function writePositions(
@@ -24,14 +23,12 @@ export async function writePositions(
   writes: PositionWrite[],
   nowMs: number,
 ): Promise<(WriteResult | undefined)[]> {
-  const statusByPilotId = await findOwnStatuses(database, writes, nowMs);
   const validWrites = writes.filter(
     ({ pilotId, position }) =>
-      statusByPilotId.has(pilotId) &&
-      !isFutureDated(position, nowMs) &&
-      Date.parse(position.t) > nowMs - POSITION_RETENTION_MS,
+      !isFutureDated(position, nowMs) && Date.parse(position.t) > nowMs - POSITION_RETENTION_MS,
   );
   const acceptedIds = await storePositions(database, validWrites);
+  const statusByPilotId = await findOwnStatuses(database, writes, nowMs);
 
   function getOutcome({ pilotId, position }: PositionWrite, status: OwnLiveStatus): FixOutcome {
     if (acceptedIds.has(pilotId)) {
@@ -69,7 +66,7 @@ export class PositionPipeline {
   /** Throws unauthorized if the caller's session has ended. */
   async ingestPhoneFix({ pilotId, sessionId }: Caller, fix: PositionReport): Promise<WriteResult> {
     const position = normalizePosition({ ...fix, source: 'phone' });
-    const result = await this.queue.addItem(pilotId, { pilotId, sessionId, position });
+    const result = await this.writePosition({ pilotId, sessionId, position });
     if (!result) {
       throw new HttpError('unauthorized', 'Session has ended');
     }
@@ -85,7 +82,11 @@ export class PositionPipeline {
     if (!positionReportSchema.safeParse(fix).success) {
       return 'invalid';
     }
-    const result = await this.queue.addItem(pilotId, { pilotId, position: normalizePosition(fix) });
+    const result = await this.writePosition({ pilotId, position: normalizePosition(fix) });
     return result?.outcome ?? 'sharing_off';
+  }
+
+  protected writePosition(write: PositionWrite): Promise<WriteResult | undefined> {
+    return this.queue.addItem(write.pilotId, write);
   }
 }

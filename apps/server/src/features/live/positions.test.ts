@@ -13,7 +13,7 @@ import {
 import { createTestServer } from '../../../../../test/support/testServer';
 import { connectSocket } from '../../../../../test/support/testSocket';
 import { settingsRepository } from '../profile/repository';
-import { listLivePilots } from './livePilots';
+import { LivePilotReader } from './livePilotReader';
 import { deleteExpiredLiveData } from './retention';
 import { livePositions, trailPoints } from './tables';
 
@@ -197,7 +197,10 @@ test.each([
     const { pilot, friend } = await createFlyingGroup(server, 'friends');
     await publishPosition(pilot, { state: 'landed' });
 
-    const pilots = await listLivePilots(database, friend.id, Date.now() + elapsedHours * HOUR_MS);
+    const pilots = await new LivePilotReader(database).listPilots(
+      friend.id,
+      Date.now() + elapsedHours * HOUR_MS,
+    );
 
     expect(pilots).toMatchObject([expectedPilot]);
   },

@@ -3,11 +3,10 @@ import {
   TRAIL_DURATION_MS,
   type Trail,
 } from '@flight-logger/contract';
-import { and, eq, gt, gte, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lte, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { getRetentionCutoff } from './positions';
-import { refreshLiveViews } from './refresh';
 import { livePositions, trailPoints } from './tables';
 
 /** Returns the trails by pilot id. The caller checks that the viewer may see them. */
@@ -31,14 +30,15 @@ export async function findTrails(
   return trailByPilotId;
 }
 
-export function deletePositions(database: Database, pilotId: string): Promise<void> {
-  return database.transaction(async (transaction) => {
-    await transaction.delete(livePositions).where(eq(livePositions.pilotId, pilotId));
-    await refreshLiveViews(transaction, pilotId);
-  });
+export async function deleteFixes(
+  transaction: Database,
+  pilotIds: string[] | SQLWrapper,
+): Promise<void> {
+  await transaction.delete(livePositions).where(inArray(livePositions.pilotId, pilotIds));
+  await transaction.delete(trailPoints).where(inArray(trailPoints.pilotId, pilotIds));
 }
 
-export async function deletePositionsBefore(database: Database, cutoff: string): Promise<void> {
+export async function deleteFixesBefore(database: Database, cutoff: string): Promise<void> {
   // A locked row is receiving a new fix, and waiting for it could deadlock with that batch.
   const expiredIds = database
     .select({ pilotId: livePositions.pilotId })

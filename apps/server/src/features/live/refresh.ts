@@ -5,7 +5,7 @@ import { isFriend } from '../../access/pilots';
 import type { Database } from '../../db/database';
 import { profiles, settings } from '../profile/tables';
 import { liveAccessChangedEvent, liveViewsChangedEvent, publishItems } from './events';
-import { livePositions } from './tables';
+import { deleteFixes } from './queries';
 
 /** Tells the apps of a pilot and of their friends to fetch what they may see again. */
 export async function refreshLiveViews(transaction: Database, pilotId: string): Promise<void> {
@@ -26,7 +26,7 @@ export async function refreshLiveAccess(transaction: Database, pilotIds: string[
     .select({ id: settings.id })
     .from(settings)
     .where(and(inArray(settings.id, pilotIds), not(isSharingEnabled())));
-  await transaction.delete(livePositions).where(inArray(livePositions.pilotId, nonSharingIds));
+  await deleteFixes(transaction, nonSharingIds);
   await publishItems(transaction, liveAccessChangedEvent, pilotIds);
   for (const pilotId of pilotIds) {
     await refreshLiveViews(transaction, pilotId);

@@ -6,7 +6,7 @@ import type { Database } from '../../db/database';
 import { deleteExpiredFollowLinks } from '../followLinks/queries';
 import { landingReports, sosEvents } from '../safety/tables';
 import { getRetentionCutoff } from './positions';
-import { deletePositionsBefore } from './queries';
+import { deleteFixesBefore } from './queries';
 
 const RUN_INTERVAL_MINUTES = 10;
 // Longer than a session lasts, so no phone can still have the SOS in its queue.
@@ -21,7 +21,7 @@ export const deleteExpiredLiveDataJob = {
 export async function deleteExpiredLiveData(database: Database, nowMs: number): Promise<void> {
   // This includes the fixes that would expire before the next run.
   const cutoff = getRetentionCutoff(nowMs + RUN_INTERVAL_MINUTES * MINUTE_MS);
-  await deletePositionsBefore(database, cutoff);
+  await deleteFixesBefore(database, cutoff);
   await database.delete(landingReports).where(lte(landingReports.reportedAt, cutoff));
   // Searchers need an active SOS's position for longer, but the OGN's terms allow only 24 h.
   await database

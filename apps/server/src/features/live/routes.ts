@@ -7,16 +7,18 @@ import { authorizeOwner } from '../../socket/channelHub';
 import { raiseSos } from '../safety/sos';
 import { forwardLiveEvents } from './events';
 import { createLiveGrant } from './grant';
-import { findPilotSnapshot, listLivePilots } from './livePilots';
+import { LivePilotReader } from './livePilotReader';
 import { getOwnLiveView } from './ownStatus';
-import { deletePositions } from './queries';
+import { deleteFixes } from './queries';
+import { refreshLiveViews } from './refresh';
 import { deleteExpiredLiveData, deleteExpiredLiveDataJob } from './retention';
 
 export function createLiveFeature(context: ServerContext): ServerFeature {
   const { database, clock, channels } = context;
+  const reader = new LivePilotReader(database);
   channels.defineKind('refresh', authorizeOwner);
   channels.defineKind('live', async (viewerId, pilotId) => {
-    const pilot = await findPilotSnapshot(database, viewerId, pilotId, clock.getTimeMs());
+    const pilot = await reader.findPilot(viewerId, pilotId, clock.getTimeMs());
     return pilot && createLiveGrant(pilot);
   });
   forwardLiveEvents(context.events, channels);
@@ -30,9 +32,14 @@ export function createLiveFeature(context: ServerContext): ServerFeature {
         }
         return result;
       }),
-      handleRoute(routes.deletePositions, ({ pilotId }) => deletePositions(database, pilotId)),
+      handleRoute(routes.deletePositions, ({ pilotId }) =>
+        database.transaction(async (transaction) => {
+          await deleteFixes(transaction, [pilotId]);
+          await refreshLiveViews(transaction, pilotId);
+        }),
+      ),
       handleRoute(routes.listLivePilots, ({ pilotId }) =>
-        listLivePilots(database, pilotId, clock.getTimeMs()),
+        reader.listPilots(pilotId, clock.getTimeMs()),
       ),
       handleRoute(routes.getOwnLiveView, ({ pilotId }) =>
         getOwnLiveView(database, pilotId, clock.getTimeMs()),

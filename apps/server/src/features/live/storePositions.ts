@@ -7,10 +7,10 @@ import { enqueueJob } from '../../jobs/job';
 import { settings } from '../profile/tables';
 import { sendDueAlertsJob } from '../safety/jobDefinitions';
 import { positionsAcceptedEvent, publishItems } from './events';
+import { isPublisherAuthorized, type Publisher } from './publisher';
 import { livePositions, trailPoints } from './tables';
 
-export interface PilotPosition {
-  pilotId: string;
+export interface PositionWrite extends Publisher {
   position: LivePosition;
 }
 
@@ -22,19 +22,20 @@ type AcceptedRow = { pilotId: string; hasResumed: boolean };
  */
 async function upsertPositions(
   transaction: Database,
-  items: PilotPosition[],
+  writes: PositionWrite[],
 ): Promise<AcceptedRow[]> {
-  const fixes = items.map(({ pilotId, position }) => ({ pilotId, ...position }));
+  const fixes = writes.map(({ position, ...publisher }) => ({ ...publisher, ...position }));
   const { rows } = await transaction.execute<AcceptedRow>(sql`
     with accepted as (
       insert into ${livePositions} as stored
         (pilot_id, t, lat, lon, alt_m, speed_kmh, state, source, state_changed_at, last_flying_at)
-      select fix.*, fix.t, case when fix.state = 'flying' then fix.t end
+      select "pilotId", t, lat, lon, "altM", "speedKmh", state, source,
+        t, case when state = 'flying' then t end
       from json_to_recordset(${JSON.stringify(fixes)}) as fix (
-        "pilotId" uuid, t timestamptz, lat float8, lon float8,
+        "pilotId" uuid, "sessionId" uuid, t timestamptz, lat float8, lon float8,
         "altM" integer, "speedKmh" float8, state text, source text
       )
-      where exists (
+      where ${isPublisherAuthorized(sql`fix."sessionId"`)} and exists (
         select from ${settings}
         where ${settings.id} = fix."pilotId" and ${isSharingEnabled()}
         for share
@@ -60,13 +61,13 @@ async function upsertPositions(
 
 /**
  * Stores and publishes each position that is its sharing pilot's newest, and returns the ids of
- * those pilots. items has at most one position for each pilot.
+ * those pilots. writes has at most one position for each pilot.
  */
-export function storePositions(database: Database, items: PilotPosition[]): Promise<Set<string>> {
+export function storePositions(database: Database, writes: PositionWrite[]): Promise<Set<string>> {
   return database.transaction(async (transaction) => {
-    const rows = await upsertPositions(transaction, items);
+    const rows = await upsertPositions(transaction, writes);
     const acceptedIds = new Set(rows.map(({ pilotId }) => pilotId));
-    const acceptedItems = items
+    const acceptedItems = writes
       .filter(({ pilotId }) => acceptedIds.has(pilotId))
       .map(({ pilotId, position }) => ({ pilotId, position }));
     await publishItems(transaction, positionsAcceptedEvent, acceptedItems);

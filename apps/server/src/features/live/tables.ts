@@ -37,7 +37,7 @@ export const trailPoints = pgTable(
   {
     pilotId: uuid()
       .notNull()
-      .references(() => livePositions.pilotId, { onDelete: 'cascade' }),
+      .references(() => profiles.id, { onDelete: 'cascade' }),
     t: instant().notNull(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),

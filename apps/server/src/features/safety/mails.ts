@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { isRetrieveMember } from '../../access/live';
 import type { ServerContext } from '../../context';
 import { accounts } from '../accounts/tables';
-import { findPilotSnapshot } from '../live/livePilots';
+import { LivePilotReader } from '../live/livePilotReader';
 import { getPilotName } from '../push/messages';
 import type { sendSosMailJob } from './jobDefinitions';
 
@@ -60,7 +60,7 @@ export async function sendSosMail(
     return;
   }
   const nowMs = clock.getTimeMs();
-  const pilot = await findPilotSnapshot(database, recipientId, pilotId, nowMs);
+  const pilot = await new LivePilotReader(database).findPilot(recipientId, pilotId, nowMs);
   const name = await getPilotName(database, pilotId);
   if (kind === 'sos' && pilot?.sos) {
     const text = formatSosText(name, pilot.sos, pilot, nowMs);

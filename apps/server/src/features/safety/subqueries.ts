@@ -1,9 +1,8 @@
-import type { ActiveSos, LandingReport, LivePilot } from '@flight-logger/contract';
+import type { ActiveSos, LandingReport, LivePilot, LivePosition } from '@flight-logger/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { isRetrieveMember } from '../../access/live';
 import { canViewPilot, type PilotId } from '../../access/pilots';
-import { getRetentionCutoff } from '../live/positions';
 import { livePositions } from '../live/tables';
 import { profiles } from '../profile/tables';
 import { landingReports, liftOffers, sosEvents, sosViews } from './tables';
@@ -41,6 +40,16 @@ export function selectActiveSos(viewerId: PilotId, pilotId: PilotId): SQL<Active
   )`;
 }
 
+/** The newest position of the pilot's active SOS events. */
+export function selectSosPosition(pilotId: PilotId): SQL<LivePosition | null> {
+  return sql`(
+    select sos.position from ${sosEvents} sos
+    where sos.pilot_id = ${pilotId} and sos.cancelled_at is null
+    order by sos.position ->> 't' desc nulls last
+    limit 1
+  )`;
+}
+
 /**
  * The pilot's current landing report. The caller checks that the viewer may see it. A later
  * flying fix leaves a lift request open, because a tracker in a car can look like one in flight.
@@ -48,7 +57,7 @@ export function selectActiveSos(viewerId: PilotId, pilotId: PilotId): SQL<Active
 export function selectLandingReport(
   viewerId: PilotId,
   pilotId: PilotId,
-  nowMs: number,
+  retentionCutoff: string | SQLWrapper,
 ): SQL<LandingReport | null> {
   const driverIds = sql`select driver_id from ${liftOffers} where report_id = report.id`;
   return sql`(
@@ -60,7 +69,7 @@ export function selectLandingReport(
     )
     from (
       select * from ${landingReports}
-      where pilot_id = ${pilotId} and reported_at > ${getRetentionCutoff(nowMs)}
+      where pilot_id = ${pilotId} and reported_at > ${retentionCutoff}
       order by reported_at desc
       limit 1
     ) report
