@@ -43,7 +43,7 @@ export class FakeVarioAudio implements VarioAudio {
   tone?: VarioTone;
   chimeCount = 0;
 
-  setTone(tone: VarioTone | undefined): void {
+  async setTone(tone: VarioTone | undefined): Promise<void> {
     this.tone = tone;
   }
 

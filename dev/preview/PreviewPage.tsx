@@ -1,6 +1,7 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
+import { DeviceControls } from './DeviceControls';
+import { GpsControls } from './GpsControls';
 import type { PreviewHandle } from './previewApp';
 
 const PAGE_STYLE: CSSProperties = {
@@ -15,33 +16,23 @@ const PAGE_STYLE: CSSProperties = {
 };
 const FRAME_STYLE: CSSProperties = {
   flex: 'none',
-  width: 390,
-  height: 844,
   maxHeight: '92vh',
   border: '10px solid #10202f',
   borderRadius: 36,
 };
-
-function Controls({ fakes }: PreviewHandle): ReactNode {
-  const { isOnline } = useStore(fakes.network.status);
-  return (
-    <aside style={{ width: 280 }}>
-      <h2>Simulated phone</h2>
-      <label>
-        <input
-          type="checkbox"
-          checked={isOnline}
-          onChange={() => fakes.network.setOnline(!isOnline)}
-        />{' '}
-        Network
-      </label>
-    </aside>
-  );
-}
+const PORTRAIT_SIZE = { width: 390, height: 844 };
+const LANDSCAPE_SIZE = { width: 844, height: 390 };
+const CONTROLS_STYLE: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  gap: 10,
+  width: 280,
+};
 
 /** The app in a phone-sized frame, with controls for its simulated device. */
 export function PreviewPage(): ReactNode {
   const [handle, setHandle] = useState<PreviewHandle>();
+  const [isLandscape, setIsLandscape] = useState(false);
   const frameUrl = new URL(location.href);
   frameUrl.searchParams.set('frame', 'app');
   return (
@@ -49,10 +40,18 @@ export function PreviewPage(): ReactNode {
       <iframe
         title="Phone"
         src={frameUrl.href}
-        style={FRAME_STYLE}
+        style={{ ...FRAME_STYLE, ...(isLandscape ? LANDSCAPE_SIZE : PORTRAIT_SIZE) }}
         onLoad={(event) => setHandle(event.currentTarget.contentWindow?.preview)}
       />
-      {handle && <Controls {...handle} />}
+      {handle && (
+        <aside style={CONTROLS_STYLE}>
+          <h2>Simulated phone</h2>
+          <DeviceControls fakes={handle.fakes} />
+          <button onClick={() => setIsLandscape(!isLandscape)}>Rotate</button>
+          <h2>Simulated GPS</h2>
+          <GpsControls sensors={handle.fakes} />
+        </aside>
+      )}
     </div>
   );
 }

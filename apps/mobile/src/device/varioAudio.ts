@@ -49,7 +49,7 @@ export class NativeVarioAudio implements VarioAudio {
   private context?: AudioContext;
   private voice?: Voice;
 
-  setTone(tone: VarioTone | undefined): void {
+  async setTone(tone: VarioTone | undefined): Promise<void> {
     if (!tone) {
       this.stopVoice();
       return;
@@ -66,6 +66,10 @@ export class NativeVarioAudio implements VarioAudio {
     voice.endTimeS = context.currentTime + TONE_TIMEOUT_S;
     voice.carrier.stop(voice.endTimeS);
     voice.modulator.stop(voice.endTimeS);
+    // A phone call can leave the output suspended.
+    if (context.state === 'suspended') {
+      await context.resume();
+    }
   }
 
   playChime(): void {

@@ -21,7 +21,7 @@ export interface Battery {
 
 export interface VarioAudio {
   /** undefined is silence. A tone ends by itself unless it is set again within a few seconds. */
-  setTone(tone: VarioTone | undefined): void;
+  setTone(tone: VarioTone | undefined): Promise<void>;
   /** Plays a short melody that cannot be mistaken for the vario. */
   playChime(): void;
   /** Turns the audio hardware off until the next sound. */

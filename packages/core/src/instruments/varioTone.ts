@@ -1,6 +1,7 @@
 import type { AltimeterReading } from './altimeter';
 
-const CLIMB_ON_MPS = 0.3;
+/** Above this, the vario reports a climb. */
+export const CLIMB_ON_MPS = 0.3;
 const CLIMB_OFF_MPS = 0.2;
 const SINK_HYSTERESIS_MPS = 0.2;
 // Sensor noise crosses a threshold briefly; the slower GPS filter stays across it for longer.

@@ -6,17 +6,22 @@ import { formatCount } from '../../ui/formatCount';
 import { ErrorNotice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
 import { useConfirm } from '../../ui/useConfirm';
+import { useRecording } from '../recording/useRecording';
 import { useSyncStatus } from '../sync/useSyncStatus';
 
 export function SignOutButton(): ReactNode {
   const { session } = useRuntime();
   const { unsyncedCount } = useSyncStatus();
+  const recording = useRecording();
   const confirm = useConfirm();
   const signOut = useAction(async () => {
-    const message =
+    const syncMessage =
       unsyncedCount > 0
         ? `Not on the server yet: ${formatCount(unsyncedCount, 'change')}. Everything stays on this phone and syncs when you sign in here again.`
         : 'Everything is synced.';
+    const message = recording
+      ? `Your recording continues. Sign in again to stop and save it.\n\n${syncMessage}`
+      : syncMessage;
     if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) {
       session.signOut();
     }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, type TrackPoint } from '@flight-logger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Account } from '../../account';
 import type { BaseRuntime } from '../../baseRuntime';
 import { readJson, writeJson } from '../../storage/storedValue';
 import type { PilotData } from '../../sync/pilotData';
@@ -60,16 +61,16 @@ export class FlightRecorder {
 
   /**
    * Ends the recording if it is running, and moves it to the logbook as private flights. Resolves
-   * with no segment if it is too short. In that case, or on an error, it stays unsaved.
+   * with no segment, and changes nothing, if it is too short. After an error it can be repeated.
    */
-  async saveRecording(data: PilotData, id: string): Promise<RecordedSegment[]> {
-    this.closeIfRunning(id);
-    const track = await readRecordedTrack(this.files.getFile(data, id));
+  async saveRecording(account: Account, id: string): Promise<RecordedSegment[]> {
+    const track = await readRecordedTrack(this.files.getFile(account.data, id));
     if (!track) {
       return [];
     }
-    const segments = await saveRecordedTrack(this.runtime.services, data, track);
-    this.deleteRecording(data, id);
+    this.closeIfRunning(id);
+    const segments = await saveRecordedTrack(this.runtime.services, account, track);
+    this.deleteRecording(account.data, id);
     return segments;
   }
 

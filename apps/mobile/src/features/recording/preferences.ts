@@ -3,8 +3,7 @@ import { createPersistentStore, type PersistentStore } from '../../storage/store
 
 /** The flight computer's options. They belong to the phone and do not sync. */
 interface FlightPreferences {
-  isSoundOn: boolean;
-  isSinkAlarmOn: boolean;
+  soundMode: 'off' | 'climb' | 'climbAndSink';
   page: 'map' | 'digits';
   mapZoom: number;
 }
@@ -13,8 +12,7 @@ export type PreferenceStore = PersistentStore<FlightPreferences>;
 
 export function createPreferenceStore(storage: KeyValueStore): PreferenceStore {
   return createPersistentStore<FlightPreferences>(storage, 'flightPreferences', {
-    isSoundOn: false,
-    isSinkAlarmOn: false,
+    soundMode: 'off',
     page: 'map',
     mapZoom: 13,
   });

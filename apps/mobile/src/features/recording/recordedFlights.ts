@@ -7,9 +7,10 @@ import {
   type TrackPoint,
 } from '@flight-logger/core';
 
+import type { Account } from '../../account';
 import type { RuntimeServices } from '../../services';
 import type { Bytes } from '../../services/fileStore';
-import type { PilotData } from '../../sync/pilotData';
+import { getLastUsedEquipment } from '../equipment/equipment';
 import { createFlightDraft, saveFlight, type FlightDraft } from '../flights/flightDraft';
 import type { RecordingFile } from './recordingFile';
 
@@ -35,10 +36,13 @@ export async function readRecordedTrack(file: RecordingFile): Promise<RecordedTr
   return isTooShort ? undefined : { bytes: new TextEncoder().encode(content.text), points };
 }
 
-/** Saves a private flight and returns its id. Repeating it after a crash adds no second flight. */
+/**
+ * Saves a private flight with the nearest takeoff and the last used equipment, and returns its id.
+ * Repeating it after a crash adds no second flight.
+ */
 export async function saveSegment(
   services: RuntimeServices,
-  data: PilotData,
+  { data, sites }: Account,
   draft: FlightDraft,
   bytes: Bytes,
 ): Promise<string> {
@@ -48,15 +52,18 @@ export async function saveSegment(
       ({ source, startAt, endAt }) =>
         source === 'phone' && startAt === draft.startAt && endAt === draft.endAt,
     );
-  const flight =
-    savedFlight ?? (await saveFlight(services, data, { draft, bytes, source: 'phone' }));
+  if (savedFlight) {
+    return savedFlight.id;
+  }
+  const details = { ...sites.getTakeoffSite(draft), ...getLastUsedEquipment(data) };
+  const flight = await saveFlight(services, data, { draft, bytes, source: 'phone', details });
   return flight.id;
 }
 
 /** Saves each likely flight, or the whole track if it has none. Returns every segment. */
 export async function saveRecordedTrack(
   services: RuntimeServices,
-  data: PilotData,
+  account: Account,
   { bytes, points }: RecordedTrack,
 ): Promise<RecordedSegment[]> {
   const detectedFlights = detectFlights(points);
@@ -64,7 +71,7 @@ export async function saveRecordedTrack(
   for (const { isLikelyFlight, ...timeRange } of detectedFlights) {
     const draft = await createFlightDraft(points, timeRange);
     const shouldSave = isLikelyFlight || detectedFlights.length === 1;
-    const flightId = shouldSave ? await saveSegment(services, data, draft, bytes) : undefined;
+    const flightId = shouldSave ? await saveSegment(services, account, draft, bytes) : undefined;
     segments.push({ draft, isLikelyFlight, flightId });
   }
   return segments;

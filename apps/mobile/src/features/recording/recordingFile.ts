@@ -63,11 +63,10 @@ export class RecordingFile {
    * is unfiltered, and empty if there are too few fixes for an IGC file.
    */
   async readContent(): Promise<{ text: string; points: TrackPoint[] }> {
+    // A write during the read would remove these lines without adding them to bytes.
+    const pendingLines = [...this.pendingLines];
     const bytes = this.isCreated ? await this.fileStore.readBytes(this.path) : new Uint8Array();
-    const uniqueLines = new Set([
-      ...splitLines(new TextDecoder().decode(bytes)),
-      ...this.pendingLines,
-    ]);
+    const uniqueLines = new Set([...splitLines(new TextDecoder().decode(bytes)), ...pendingLines]);
     const lines = [...uniqueLines].filter(
       (line) => !isFixLine(line) || line.length === FIX_LINE_LENGTH,
     );

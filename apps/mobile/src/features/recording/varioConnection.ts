@@ -1,4 +1,4 @@
-import { DEFAULT_SINK_ALARM_MPS, VarioToneModel } from '@flight-logger/core';
+import { DEFAULT_SINK_ALARM_MPS, VarioToneModel, type VarioTone } from '@flight-logger/core';
 
 import type { BaseRuntime } from '../../baseRuntime';
 import type { PressureSample } from '../../services/flightDevices';
@@ -37,26 +37,25 @@ export class VarioConnection {
   }
 
   private addSample({ sensorTimeMs, pressurePa }: PressureSample): void {
-    try {
+    void runIsolated(this.runtime.log, 'Add pressure', () => {
       this.sensorClock.addObservation(sensorTimeMs, this.location.getTimeMs());
       this.recording.addPressure(this.sensorClock.convertTimeMs(sensorTimeMs), pressurePa);
-    } catch (error) {
-      this.runtime.log.recordError('Add pressure', error);
-    }
+    });
     this.updateTone();
   }
 
   private updateTone(): void {
-    const { isSoundOn, isSinkAlarmOn } = this.preferences.getState();
-    try {
-      const reading = this.recording.instruments.getAltimeterReading(this.location.getTimeMs());
-      const tone = this.toneModel.updateTone(reading, {
-        isAirborne: this.recording.store.getState().flight.status === 'flying',
-        sinkAlarmMps: isSinkAlarmOn ? DEFAULT_SINK_ALARM_MPS : undefined,
-      });
-      this.runtime.services.varioAudio.setTone(isSoundOn ? tone : undefined);
-    } catch (error) {
-      this.runtime.log.recordError('Play vario tone', error);
-    }
+    const { log, services } = this.runtime;
+    void runIsolated(log, 'Play vario tone', () => services.varioAudio.setTone(this.selectTone()));
+  }
+
+  private selectTone(): VarioTone | undefined {
+    const { soundMode } = this.preferences.getState();
+    const reading = this.recording.instruments.getAltimeterReading(this.location.getTimeMs());
+    const tone = this.toneModel.updateTone(reading, {
+      isAirborne: this.recording.store.getState().flight.status === 'flying',
+      sinkAlarmMps: soundMode === 'climbAndSink' ? DEFAULT_SINK_ALARM_MPS : undefined,
+    });
+    return soundMode === 'off' ? undefined : tone;
   }
 }

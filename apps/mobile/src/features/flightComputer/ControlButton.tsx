@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { INSTRUMENT_COLORS, RADIUS, type Tone } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { InstrumentText } from './InstrumentText';
+
+export interface ControlButtonProps extends ComponentProps<typeof Touchable> {
+  label: string;
+  icon: LucideIcon;
+  /** The colour that fills the button. */
+  tone?: Tone;
+  /** Drawn behind the icon and the label. */
+  children?: ReactNode;
+}
+
+/** A button for a gloved hand. It shares its parent's length with its siblings. */
+export function ControlButton({
+  label,
+  icon: Icon,
+  tone,
+  children,
+  ...props
+}: ControlButtonProps): ReactNode {
+  const color = tone ? 'onFill' : 'text';
+  const backgroundColor = INSTRUMENT_COLORS[tone ?? 'surface'];
+  const borderColor = INSTRUMENT_COLORS[tone ?? 'border'];
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.button, { backgroundColor, borderColor }]}
+      {...props}
+    >
+      {children}
+      <Icon size={26} color={INSTRUMENT_COLORS[color]} />
+      <InstrumentText variant="captionBold" color={color} numberOfLines={2} style={styles.label}>
+        {label}
+      </InstrumentText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    borderWidth: 2,
+    borderRadius: RADIUS.l,
+    overflow: 'hidden',
+  },
+  label: { textAlign: 'center', lineHeight: 15, userSelect: 'none' },
+});

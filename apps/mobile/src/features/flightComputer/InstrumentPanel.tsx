@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../RuntimeContext';
+import { ErrorBoundary } from '../../ui/ErrorBoundary';
+import { FlightMap } from './FlightMap';
+import type { FlightReadings } from './flightReadings';
+import { InstrumentRow } from './InstrumentRow';
+import { DEFAULT_TILE_LAYOUT } from './tileDefinitions';
+
+const MAIN_ROW_WEIGHT = 1.35;
+const PORTRAIT_MAP_WEIGHT = 5;
+
+interface InstrumentPanelProps {
+  readings: FlightReadings;
+  isLandscape: boolean;
+  isLocked: boolean;
+}
+
+/** The tiles, with the map between their rows in portrait and beside them in landscape. */
+export function InstrumentPanel({
+  readings,
+  isLandscape,
+  isLocked,
+}: InstrumentPanelProps): ReactNode {
+  const { page } = useStore(useRuntime().recorder.preferences);
+  const map = page === 'map' && (
+    <View style={{ flex: isLandscape ? 1 : PORTRAIT_MAP_WEIGHT }}>
+      <ErrorBoundary>
+        <FlightMap readings={readings} isLocked={isLocked} />
+      </ErrorBoundary>
+    </View>
+  );
+  return (
+    <View style={styles.panel}>
+      <View style={styles.rows}>
+        <InstrumentRow
+          tileIds={DEFAULT_TILE_LAYOUT.main}
+          readings={readings}
+          weight={MAIN_ROW_WEIGHT}
+        />
+        <InstrumentRow tileIds={DEFAULT_TILE_LAYOUT.upper} readings={readings} />
+        {!isLandscape && map}
+        <InstrumentRow tileIds={DEFAULT_TILE_LAYOUT.lower} readings={readings} />
+      </View>
+      {isLandscape && map}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, flexDirection: 'row' },
+  rows: { flex: 1 },
+});

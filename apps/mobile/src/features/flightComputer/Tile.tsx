@@ -1,0 +1,101 @@
+import type { FormattedQuantity } from '@flight-logger/core';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+
+import { INSTRUMENT_COLORS, SPACING, type Tone } from '../../ui/theme';
+import { InstrumentText } from './InstrumentText';
+
+const BORDER_WIDTH = 1.5;
+const UNIT_FONT_SIZE = 13;
+// Widths as a share of the font size, with a margin for the widest system font.
+const DIGIT_WIDTH = 0.66;
+const PUNCTUATION_WIDTH = 0.32;
+// Sizing every value for at least this width keeps the digits still as it changes.
+const MIN_VALUE_WIDTH = 3 * DIGIT_WIDTH + PUNCTUATION_WIDTH;
+const LINE_HEIGHT = 1.1;
+
+type Size = Pick<LayoutRectangle, 'width' | 'height'>;
+
+function getFontSize({ value, unit }: FormattedQuantity, { width, height }: Size): number {
+  const digitCount = value.replace(/[.,: ]/g, '').length;
+  const valueWidth = digitCount * DIGIT_WIDTH + (value.length - digitCount) * PUNCTUATION_WIDTH;
+  const availableWidth = width - unit.length * DIGIT_WIDTH * UNIT_FONT_SIZE;
+  const fontSize = Math.min(
+    height / LINE_HEIGHT,
+    availableWidth / Math.max(valueWidth, MIN_VALUE_WIDTH),
+  );
+  return Math.max(UNIT_FONT_SIZE, Math.floor(fontSize));
+}
+
+interface TileProps {
+  label: string;
+  quantity: FormattedQuantity;
+  note?: string;
+  tone?: Tone;
+  /** Drawn to the left of the value. */
+  icon?: ReactNode;
+}
+
+/** One value, in the largest digits that fit. */
+export function Tile({ label, quantity, note, tone, icon }: TileProps): ReactNode {
+  const [size, setSize] = useState<Size>({ width: 100, height: 32 });
+  const fontSize = getFontSize(quantity, size);
+  const color = tone ? 'onFill' : 'text';
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${quantity.text}`}
+      style={[styles.tile, { backgroundColor: INSTRUMENT_COLORS[tone ?? 'surface'] }]}
+    >
+      <InstrumentText color={color} numberOfLines={1} style={styles.label}>
+        {note ? `${label} · ${note}` : label}
+      </InstrumentText>
+      <View style={styles.body}>
+        {icon}
+        <View style={styles.valueBox} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+          <InstrumentText
+            color={color}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.value, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
+          >
+            {quantity.value}
+            <InstrumentText color={color} allowFontScaling={false} style={styles.unit}>
+              {quantity.unit}
+            </InstrumentText>
+          </InstrumentText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Tiles side by side. Rows share the screen's height in proportion to their weight. */
+export function TileRow({
+  weight = 1,
+  children,
+}: {
+  weight?: number;
+  children: ReactNode;
+}): ReactNode {
+  return <View style={[styles.row, { flex: weight }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    minHeight: 54,
+    gap: BORDER_WIDTH,
+    paddingVertical: BORDER_WIDTH,
+    // Adjacent rows share one border.
+    marginTop: -BORDER_WIDTH,
+    backgroundColor: INSTRUMENT_COLORS.border,
+  },
+  tile: { flex: 1, paddingHorizontal: SPACING.s, paddingTop: SPACING.xs, overflow: 'hidden' },
+  label: { fontSize: 14 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  valueBox: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  // Out of the flow, so that the font size cannot change the box that it is computed from.
+  value: { position: 'absolute', fontWeight: '800', letterSpacing: -1, includeFontPadding: false },
+  unit: { fontSize: UNIT_FONT_SIZE, letterSpacing: 0 },
+});
