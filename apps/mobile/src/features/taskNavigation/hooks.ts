@@ -7,9 +7,9 @@ export function usePilotNavigation(): PilotNavigation {
   return useRuntime().taskNavigation.getPilotNavigation(useAccount().pilotId);
 }
 
-/** Renders again on every fix. */
+/** Does not subscribe: the flight computer renders at its own rate, and never in the background. */
 export function useLoadedTask(): LoadedTask | undefined {
-  return useStore(usePilotNavigation().store, ({ loadedTask }) => loadedTask);
+  return usePilotNavigation().store.getState().loadedTask;
 }
 
 export function useLoadedPlanId(): string | undefined {
