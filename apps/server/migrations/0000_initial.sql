@@ -23,6 +23,36 @@ CREATE TABLE "sessions" (
 	"refreshed_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "competitions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"organiser_id" uuid,
+	"name" text NOT NULL,
+	"rules" text NOT NULL,
+	"scoring" text NOT NULL,
+	"starts_at" date NOT NULL,
+	"ends_at" date NOT NULL,
+	"best_flight_count" integer,
+	"wing_classes" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"competition_id" uuid NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"score" double precision DEFAULT 0 NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "entries_pilot_id_competition_id_pk" PRIMARY KEY("pilot_id","competition_id")
+);
+--> statement-breakpoint
+CREATE TABLE "flight_exclusions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"competition_id" uuid NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deletion_requests" (
 	"pilot_id" uuid PRIMARY KEY NOT NULL,
 	"requested_at" timestamp with time zone NOT NULL,
@@ -132,7 +162,8 @@ CREATE TABLE "friendships" (
 	"addressee_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"is_requester_retrieve" boolean DEFAULT false NOT NULL,
-	"is_addressee_retrieve" boolean DEFAULT false NOT NULL
+	"is_addressee_retrieve" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "plans" (
@@ -275,6 +306,11 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_pilot_id_accounts_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competitions" ADD CONSTRAINT "competitions_organiser_id_profiles_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flight_exclusions" ADD CONSTRAINT "flight_exclusions_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flight_exclusions" ADD CONSTRAINT "flight_exclusions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_links" ADD CONSTRAINT "follow_links_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -299,6 +335,9 @@ ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_profiles_id_fk" FOREIGN KEY
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "competitions_organiser_id_index" ON "competitions" USING btree ("organiser_id");--> statement-breakpoint
+CREATE INDEX "entries_competition_id_score_pilot_id_index" ON "entries" USING btree ("competition_id","score" DESC NULLS FIRST,"pilot_id");--> statement-breakpoint
+CREATE INDEX "flight_exclusions_pilot_id_competition_id_index" ON "flight_exclusions" USING btree ("pilot_id","competition_id");--> statement-breakpoint
 CREATE INDEX "equipment_owner_id_index" ON "equipment" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "flights_pilot_id_start_at_index" ON "flights" USING btree ("pilot_id","start_at");--> statement-breakpoint
 CREATE INDEX "flights_site_id_start_at_index" ON "flights" USING btree ("site_id","start_at");--> statement-breakpoint
