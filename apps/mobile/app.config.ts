@@ -90,6 +90,14 @@ const config: ExpoConfig = {
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
     [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera is used to scan the QR code of a task.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:

@@ -6,6 +6,7 @@ import { createAppRuntime, type AppRuntime } from '../../apps/mobile/src/runtime
 import type { Services } from '../../apps/mobile/src/services';
 import type { KeyValueStore } from '../../apps/mobile/src/services/keyValueStore';
 import { FakeDialogHost, FakeDialogs } from '../fakes/FakeDialogs';
+import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import { FakeServices } from '../fakes/fakeServices';
 import { browserExternalFiles, BrowserSystem } from './browserFiles';
 import { BrowserMapView } from './BrowserMapView';
@@ -42,6 +43,7 @@ export function createPreviewApp(): ReactNode {
   const services: Services = {
     ...fakes,
     dialogs,
+    qrScanner: new FakeQrScanner(),
     externalFiles: browserExternalFiles,
     keyValueStore: browserStore,
     secureStore: browserStore,

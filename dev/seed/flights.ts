@@ -15,12 +15,8 @@ import {
   type FlightProfile,
   type SimulationOptions,
 } from '../simulator';
+import { DEMO_SITES } from './sites';
 
-const DEMO_TAKEOFFS = [
-  { name: 'Planfait', lat: 45.8531, lon: 6.2229, altM: 956 },
-  { name: 'Col de la Forclaz', lat: 45.8142, lon: 6.2469, altM: 1250 },
-  { name: 'Semnoz', lat: 45.7966, lon: 6.1033, altM: 1660 },
-];
 const PROFILES: FlightProfile[] = ['triangle', 'local', 'outAndReturn', 'downwind'];
 const DAYS_BETWEEN_FLIGHTS = 11;
 
@@ -67,7 +63,7 @@ export async function seedSeason(
   const getGroundAltitudeM = await loadGroundAltitude(context.maps);
   const yesterdayMs = (Math.floor(context.clock.getTimeMs() / DAY_MS) - 1) * DAY_MS;
   for (let flightIndex = 0; flightIndex < flightCount; flightIndex++) {
-    const takeoff = DEMO_TAKEOFFS[flightIndex % DEMO_TAKEOFFS.length];
+    const takeoff = DEMO_SITES[flightIndex % DEMO_SITES.length];
     const profile = PROFILES[flightIndex % PROFILES.length];
     const dayMs = yesterdayMs - flightIndex * DAYS_BETWEEN_FLIGHTS * DAY_MS;
     const durationMinutes =
@@ -80,10 +76,6 @@ export async function seedSeason(
       startMs: dayMs + 10 * HOUR_MS + Math.round(random.getUniform(0, 40)) * MINUTE_MS,
       durationMs: Math.round(durationMinutes) * MINUTE_MS,
     };
-    await seedFlight(context, pilotId, simulation, {
-      siteName: takeoff.name,
-      visibility: 'public',
-      ...details,
-    });
+    await seedFlight(context, pilotId, simulation, { visibility: 'public', ...details });
   }
 }

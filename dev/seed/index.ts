@@ -1,7 +1,11 @@
 import type { ServerContext } from '../../apps/server/src/context';
 import { findAccount } from '../../apps/server/src/features/accounts/queries';
+import { seedEquipment } from './equipment';
 import { seedSeason } from './flights';
+import { seedFriendships } from './friendships';
 import { DEMO_EMAIL, seedPilot } from './pilots';
+import { seedSites } from './sites';
+import { seedPlans } from './plans';
 
 export interface DemoPilots {
   demoId: string;
@@ -21,7 +25,11 @@ async function seedPilots(context: ServerContext): Promise<DemoPilots> {
 
 async function seedFeatures(context: ServerContext): Promise<void> {
   const pilots = await seedPilots(context);
+  await seedSites(context, pilots.demoId, pilots.otherIds);
+  await seedFriendships(context, pilots);
   await seedSeason(context, pilots.demoId, { seed: 1, flightCount: 28 });
+  await seedPlans(context, pilots.demoId, pilots.otherIds);
+  await seedEquipment(context, pilots.demoId);
   for (const [pilotIndex, pilotId] of pilots.otherIds.entries()) {
     await seedSeason(context, pilotId, { seed: pilotIndex + 2, flightCount: 2 });
   }

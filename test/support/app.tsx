@@ -7,6 +7,7 @@ import type { Services, ViewServices } from '../../apps/mobile/src/services';
 import { FakeDateTimePicker } from '../../dev/fakes/FakeDateTimePicker';
 import { FakeDialogHost, FakeDialogs } from '../../dev/fakes/FakeDialogs';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
+import { FakeQrScanner } from '../../dev/fakes/FakeQrScanner';
 import { FakeTerrainView } from '../../dev/fakes/FakeTerrainView';
 import { TestPhone } from './phone';
 import { createPilot, type TestPilot } from './pilots';
@@ -52,6 +53,7 @@ export function renderApp(phone: TestPhone, views: Partial<ViewServices> = {}): 
   const services: Services = {
     ...phone.services,
     dialogs,
+    qrScanner: new FakeQrScanner(),
     ChartView: () => null,
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,

@@ -1,6 +1,7 @@
 import { BaseRuntime } from './baseRuntime';
 import { FlightRecorder } from './features/recording/flightRecorder';
 import { LocationUpdates } from './features/recording/locationUpdates';
+import { TaskNavigation } from './features/taskNavigation/taskNavigation';
 import type { RuntimeServices } from './services';
 
 /**
@@ -12,6 +13,7 @@ export class AppRuntime extends BaseRuntime {
     this.recorder.recordFixes(fixes),
   );
   readonly recorder: FlightRecorder = new FlightRecorder(this, this.location);
+  readonly taskNavigation: TaskNavigation = new TaskNavigation(this, this.recorder);
 
   override stop(): void {
     this.recorder.stop();

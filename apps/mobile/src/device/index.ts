@@ -15,6 +15,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 import { NativeTerrainView } from './NativeTerrainView';
 import { createNetwork } from './network';
+import { qrScanner } from './qrScanner';
 import { dialogs, system } from './system';
 import { NativeVarioAudio } from './varioAudio';
 
@@ -38,6 +39,7 @@ export function createDeviceServices(): Services {
     localNotifications: createLocalNotifications(),
     location,
     network: createNetwork(),
+    qrScanner,
     secureStore,
     system,
     varioAudio: new NativeVarioAudio(),

@@ -1,4 +1,5 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
@@ -6,10 +7,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import House from 'lucide-react-native/icons/house';
+import MapIcon from 'lucide-react-native/icons/map';
+import Users from 'lucide-react-native/icons/users';
 
 import { HomeScreen } from '../features/home/HomeScreen';
+import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { LogbookScreen } from '../features/logbook/LogbookScreen';
+import { PilotsScreen } from '../features/pilots/PilotsScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { RecordingBar } from '../features/recording/RecordingBar';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { DARK_THEME, LIGHT_THEME } from '../ui/theme';
 
@@ -28,9 +34,17 @@ export const Tabs = createBottomTabNavigator({
     tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
   }),
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  tabBar: (props) => (
+    <>
+      <RecordingBar />
+      <BottomTabBar {...props} />
+    </>
+  ),
   screens: {
     Home: { screen: HomeScreen, options: createTabOptions('Home', House) },
     Logbook: { screen: LogbookScreen, options: createTabOptions('Logbook', BookOpen) },
+    Explore: { screen: ExploreScreen, options: createTabOptions('Explore', MapIcon) },
+    Pilots: { screen: PilotsScreen, options: createTabOptions('Pilots', Users) },
     Profile: { screen: ProfileScreen, options: createTabOptions('Profile', CircleUser) },
   },
 });

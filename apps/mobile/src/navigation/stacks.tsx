@@ -5,11 +5,18 @@ import {
 } from '@react-navigation/native-stack';
 
 import { accountScreens } from '../features/accounts/screens';
+import { equipmentScreens } from '../features/equipment/screens';
+import { flightComputerScreens } from '../features/flightComputer/screens';
 import { flightScreens } from '../features/flights/screens';
 import { exportScreens } from '../features/export/screens';
 import { importScreens } from '../features/import/screens';
+import { planScreens } from '../features/plans/screens';
+import { logbookScreens } from '../features/logbook/screens';
 import { profileScreens } from '../features/profile/screens';
+import { siteScreens } from '../features/sites/screens';
+import { recordingScreens } from '../features/recording/screens';
 import { replayScreens } from '../features/replay/screens';
+import { settingsScreens } from '../features/settings/screens';
 import { syncScreens } from '../features/sync/screens';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Tabs } from './Tabs';
@@ -33,9 +40,16 @@ const SignedInStack = createNativeStackNavigator({
     // An expired session is renewed here, without leaving the pilot's data or a recording.
     ...accountScreens,
     ...flightScreens,
+    ...flightComputerScreens,
+    ...recordingScreens,
     ...exportScreens,
     ...importScreens,
+    ...planScreens,
     ...profileScreens,
+    ...siteScreens,
+    ...equipmentScreens,
+    ...logbookScreens,
+    ...settingsScreens,
     ...replayScreens,
     ...syncScreens,
   },

@@ -11,6 +11,7 @@ import type { LocationSource } from './location';
 import type { MapViewProps } from './mapView';
 import type { TerrainViewProps } from './terrainView';
 import type { Network } from './network';
+import type { QrScanner } from './qrScanner';
 import type { Dialogs, System } from './system';
 import type { ChartViewProps, DateTimePickerProps } from './views';
 
@@ -38,6 +39,7 @@ export interface RuntimeServices {
 /** The native views and dialogs that screens need. */
 export interface ViewServices {
   dialogs: Dialogs;
+  qrScanner: QrScanner;
   ChartView: ComponentType<ChartViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;

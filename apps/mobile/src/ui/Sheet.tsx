@@ -9,13 +9,14 @@ import { SPACING, useTheme } from './theme';
 
 interface SheetProps {
   title: string;
+  closeLabel?: string;
   onClose(): void;
   /** A Screen or a List. */
   children: ReactNode;
 }
 
 /** A native sheet for a choice that belongs to the screen beneath it. Render it only while open. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, closeLabel = 'Done', onClose, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Modal animationType="slide" presentationStyle="pageSheet" onRequestClose={onClose}>
@@ -27,7 +28,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           <Column style={styles.header}>
             <SectionHeader
               title={title}
-              trailing={<Button label="Done" variant="plain" onPress={onClose} />}
+              trailing={<Button label={closeLabel} variant="plain" onPress={onClose} />}
             />
           </Column>
           {children}

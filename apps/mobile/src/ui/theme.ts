@@ -50,6 +50,9 @@ export interface Theme {
 export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 
+/** The flight computer is black on white in both themes, for direct sunlight. */
+export const INSTRUMENT_COLORS: Colors = { ...LIGHT_COLORS, text: '#000000', border: '#000000' };
+
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

@@ -1,5 +1,6 @@
 import type { ServerContext, ServerFeature } from '../context';
 import { createAccountsFeature } from './accounts/routes';
+import { createExportFeature } from './export/routes';
 import { equipmentRepository } from './equipment/repository';
 import { createEquipmentFeature } from './equipment/routes';
 import { createFlightsFeature } from './flights/routes';
@@ -26,6 +27,7 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createPushFeature(context),
     createFollowLinksFeature(context),
     createAccountsFeature(context),
+    createExportFeature(context),
     createFlightsFeature(context),
     createEquipmentFeature(context),
     createMapsFeature(context),

@@ -1,13 +1,20 @@
 import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/errors';
 import { sessions } from './tables';
 import { TokenSigner, type TokenClaims } from './tokens';
 
+const MAX_CACHED_TOKEN_COUNT = 50_000;
+
 /** Identifies the pilot behind an access token, for requests and sockets. */
 export class Authenticator {
   private readonly signer: TokenSigner;
+  // A flying pilot sends one token 90 times, and its signature is a fifth of a position's CPU time.
+  private readonly claimsByToken = new LRUCache<string, TokenClaims>({
+    max: MAX_CACHED_TOKEN_COUNT,
+  });
 
   constructor(private readonly context: ServerContext) {
     this.signer = new TokenSigner(context.config, context.clock);
@@ -15,10 +22,12 @@ export class Authenticator {
 
   /** Checks the signature and the expiry, with no query. */
   async verifyToken(accessToken: string): Promise<TokenClaims> {
-    const claims = await this.signer.verifyToken('access', accessToken);
-    if (!claims) {
+    const claims =
+      this.claimsByToken.get(accessToken) ?? (await this.signer.verifyToken('access', accessToken));
+    if (!claims || claims.expiresAtMs <= this.context.clock.getTimeMs()) {
       throw new HttpError('unauthorized', 'Access token is missing, invalid or expired');
     }
+    this.claimsByToken.set(accessToken, claims);
     return claims;
   }
 
