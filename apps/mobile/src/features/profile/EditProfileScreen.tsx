@@ -13,6 +13,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAction } from '../../ui/useAction';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
+import { HomeSiteField } from '../sites/HomeSiteField';
 import { WING_CLASS_OPTIONS } from './wingClasses';
 
 const formSchema = profileFieldsSchema.extend({
@@ -56,6 +57,11 @@ export function EditProfileScreen(): ReactNode {
             onChange={field.onChange}
           />
         )}
+      />
+      <Controller
+        control={control}
+        name="homeSiteId"
+        render={({ field }) => <HomeSiteField siteId={field.value} onChange={field.onChange} />}
       />
       <FormTextField
         control={control}

@@ -8,6 +8,7 @@ import type { EntityKey } from '../sync/repository';
 import { lockPilotData, recordChange } from '../sync/revisions';
 import { findOwnFlight } from './queries';
 import { flights } from './tables';
+import { assignTakeoffSite } from './takeoffSite';
 
 /** Increase this when the core computes a summary differently; a job then recomputes all flights. */
 export const ANALYSIS_VERSION = 1;
@@ -20,13 +21,15 @@ export async function storeSummary(
 ): Promise<boolean> {
   await lockPilotData(transaction, flight.pilotId);
   const hasSameTimes = and(eq(flights.startAt, flight.startAt), eq(flights.endAt, flight.endAt));
-  const update = await transaction
+  const [analyzedFlight] = await transaction
     .update(flights)
     .set({ ...summary, analysisVersion: ANALYSIS_VERSION })
-    .where(and(eq(flights.id, flight.id), hasSameTimes));
-  if (update.rowCount === 0) {
+    .where(and(eq(flights.id, flight.id), hasSameTimes))
+    .returning();
+  if (!analyzedFlight) {
     return false;
   }
+  await assignTakeoffSite(transaction, analyzedFlight);
   await recordChange(transaction, entityTypes.flights, flight);
   return true;
 }
