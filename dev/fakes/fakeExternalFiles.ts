@@ -14,6 +14,16 @@ export function createExternalFile(name: string, content: string | Uint8Array): 
   };
 }
 
+export function wrapBlob(name: string, blob: Blob): ExternalFile {
+  return {
+    name,
+    sizeBytes: blob.size,
+    readBytes: async () => new Uint8Array(await blob.arrayBuffer()),
+    readRange: async (offset, byteCount) =>
+      new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer()),
+  };
+}
+
 export class FakeExternalFiles implements ExternalFiles {
   /** What the next use of the picker returns. */
   selectedFiles: ExternalFile[] = [];

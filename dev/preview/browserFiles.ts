@@ -1,18 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ExternalFile, ExternalFiles } from '../../apps/mobile/src/services/externalFiles';
+import type { ExternalFiles } from '../../apps/mobile/src/services/externalFiles';
 import type { FileStore } from '../../apps/mobile/src/services/fileStore';
+import { wrapBlob } from '../fakes/fakeExternalFiles';
 import { FakeSystem } from '../fakes/fakeSystem';
-
-function wrapFile(file: File): ExternalFile {
-  return {
-    name: file.name,
-    sizeBytes: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    readRange: async (offset, byteCount) =>
-      new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
-  };
-}
 
 export const browserExternalFiles: ExternalFiles = {
   incoming: createStore(() => ({})),
@@ -22,7 +13,8 @@ export const browserExternalFiles: ExternalFiles = {
         type: 'file',
         multiple: isMultiple,
       });
-      input.onchange = () => resolve(Array.from(input.files ?? [], wrapFile));
+      input.onchange = () =>
+        resolve(Array.from(input.files ?? [], (file) => wrapBlob(file.name, file)));
       input.oncancel = () => resolve([]);
       input.click();
     }),

@@ -13,7 +13,7 @@ import { useFormat } from '../profile/useFormat';
 import type { PreviewFlight } from './preview';
 
 interface PreviewFlightCardProps {
-  flight: PreviewFlight;
+  flight: Pick<PreviewFlight, 'draft' | 'isLikelyFlight'>;
   /** False for a file's only flight, which needs no choice. */
   hasSwitch: boolean;
   isSelected: boolean;
@@ -42,7 +42,7 @@ export function PreviewFlightCard({
         </Column>
         {hasSwitch && (
           <Switch
-            aria-label={`Import ${times}`}
+            aria-label={`Include ${times}`}
             value={isSelected}
             onValueChange={onChange}
             trackColor={{ true: colors.accent }}

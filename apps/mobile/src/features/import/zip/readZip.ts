@@ -12,7 +12,8 @@ const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
 const LOCAL_HEADER_BYTES = 30;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
-// Deflate expands at most 1,032 times, so an entry that understates its size costs at most 33 MB.
+const MAX_DEFLATE_RATIO = 1032;
+// At that ratio, an entry that understates its size costs at most 33 MB.
 const MAX_CHUNK_BYTES = 32 * 1024;
 
 export async function isZipFile(file: ExternalFile): Promise<boolean> {
@@ -35,6 +36,12 @@ async function inflatePrefix(
   entry: ZipEntry,
   byteCount: number,
 ): Promise<Bytes> {
+  if (entry.sizeBytes > entry.compressedBytes * MAX_DEFLATE_RATIO) {
+    throw new ImportError(
+      'invalid_entry',
+      `${entry.compressedBytes} bytes cannot inflate to ${entry.sizeBytes}`,
+    );
+  }
   const output = new Uint8Array(byteCount);
   let outputLength = 0;
   const inflate = new Inflate((chunk) => {
