@@ -4,6 +4,9 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../RuntimeContext';
 import { ErrorBoundary } from '../../ui/ErrorBoundary';
+import { TaskButton } from '../taskNavigation/TaskButton';
+import { TaskTiles } from '../taskNavigation/TaskTiles';
+import { useTaskSources } from '../taskNavigation/useTaskSources';
 import { FlightMap } from './FlightMap';
 import type { FlightReadings } from './flightReadings';
 import { InstrumentRow } from './InstrumentRow';
@@ -25,10 +28,13 @@ export function InstrumentPanel({
   isLocked,
 }: InstrumentPanelProps): ReactNode {
   const { page } = useStore(useRuntime().recorder.preferences);
+  const taskSources = useTaskSources();
   const map = page === 'map' && (
     <View style={{ flex: isLandscape ? 1 : PORTRAIT_MAP_WEIGHT }}>
       <ErrorBoundary>
-        <FlightMap readings={readings} isLocked={isLocked} />
+        <FlightMap readings={readings} isLocked={isLocked} sources={taskSources}>
+          {!isLocked && <TaskButton />}
+        </FlightMap>
       </ErrorBoundary>
     </View>
   );
@@ -42,6 +48,7 @@ export function InstrumentPanel({
         />
         <InstrumentRow tileIds={DEFAULT_TILE_LAYOUT.upper} readings={readings} />
         {!isLandscape && map}
+        <TaskTiles readings={readings} />
         <InstrumentRow tileIds={DEFAULT_TILE_LAYOUT.lower} readings={readings} />
       </View>
       {isLandscape && map}
