@@ -3,7 +3,7 @@ import type { MapMouseEvent } from 'maplibre-gl';
 import { WebMap } from '../../apps/mobile/src/features/maps/dom/webMap';
 import { normalizeBounds, normalizePosition } from '../../apps/mobile/src/features/maps/geometry';
 import {
-  CAMERA_PADDING_PT,
+  getCameraPadding,
   PRESS_RADIUS_PT,
   type MapCamera,
   type MapViewProps,
@@ -38,7 +38,7 @@ export class BrowserMap extends WebMap {
     if ('bounds' in camera) {
       const { west, south, east, north } = camera.bounds;
       this.map.fitBounds([west, south, east, north], {
-        padding: CAMERA_PADDING_PT,
+        padding: getCameraPadding(camera),
         animate: false,
       });
       return;

@@ -1,40 +1,26 @@
-import { MAP_BACKGROUND_LAYER_ID } from '@flight-logger/contract';
 import {
   Camera,
-  GeoJSONSource,
-  Layer,
   LogManager,
   Map as MapLibreMap,
   Marker,
   type CameraStop,
+  type InitialViewState,
   type MapRef,
   type PressEvent,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { normalizeBounds, normalizePosition } from '../features/maps/geometry';
 import {
-  createFeatureCollection,
-  normalizeBounds,
-  normalizePosition,
-} from '../features/maps/geometry';
-import {
-  CAMERA_PADDING_PT,
+  getCameraPadding,
   PRESS_RADIUS_PT,
   type MapCamera,
   type MapRegion,
-  type MapSource,
   type MapViewProps,
 } from '../services/mapView';
-
-// Android adds sources in hash order after a style change. Each layer therefore names the layer
-// below it, and the chain starts at this empty one.
-const ANCHOR_SOURCE: MapSource = {
-  id: 'anchor',
-  data: createFeatureCollection([]),
-  layers: [{ id: 'anchor', type: 'line' }],
-};
+import { getPressableLayerIds, renderSources } from './nativeMapSources';
 
 // MapLibre Native reports a failed tile only in its log, which all maps share.
 const tileErrorListeners = new Set<() => void>();
@@ -52,9 +38,7 @@ function createCameraStop(camera: MapCamera | undefined): CameraStop {
   }
   if ('bounds' in camera) {
     const { west, south, east, north } = camera.bounds;
-    const inset = CAMERA_PADDING_PT;
-    const padding = { top: inset, right: inset, bottom: inset, left: inset };
-    return { bounds: [west, south, east, north], padding, bearing: 0 };
+    return { bounds: [west, south, east, north], padding: getCameraPadding(camera), bearing: 0 };
   }
   // Android reads every key that is present as a number, so unset ones are left out.
   return {
@@ -75,40 +59,21 @@ function createRegion({ bounds, center, zoom }: ViewState, isGesture: boolean): 
   };
 }
 
-function NativeSource({ source, afterId }: { source: MapSource; afterId?: string }): ReactElement {
-  // GeoJSONSource would serialize an object on every render.
-  const json = useMemo(() => JSON.stringify(source.data), [source.data]);
-  return (
-    <GeoJSONSource
-      id={source.id}
-      data={json}
-      tolerance={source.hasShortLines ? 0 : undefined}
-      cluster={source.cluster !== undefined}
-      clusterRadius={source.cluster?.radiusPt}
-      clusterMaxZoom={source.cluster?.maxZoom}
-    >
-      {source.layers.map((layer, index) => (
-        <Layer key={layer.id} {...layer} afterId={source.layers[index - 1]?.id ?? afterId} />
-      ))}
-    </GeoJSONSource>
-  );
-}
-
-function renderSources(sources: MapSource[], firstAfterId?: string): ReactElement[] {
-  return sources.map((source, index) => {
-    const lowerLayers = sources.slice(0, index).flatMap(({ layers }) => layers);
-    const afterId = lowerLayers.at(-1)?.id ?? firstAfterId;
-    return <NativeSource key={source.id} source={source} afterId={afterId} />;
-  });
-}
-
 export function NativeMapView(props: MapViewProps): ReactElement {
   const { sources = [], markers = [], isInteractive = true, onLoadError } = props;
   const mapRef = useRef<MapRef>(null);
   const cameraStop = createCameraStop(props.camera);
-  const [initialCameraStop] = useState(cameraStop);
-  const lowerSources = sources.filter((source) => source.isBelowTiles);
-  const upperSources = sources.filter((source) => !source.isBelowTiles);
+  const lastViewRef = useRef<InitialViewState>(undefined);
+  // Android discards all layers if the style changes before the first has loaded, as it does
+  // offline. Each style therefore gets a new map, which starts where the previous one was.
+  const styleKey = JSON.stringify(props.mapStyle);
+  const [initial, setInitial] = useState<{ styleKey: string; view: InitialViewState }>({
+    styleKey,
+    view: cameraStop,
+  });
+  if (initial.styleKey !== styleKey) {
+    setInitial({ styleKey, view: lastViewRef.current ?? cameraStop });
+  }
 
   useEffect(() => {
     const listener = (): void => onLoadError?.('tiles');
@@ -117,29 +82,33 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   }, [onLoadError]);
 
   async function reportPress({ lngLat, point: [x, y] }: PressEvent): Promise<void> {
-    // The anchor keeps the list from being empty, which would query the style's own layers.
-    const layers = [ANCHOR_SOURCE, ...upperSources].flatMap((source) => source.layers);
     const features = await mapRef.current?.queryRenderedFeatures(
       [
         [x - PRESS_RADIUS_PT, y - PRESS_RADIUS_PT],
         [x + PRESS_RADIUS_PT, y + PRESS_RADIUS_PT],
       ],
-      { layers: layers.map((layer) => layer.id) },
+      { layers: getPressableLayerIds(sources) },
     );
     props.onPress?.({ position: normalizePosition(lngLat), features: features ?? [] });
+  }
+
+  function reportRegion(viewState: ViewState, isGesture: boolean): void {
+    lastViewRef.current = { center: viewState.center, zoom: viewState.zoom };
+    props.onRegionChange?.(createRegion(viewState, isGesture));
   }
 
   async function reportStyleLoad(): Promise<void> {
     props.onStyleLoad?.();
     const viewState = await mapRef.current?.getViewState();
     if (viewState) {
-      props.onRegionChange?.(createRegion(viewState, false));
+      reportRegion(viewState, false);
     }
   }
 
   return (
     <View style={StyleSheet.absoluteFill} pointerEvents={isInteractive ? 'auto' : 'none'}>
       <MapLibreMap
+        key={styleKey}
         ref={mapRef}
         accessibilityLabel={props.accessibilityLabel}
         mapStyle={props.mapStyle}
@@ -157,14 +126,13 @@ export function NativeMapView(props: MapViewProps): ReactElement {
           }
         }}
         onRegionDidChange={({ nativeEvent }) =>
-          props.onRegionChange?.(createRegion(nativeEvent, nativeEvent.userInteraction))
+          reportRegion(nativeEvent, nativeEvent.userInteraction)
         }
         onDidFinishLoadingStyle={() => void reportStyleLoad()}
         onDidFailLoadingMap={() => onLoadError?.('style')}
       >
-        <Camera initialViewState={initialCameraStop} {...cameraStop} />
-        {renderSources(lowerSources, MAP_BACKGROUND_LAYER_ID)}
-        {renderSources([ANCHOR_SOURCE, ...upperSources])}
+        <Camera initialViewState={initial.view} {...cameraStop} />
+        {renderSources(sources)}
         {markers.map(({ id, position, element, onPress }) => (
           <Marker
             key={id}

@@ -19,6 +19,8 @@ export interface MapBounds {
 
 interface BoundsCamera {
   bounds: MapBounds;
+  /** Keeps the bounds clear of controls along the right edge. */
+  rightPaddingPt?: number;
 }
 
 /** An omitted zoom or bearingDeg keeps its current value. */
@@ -106,5 +108,12 @@ export interface MapViewProps extends MapContent {
   onRegionChange?: (region: MapRegion) => void;
 }
 
-export const CAMERA_PADDING_PT = 36;
+const CAMERA_PADDING_PT = 36;
 export const PRESS_RADIUS_PT = 16;
+
+export function getCameraPadding(
+  camera: BoundsCamera,
+): Record<'top' | 'right' | 'bottom' | 'left', number> {
+  const right = camera.rightPaddingPt ?? CAMERA_PADDING_PT;
+  return { top: CAMERA_PADDING_PT, right, bottom: CAMERA_PADDING_PT, left: CAMERA_PADDING_PT };
+}

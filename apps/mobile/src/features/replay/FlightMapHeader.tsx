@@ -12,6 +12,7 @@ import { MapButton, MapControls } from '../maps/MapControls';
 import { useFlightSources } from './useFlightSources';
 
 const DEFAULT_HEIGHT_PT = 270;
+const CONTROLS_WIDTH_PT = 128;
 
 interface FlightMapHeaderProps extends Pick<
   MapViewProps,
@@ -33,7 +34,7 @@ export function FlightMapHeader(props: FlightMapHeaderProps): ReactNode {
     <BaseMap
       {...mapProps}
       accessibilityLabel="Map of the flight"
-      camera={camera ?? { bounds }}
+      camera={{ rightPaddingPt: CONTROLS_WIDTH_PT, ...(camera ?? { bounds }) }}
       sources={[routeSource, trackSource, ...sources]}
       style={{ height: heightPt }}
     >
