@@ -8,7 +8,11 @@ import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAction } from '../../ui/useAction';
-import { FlightDetailsFields, type FlightDetails } from '../flights/FlightDetailsFields';
+import {
+  FlightDetailsFields,
+  getChangedDetails,
+  type FlightDetails,
+} from '../flights/FlightDetailsFields';
 import { useFormat } from '../profile/useFormat';
 import { ManualEntryFields } from './ManualEntryFields';
 import {
@@ -30,7 +34,7 @@ export function EditManualFlight({ flight }: { flight: Flight }): ReactNode {
 
   function saveChanges(entry: ManualEntry, details: FlightDetails): void {
     updateManualFlight(data, flight.id, {
-      ...getChangedFields<FlightDetails>(initialFlight, details),
+      ...getChangedDetails(initialFlight, details),
       ...getManualEntryChanges(entry, getChangedFields(initialValues, form.entryForm.getValues())),
     });
     form.disableDiscardGuard();

@@ -10,12 +10,13 @@ import type { ReactNode } from 'react';
 
 import { useAccount } from '../../RuntimeContext';
 import { useSingleton } from '../../sync/hooks';
-import { Card } from '../../ui/Card';
+import { Card, RowGroup } from '../../ui/Card';
 import { ChoiceField } from '../../ui/Field';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useAction } from '../../ui/useAction';
+import { DeleteAccountRow } from '../deletion/DeleteAccountRow';
 import { VisibilityField } from '../flights/VisibilityField';
 
 interface UnitSetting {
@@ -62,6 +63,11 @@ export function SettingsScreen(): ReactNode {
             />
           ))}
         </Card>
+      </Section>
+      <Section title="Account">
+        <RowGroup>
+          <DeleteAccountRow />
+        </RowGroup>
       </Section>
     </Screen>
   );

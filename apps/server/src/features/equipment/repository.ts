@@ -7,6 +7,7 @@ import {
 import { eq, inArray } from 'drizzle-orm';
 
 import { HttpError } from '../../http/errors';
+import { updateScoresForWingClass } from '../competitions/scores';
 import type { CollectionRepository } from '../sync/repository';
 import { equipment } from './tables';
 
@@ -21,13 +22,16 @@ export const equipmentRepository: CollectionRepository<Equipment, EquipmentField
       throw new HttpError('limit_exceeded', `At most ${MAX_EQUIPMENT_COUNT} equipment items`);
     }
     await transaction.insert(equipment).values({ ...fields, id, ownerId: pilotId });
+    await updateScoresForWingClass(transaction, pilotId);
   },
 
-  async update(transaction, { id }, changes) {
+  async update(transaction, { id, pilotId }, changes) {
     await transaction.update(equipment).set(changes).where(eq(equipment.id, id));
+    await updateScoresForWingClass(transaction, pilotId);
   },
 
-  async delete(transaction, { id }) {
+  async delete(transaction, { id, pilotId }) {
     await transaction.delete(equipment).where(eq(equipment.id, id));
+    await updateScoresForWingClass(transaction, pilotId);
   },
 };
