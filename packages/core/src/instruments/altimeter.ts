@@ -17,6 +17,8 @@ export interface AltimeterReading {
   altitudeM: number | undefined;
   /** The last sample above 1013.25 hPa, unfiltered; undefined when the source is GPS. */
   pressureAltitudeM: number | undefined;
+  /** The standard deviation of altitudeM that comes from the sensor's noise. */
+  altitudeNoiseM: number;
   /** The 1 s vario; undefined while the filter settles. */
   varioMps: number | undefined;
   /** The 10 s vario; undefined until the source has run that long. */
@@ -58,6 +60,7 @@ export class Altimeter {
       timeMs: filter.lastSample.timeMs,
       altitudeM: hasReference ? filter.getAltitudeM(nowMs) + this.seaLevelOffsetM : undefined,
       pressureAltitudeM: source === 'gps' ? undefined : filter.lastSample.altitudeM,
+      altitudeNoiseM: filter.getAltitudeNoiseM(),
       varioMps: filter.getVarioMps(),
       averageVarioMps: filter.getAverageVarioMps(),
     };

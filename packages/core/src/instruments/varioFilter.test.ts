@@ -24,13 +24,18 @@ function measureStepResponseMs(seed, intervalMs) {
   return Infinity;
 }
 
-function hasBeepInStillHour(seed, intervalMs) {
+function hasBeepInStillHour(seed, intervalMs, noiseM) {
   const random = createRandom(seed);
-  const filter = new VarioFilter({ timeMs: 0, altitudeM: random.getGaussian(NOISE_M) }, NOISE_M);
+  const filter = new VarioFilter({ timeMs: 0, altitudeM: random.getGaussian(noiseM) }, NOISE_M);
   const toneModel = new VarioToneModel();
   for (let timeMs = intervalMs; timeMs <= 3_600_000; timeMs += intervalMs) {
-    filter.addSample({ timeMs, altitudeM: random.getGaussian(NOISE_M) });
-    const reading = { source: 'barometer', timeMs, varioMps: filter.getVarioMps() };
+    filter.addSample({ timeMs, altitudeM: random.getGaussian(noiseM) });
+    const reading = {
+      source: 'barometer',
+      timeMs,
+      varioMps: filter.getVarioMps(),
+      altitudeNoiseM: filter.getAltitudeNoiseM(),
+    };
     if (toneModel.updateTone(reading, { isAirborne: true })) {
       return true;
     }
@@ -65,10 +70,33 @@ test.each([
   },
 );
 
-test.each([10, 1])('at %d Hz, 99 of 100 hours in still air have no beep', (rateHz) => {
-  const silentSeeds = createSeeds(100).filter((seed) => !hasBeepInStillHour(seed, 1000 / rateHz));
+test.each([10, 2, 1])('at %d Hz, 99 of 100 hours in still air have no beep', (rateHz) => {
+  const silentSeeds = createSeeds(100).filter(
+    (seed) => !hasBeepInStillHour(seed, 1000 / rateHz, NOISE_M),
+  );
 
   expect(silentSeeds.length).toBeGreaterThanOrEqual(99);
+});
+
+test.each([
+  { rateHz: 10, noiseM: 0.2 },
+  { rateHz: 10, noiseM: 0.5 },
+  { rateHz: 2, noiseM: 0.2 },
+  { rateHz: 1, noiseM: 0.2 },
+])('a $rateHz Hz sensor with $noiseM m of noise is silent in still air', ({ rateHz, noiseM }) => {
+  const beepingSeeds = createSeeds(20).filter((seed) =>
+    hasBeepInStillHour(seed, 1000 / rateHz, noiseM),
+  );
+
+  expect(beepingSeeds).toEqual([]);
+});
+
+test('does not mistake a turbulent climb at 1 Hz for sensor noise', () => {
+  const timesMs = createSeeds(300).map((second) => second * 1000);
+
+  const filter = filterSamples(timesMs, (timeMs) => timeMs / 500 + 2 * Math.sin(timeMs / 1000));
+
+  expect(filter.getAltitudeNoiseM()).toBeLessThan(0.1);
 });
 
 test('reports no vario during the first 5 s', () => {

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../time';
+import { NoiseEstimator } from './noiseEstimator';
 import { SampleWindow } from './sampleWindow';
 
 // Equals an acceleration variance of 1 m²/s⁴ at 10 Hz; as a density it holds at any sample rate.
@@ -11,6 +12,7 @@ const INITIAL_VARIO_UNCERTAINTY_MPS = 3;
 const SETTLING_DURATION_MS = 5000;
 const AVERAGE_DURATION_MS = 10_000;
 const AVERAGE_SAMPLE_INTERVAL_MS = 500;
+const MAX_LEVEL_VARIO_MPS = 0.1;
 
 export interface AltitudeSample {
   timeMs: number;
@@ -22,28 +24,30 @@ export class VarioFilter {
   lastSample: AltitudeSample;
   private readonly startMs: number;
   private readonly history = new SampleWindow<AltitudeSample>(AVERAGE_DURATION_MS);
+  private readonly noiseEstimator: NoiseEstimator;
   private altitudeM: number;
   private speedMps = 0;
   private altitudeVariance: number;
   private speedVariance = INITIAL_VARIO_UNCERTAINTY_MPS ** 2;
   private covariance = 0;
 
-  /** noiseM is the standard deviation of the sensor's altitude. */
-  constructor(
-    firstSample: AltitudeSample,
-    private readonly noiseM: number,
-  ) {
+  /** minNoiseM is the standard deviation of the sensor's altitude, unless more is measured. */
+  constructor(firstSample: AltitudeSample, minNoiseM: number) {
+    this.noiseEstimator = new NoiseEstimator(minNoiseM);
     this.lastSample = firstSample;
     this.startMs = firstSample.timeMs;
     this.altitudeM = firstSample.altitudeM;
-    this.altitudeVariance = noiseM ** 2;
+    this.altitudeVariance = minNoiseM ** 2;
     this.history.addSample(firstSample);
   }
 
   /** sample.timeMs must be later than lastSample.timeMs. */
   addSample(sample: AltitudeSample): void {
     const intervalS = (sample.timeMs - this.lastSample.timeMs) / SECOND_MS;
-    const measurementVariance = this.noiseM ** 2 * Math.max(1, FULL_WEIGHT_INTERVAL_S / intervalS);
+    const isLevel = Math.abs(this.getAverageVarioMps() ?? Infinity) < MAX_LEVEL_VARIO_MPS;
+    this.noiseEstimator.addSample(sample, { isLevel });
+    const measurementVariance =
+      this.noiseEstimator.getNoiseM() ** 2 * Math.max(1, FULL_WEIGHT_INTERVAL_S / intervalS);
     this.predictState(intervalS);
     this.correctState(sample.altitudeM, measurementVariance);
     this.lastSample = sample;
@@ -62,6 +66,11 @@ export class VarioFilter {
   getAltitudeM(timeMs: number): number {
     const elapsedS = (timeMs - this.lastSample.timeMs) / SECOND_MS;
     return this.altitudeM + (this.getVarioMps() ?? 0) * elapsedS;
+  }
+
+  /** Returns the standard deviation of the filtered altitude. */
+  getAltitudeNoiseM(): number {
+    return Math.sqrt(this.altitudeVariance);
   }
 
   getVarioMps(): number | undefined {

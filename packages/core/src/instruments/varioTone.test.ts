@@ -3,14 +3,14 @@ import { expect, test } from 'vitest';
 import { VarioToneModel } from './varioTone';
 
 /** Plays [varioMps, durationMs] steps at 10 Hz and returns the last tone. */
-function getLastTone(steps, { source = 'barometer', ...options } = {}) {
+function getLastTone(steps, { source = 'barometer', altitudeNoiseM = 0, ...options } = {}) {
   const toneModel = new VarioToneModel();
   const valuesMps = steps.flatMap(([varioMps, durationMs]) =>
     Array(durationMs / 100).fill(varioMps),
   );
   const tones = valuesMps.map((varioMps, index) =>
     toneModel.updateTone(
-      { source, timeMs: index * 100, varioMps },
+      { source, timeMs: index * 100, varioMps, altitudeNoiseM },
       { isAirborne: true, ...options },
     ),
   );
@@ -20,6 +20,16 @@ function getLastTone(steps, { source = 'barometer', ...options } = {}) {
 test('beeps after 0.5 s above 0.3 m/s', () => {
   expect(getLastTone([[0.35, 600]]).kind).toBe('climb');
 });
+
+test.each([
+  [1000, undefined],
+  [1500, 'climb'],
+])(
+  'with 0.1 m of altitude noise, %d ms at 0.4 m/s gives the tone %s',
+  (durationMs, expectedKind) => {
+    expect(getLastTone([[0.4, durationMs]], { altitudeNoiseM: 0.1 })?.kind).toBe(expectedKind);
+  },
+);
 
 test('ignores a shorter climb', () => {
   expect(getLastTone([[2, 400]])).toBeUndefined();

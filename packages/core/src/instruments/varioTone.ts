@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../time';
 import type { AltimeterReading } from './altimeter';
 
 /** Above this, the vario reports a climb. */
@@ -7,6 +8,8 @@ const SINK_HYSTERESIS_MPS = 0.2;
 // Sensor noise crosses a threshold briefly; the slower GPS filter stays across it for longer.
 const PRESSURE_ONSET_DELAY_MS = 500;
 const GPS_ONSET_DELAY_MS = 3000;
+// Noise can hold the vario across a threshold, but it cannot add up to much height.
+const MIN_HEIGHT_TO_NOISE_RATIO = 5;
 
 const FULL_SCALE_MPS = 10;
 const BASE_FREQUENCY_HZ = 400;
@@ -31,7 +34,26 @@ export interface VarioToneOptions {
   sinkAlarmMps?: number;
 }
 
-type ToneInput = Pick<AltimeterReading, 'source' | 'timeMs' | 'varioMps'>;
+type ToneInput = Pick<AltimeterReading, 'source' | 'timeMs' | 'varioMps' | 'altitudeNoiseM'>;
+
+/** The time since the vario crossed a threshold. */
+interface Crossing {
+  kind: VarioTone['kind'];
+  startMs: number;
+  endMs: number;
+  heightChangeM: number;
+  isAudible: boolean;
+}
+
+function isConfirmed(crossing: Crossing, { source, altitudeNoiseM }: ToneInput): boolean {
+  const durationMs = crossing.endMs - crossing.startMs;
+  if (source === 'gps') {
+    return durationMs >= GPS_ONSET_DELAY_MS;
+  }
+  const isWithinNoise =
+    Math.abs(crossing.heightChangeM) < MIN_HEIGHT_TO_NOISE_RATIO * altitudeNoiseM;
+  return durationMs >= PRESSURE_ONSET_DELAY_MS && !isWithinNoise;
+}
 
 function createTone(kind: VarioTone['kind'], varioMps: number): VarioTone {
   const fraction = Math.min(Math.abs(varioMps) / FULL_SCALE_MPS, 1);
@@ -47,29 +69,37 @@ function createTone(kind: VarioTone['kind'], varioMps: number): VarioTone {
 
 /** Decides what the audio vario plays. */
 export class VarioToneModel {
-  private state: { kind: VarioTone['kind']; startMs: number; isAudible: boolean } | undefined;
+  private crossing: Crossing | undefined;
 
   /** Call with every reading. Returns the tone to play, or undefined for silence. */
   updateTone(reading: ToneInput | undefined, options: VarioToneOptions): VarioTone | undefined {
     if (reading?.varioMps === undefined || !options.isAirborne) {
-      this.state = undefined;
+      this.crossing = undefined;
       return undefined;
     }
     const kind = this.selectKind(reading.varioMps, options.sinkAlarmMps);
     if (!kind) {
-      this.state = undefined;
+      this.crossing = undefined;
       return undefined;
     }
-    if (this.state?.kind !== kind) {
-      this.state = { kind, startMs: reading.timeMs, isAudible: false };
+    if (this.crossing?.kind !== kind) {
+      this.crossing = {
+        kind,
+        startMs: reading.timeMs,
+        endMs: reading.timeMs,
+        heightChangeM: 0,
+        isAudible: false,
+      };
     }
-    const onsetDelayMs = reading.source === 'gps' ? GPS_ONSET_DELAY_MS : PRESSURE_ONSET_DELAY_MS;
-    this.state.isAudible ||= reading.timeMs - this.state.startMs >= onsetDelayMs;
-    return this.state.isAudible ? createTone(kind, reading.varioMps) : undefined;
+    this.crossing.heightChangeM +=
+      (reading.varioMps * (reading.timeMs - this.crossing.endMs)) / SECOND_MS;
+    this.crossing.endMs = reading.timeMs;
+    this.crossing.isAudible ||= isConfirmed(this.crossing, reading);
+    return this.crossing.isAudible ? createTone(kind, reading.varioMps) : undefined;
   }
 
   private selectKind(varioMps: number, sinkAlarmMps = -Infinity): VarioTone['kind'] | undefined {
-    const audibleKind = this.state?.isAudible ? this.state.kind : undefined;
+    const audibleKind = this.crossing?.isAudible ? this.crossing.kind : undefined;
     if (varioMps > (audibleKind === 'climb' ? CLIMB_OFF_MPS : CLIMB_ON_MPS)) {
       return 'climb';
     }
