@@ -35,8 +35,11 @@
           </div>
         </dl>
         <footer>
-          <span id="coordinates"></span>
-          <button id="centre" type="button">Centre map</button>
+          <div>
+            <p id="source"></p>
+            <p id="coordinates"></p>
+          </div>
+          <button id="centre" type="button">Centre</button>
         </footer>
       </section>
     </main>

@@ -101,7 +101,8 @@ dl {
   border-bottom: 1px solid var(--border);
 }
 
-dt {
+dt,
+#source {
   color: var(--secondary-text);
   font-size: 0.8125rem;
 }
@@ -134,6 +135,11 @@ dd {
 .maplibregl-ctrl-group button {
   width: 2.75rem;
   height: 2.75rem;
+}
+
+.maplibregl-ctrl-attrib-inner {
+  font-size: 0.625rem;
+  line-height: 1.3;
 }
 
 .pilot-marker {

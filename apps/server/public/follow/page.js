@@ -49,6 +49,7 @@ function showView({ displayName, position, trail }, notice) {
     setText('altitude', position.altitudeText);
     setText('speed', position.speedText);
     setText('age', position.ageText);
+    setText('source', position.sourceText);
     setText('coordinates', `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`);
   }
   map?.showView({ position, trail });

@@ -33,6 +33,7 @@ const followViewSchema = z.object({
       ageText: z.string(),
       altitudeText: z.string(),
       speedText: z.string(),
+      sourceText: z.string(),
       isStale: z.boolean(),
     })
     .nullable(),

@@ -36,6 +36,7 @@ test("shows the position in the pilot's units without an account", async () => {
       ageText: '5 min ago',
       altitudeText: '984 ft',
       speedText: '32 km/h',
+      sourceText: 'From their phone',
       isStale: true,
     },
     trail: [{ lat: 46.51, lon: 7.92 }],

@@ -2,7 +2,7 @@ import {
   STALE_POSITION_AGE_MS,
   type FollowView,
   type LandingStatus,
-  type PositionReport,
+  type PositionSource,
   type SettingsFields,
 } from '@flight-logger/contract';
 import { formatAge, formatAltitude, formatSpeed, METRIC_UNITS } from '@flight-logger/core';
@@ -26,8 +26,17 @@ const TEXT_BY_STATUS = {
   picked_up: 'Picked up',
 };
 
+const TEXT_BY_SOURCE: Record<PositionSource, string> = {
+  phone: 'From their phone',
+  tracker: 'From their tracker',
+  inreach: 'From their inReach',
+  spot: 'From their SPOT',
+  ogn: 'From the Open Glider Network',
+  osmand: 'From their tracker app',
+};
+
 function formatPosition(
-  { t, lat, lon, altM, speedKmh, state }: PositionReport,
+  { t, lat, lon, altM, speedKmh, state, source }: typeof livePositions.$inferSelect,
   landingStatus: LandingStatus | undefined,
   { altitudeUnit, speedUnit }: SettingsFields,
   nowMs: number,
@@ -41,6 +50,7 @@ function formatPosition(
     ageText: formatAge(ageMs),
     altitudeText: altM === null ? UNKNOWN_VALUE_TEXT : formatAltitude(altM, units).text,
     speedText: speedKmh === null ? UNKNOWN_VALUE_TEXT : formatSpeed(speedKmh, units).text,
+    sourceText: TEXT_BY_SOURCE[source],
     isStale: ageMs > STALE_POSITION_AGE_MS,
   };
 }

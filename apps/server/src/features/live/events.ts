@@ -31,9 +31,11 @@ export async function publishItems<Item>(
   event: ServerEvent<Item[]>,
   items: Item[],
 ): Promise<void> {
+  const chunks: Item[][] = [];
   for (let index = 0; index < items.length; index += MAX_ITEM_COUNT_PER_EVENT) {
-    await publishEvent(transaction, event, items.slice(index, index + MAX_ITEM_COUNT_PER_EVENT));
+    chunks.push(items.slice(index, index + MAX_ITEM_COUNT_PER_EVENT));
   }
+  await publishEvent(transaction, event, ...chunks);
 }
 
 /** Events arrive in commit order, so a revocation takes effect before any later position. */

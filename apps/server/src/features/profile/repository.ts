@@ -8,7 +8,8 @@ import {
 import { normalizeSearchText } from '@flight-logger/core';
 import { eq, inArray } from 'drizzle-orm';
 
-import { refreshLiveAccess } from '../live/refresh';
+import { updateScoresForWingClass } from '../competitions/scores';
+import { refreshLiveAccess, refreshLiveViews } from '../live/refresh';
 import type { EntityRepository } from '../sync/repository';
 import { profiles, settings } from './tables';
 
@@ -23,6 +24,10 @@ export const profileRepository: EntityRepository<Profile, ProfileFields> = {
       .update(profiles)
       .set({ ...changes, searchName })
       .where(eq(profiles.id, id));
+    if (changes.wingClass) {
+      await updateScoresForWingClass(transaction, id);
+    }
+    await refreshLiveViews(transaction, id);
   },
 };
 
