@@ -21,7 +21,7 @@ export function FlightComputerScreen(): ReactNode {
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('SaveFlight', { segments }));
     }
-  });
+  }, navigation.goBack);
 
   if (recording) {
     return (

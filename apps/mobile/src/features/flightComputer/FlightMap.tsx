@@ -15,8 +15,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useAction } from '../../ui/useAction';
 import { BaseMap } from '../maps/BaseMap';
 import { MapControls } from '../maps/MapControls';
-import { createTrackSource } from '../maps/trackSource';
 import type { FlightReadings } from './flightReadings';
+import { createTrailSource } from './trailSource';
 import { useTimeout } from './useTimeout';
 
 const MIN_ZOOM = 7;
@@ -76,10 +76,7 @@ export function FlightMap({
   const changeZoom = useAction((step: number) =>
     preferences.setState({ mapZoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, mapZoom + step)) }),
   );
-  const trailSource = useMemo(() => {
-    const climbRatesMps = trail.map(({ varioMps }) => varioMps);
-    return createTrackSource(trail, climbRatesMps);
-  }, [trail]);
+  const trailSource = useMemo(() => createTrailSource(trail), [trail]);
   const pilotMarkers = position
     ? [{ id: 'pilot', position, element: <PilotMarker headingDeg={motion?.headingDeg} /> }]
     : [];

@@ -51,12 +51,18 @@ export class FlightRecorder {
     this.resumeRecording();
   }
 
-  /** Does nothing if pilotId is recording. Another pilot's recording ends, and waits for them. */
-  startRecording(pilotId: string): void {
-    if (this.store.getState().recording?.pilotId !== pilotId) {
-      this.closeRecording();
-      this.writeCheckpoint(this.openRecording(this.runtime.services.crypto.createId(), pilotId));
+  /** Returns pilotId's running recording or a new one. Another pilot's ends, and stays unsaved. */
+  startRecording(pilotId: string): Recording {
+    const { recording } = this.store.getState();
+    if (recording?.pilotId === pilotId) {
+      return recording;
     }
+    if (recording) {
+      this.closeRecording();
+    }
+    const newRecording = this.openRecording(this.runtime.services.crypto.createId(), pilotId);
+    this.writeCheckpoint(newRecording);
+    return newRecording;
   }
 
   /**

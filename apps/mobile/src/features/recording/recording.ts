@@ -61,7 +61,7 @@ export class Recording {
 
   /** Rebuilds the state from the file after a restart. Add no fix until it has settled. */
   async restoreState(): Promise<void> {
-    const { points } = await this.file.readContent();
+    const { points } = await this.file.reopenFile();
     this.lastWrittenMs = points.at(-1)?.timeMs;
     const acceptedPoints = points.flatMap((point) => this.analyzePoint(point));
     acceptedPoints.slice(-TRAIL_FIX_COUNT).forEach((point) => this.updateInstruments(point));

@@ -15,6 +15,12 @@ const FIX_LINE_LENGTH = formatIgcFix({ timeMs: 0, lat: 0, lon: 0, gpsAltM: 0 }).
 // Bounds the cost of a failed write, however long the disk has been full.
 const MAX_LINES_PER_WRITE = 100;
 
+interface FileContent {
+  text: string;
+  /** Unfiltered, and empty if there are too few fixes for an IGC file. */
+  points: TrackPoint[];
+}
+
 /** Returns the non-empty lines, each with a line break. */
 function splitLines(text: string): string[] {
   return (text.match(/.+/g) ?? []).map((line) => line + LINE_BREAK);
@@ -22,6 +28,16 @@ function splitLines(text: string): string[] {
 
 function isFixLine(line: string): boolean {
   return line.startsWith('B');
+}
+
+/** Omits the partial and repeated lines that interrupted writes leave. */
+function parseLines(allLines: string[]): FileContent {
+  const lines = [...new Set(allLines)].filter(
+    (line) => !isFixLine(line) || line.length === FIX_LINE_LENGTH,
+  );
+  const text = lines.join('');
+  const hasEnoughFixes = lines.filter(isFixLine).length >= MIN_FIX_COUNT;
+  return { text, points: hasEnoughFixes ? parseIgc(text).points : [] };
 }
 
 /** Fixes carry no date, and readers infer midnight only across a short gap. */
@@ -58,21 +74,24 @@ export class RecordingFile {
     }
   }
 
-  /**
-   * Returns every fix so far, without the partial and repeated lines of interrupted writes. points
-   * is unfiltered, and empty if there are too few fixes for an IGC file.
-   */
-  async readContent(): Promise<{ text: string; points: TrackPoint[] }> {
-    // A write during the read would remove these lines without adding them to bytes.
+  /** Returns every fix so far, including those that could not be written. */
+  async readContent(): Promise<FileContent> {
+    // A write during the read would remove these lines without adding them to the text.
     const pendingLines = [...this.pendingLines];
-    const bytes = this.isCreated ? await this.fileStore.readBytes(this.path) : new Uint8Array();
-    const uniqueLines = new Set([...splitLines(new TextDecoder().decode(bytes)), ...pendingLines]);
-    const lines = [...uniqueLines].filter(
-      (line) => !isFixLine(line) || line.length === FIX_LINE_LENGTH,
-    );
-    const text = lines.join('');
-    const hasEnoughFixes = lines.filter(isFixLine).length >= MIN_FIX_COUNT;
-    return { text, points: hasEnoughFixes ? parseIgc(text).points : [] };
+    return parseLines([...splitLines(await this.readText()), ...pendingLines]);
+  }
+
+  /** Reads what an earlier run of the app wrote. Append nothing until it has settled. */
+  async reopenFile(): Promise<FileContent> {
+    const text = await this.readText();
+    this.mayEndMidLine = !text.endsWith(LINE_BREAK);
+    return parseLines(splitLines(text));
+  }
+
+  private async readText(): Promise<string> {
+    return this.isCreated
+      ? new TextDecoder().decode(await this.fileStore.readBytes(this.path))
+      : '';
   }
 
   private writeText(text: string): void {

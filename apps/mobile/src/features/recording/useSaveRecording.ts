@@ -6,6 +6,7 @@ import type { RecordedSegment } from './recordedFlights';
 /** Returns the action that saves a recording, or asks to discard one that is too short. */
 export function useSaveRecording(
   onSaved: (segments: RecordedSegment[]) => void,
+  onDiscarded?: () => void,
 ): AsyncAction<[recordingId: string]> {
   const { recorder } = useRuntime();
   const account = useAccount();
@@ -25,6 +26,7 @@ export function useSaveRecording(
     });
     if (shouldDiscard) {
       recorder.deleteRecording(account.data, recordingId);
+      onDiscarded?.();
     }
   });
 }
