@@ -35,3 +35,18 @@ export function isActivePilot(pilotId: PilotId): SQL {
 export function canViewPilot(viewerId: PilotId, pilotId: PilotId): SQL {
   return sql`(${isActivePilot(pilotId)} and not ${hasFriendship(viewerId, pilotId, 'blocked')})`;
 }
+
+/**
+ * Whether the viewer's own list of blocks names a pilot. A pilot who blocked the viewer first stays
+ * hidden, or blocking them in return would distinguish their block from a deleted account.
+ */
+export function canViewBlock(viewerId: string, pilotId: PilotId): SQL {
+  return sql`(${isActivePilot(pilotId)} and ${pilotId} in (
+    select own.addressee_id from ${friendships} own
+    where own.requester_id = ${viewerId} and own.status = 'blocked' and not exists (
+      select from ${friendships} earlier
+      where earlier.requester_id = own.addressee_id and earlier.addressee_id = own.requester_id
+        and earlier.created_at < own.created_at
+    )
+  ))`;
+}

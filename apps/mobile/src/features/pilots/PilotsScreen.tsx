@@ -1,8 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
+import { IconButton } from '../../ui/Button';
 import { TabScreen } from '../../ui/Screen';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
+import { CompetitionsView } from '../competitions/CompetitionsView';
+import { FriendsView } from './FriendsView';
 
 type PilotsSection = 'live' | 'friends' | 'competitions';
 type PilotsScreenProps = StaticScreenProps<{ section?: PilotsSection } | undefined>;
@@ -19,6 +24,21 @@ export function PilotsScreen({ route }: PilotsScreenProps): ReactNode {
   return (
     <TabScreen
       title="Pilots"
+      actions={
+        section === 'competitions' ? (
+          <IconButton
+            icon={Plus}
+            accessibilityLabel="New competition"
+            onPress={() => navigate('EditCompetition', {})}
+          />
+        ) : (
+          <IconButton
+            icon={UserPlus}
+            accessibilityLabel="Find pilots"
+            onPress={() => navigate('FindPilots')}
+          />
+        )
+      }
       selector={
         <SegmentedControl
           label="Pilots section"
@@ -28,7 +48,8 @@ export function PilotsScreen({ route }: PilotsScreenProps): ReactNode {
         />
       }
     >
-      {null}
+      {section === 'friends' && <FriendsView />}
+      {section === 'competitions' && <CompetitionsView />}
     </TabScreen>
   );
 }

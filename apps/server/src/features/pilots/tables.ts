@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
+import { instant } from '../../db/columns';
 import { profiles } from '../profile/tables';
 
 /** For the status 'blocked', the requester is the pilot who blocks; each of a pair can. */
@@ -19,6 +20,9 @@ export const friendships = pgTable(
     isRequesterRetrieve: boolean().notNull().default(false),
     /** The addressee is a retrieve member of the requester, who alone sets this. */
     isAddresseeRetrieve: boolean().notNull().default(false),
+    createdAt: instant()
+      .notNull()
+      .default(sql`clock_timestamp()`),
   },
   (table) => [
     uniqueIndex().on(table.requesterId, table.addresseeId),

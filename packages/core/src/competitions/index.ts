@@ -1,0 +1,2 @@
+export * from './evaluateFlights';
+export * from './scoringMethods';
