@@ -4,8 +4,10 @@ import {
   type FlightFilter,
   type SharedFlight,
 } from '@flight-logger/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { loadNextPage } from '../../api/loadNextPage';
 import { useAccount } from '../../RuntimeContext';
 
 type PageCursor = Pick<FlightFilter, 'beforeStartAt' | 'beforeId'>;
@@ -34,14 +36,12 @@ export function useSharedFlights(filter: Omit<FlightFilter, keyof PageCursor>): 
     initialPageParam: FIRST_PAGE,
     getNextPageParam: getNextCursor,
     select: ({ pages }) => pages.flat(),
+    // Refetches when the pilot returns to the screen.
+    subscribed: useIsFocused(),
   });
   return {
     flights: query.data ?? [],
     query,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) {
-        void query.fetchNextPage();
-      }
-    },
+    loadNextPage: () => loadNextPage(query),
   };
 }

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
+import { updateScoresForFlight } from '../competitions/scores';
 import type { EntityKey } from '../sync/repository';
 import { lockPilotData, recordChange } from '../sync/revisions';
 import { findOwnFlight } from './queries';
@@ -30,6 +31,7 @@ export async function storeSummary(
     return false;
   }
   await assignTakeoffSite(transaction, analyzedFlight);
+  await updateScoresForFlight(transaction, analyzedFlight, flight);
   await recordChange(transaction, entityTypes.flights, flight);
   return true;
 }

@@ -3,6 +3,7 @@ import { summarizeUntrackedFlight } from '@flight-logger/core';
 import { eq, inArray } from 'drizzle-orm';
 
 import { enqueueJob } from '../../jobs/job';
+import { updateScoresForFlight } from '../competitions/scores';
 import type { CollectionRepository } from '../sync/repository';
 import { deleteTrackFileJob, enqueueAnalysis } from './jobs';
 import { flights } from './tables';
@@ -31,18 +32,20 @@ export const flightRepository: CollectionRepository<Flight, FlightFields> = {
     };
     if (SUMMARY_INPUTS.every((fieldName) => updated[fieldName] === stored[fieldName])) {
       await transaction.update(flights).set(updated).where(isFlight);
-      return;
+    } else {
+      // The old summary goes at once: its thumbnail may show the part that the pilot has cut off.
+      await transaction
+        .update(flights)
+        .set({ ...updated, ...summarizeUntrackedFlight(updated), analysisVersion: null })
+        .where(isFlight);
+      await enqueueAnalysis(transaction, key);
     }
-    // The old summary goes at once: its thumbnail may show the part that the pilot has cut off.
-    await transaction
-      .update(flights)
-      .set({ ...updated, ...summarizeUntrackedFlight(updated), analysisVersion: null })
-      .where(isFlight);
-    await enqueueAnalysis(transaction, key);
+    await updateScoresForFlight(transaction, stored);
   },
 
   async delete(transaction, key) {
-    await transaction.delete(flights).where(eq(flights.id, key.id));
+    const [deleted] = await transaction.delete(flights).where(eq(flights.id, key.id)).returning();
+    await updateScoresForFlight(transaction, deleted);
     await enqueueJob(transaction, deleteTrackFileJob, key);
   },
 };
