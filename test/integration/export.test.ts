@@ -199,9 +199,12 @@ describe('importing an export', () => {
     );
   });
 
-  test('imports nothing if its JSON is damaged', async () => {
-    const zip = createZipFile({ 'flight-logger.json': '{"flights":', 'a.igc': createIgcText() });
+  test.each([
+    ['{"flights":', 'export is damaged'],
+    ['{"flights":[{"source":7}]}', 'first bad value is flights.0.source'],
+  ])('is rejected as a whole if its JSON is %s', async (json, expectedMessage) => {
+    const zip = createZipFile({ 'flight-logger.json': json, 'a.igc': createIgcText() });
 
-    await expect(importFiles(await createEmptyPhone(), [zip])).rejects.toThrow('export is damaged');
+    await expect(importFiles(await createEmptyPhone(), [zip])).rejects.toThrow(expectedMessage);
   });
 });

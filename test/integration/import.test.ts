@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { addEquipment } from '../../apps/mobile/src/features/equipment/equipment';
 import { readSelection } from '../../apps/mobile/src/features/import/selection';
 import { createExternalFile } from '../../dev/fakes/fakeExternalFiles';
-import { createStraightTrack } from '../../dev/simulator';
+import { createStraightTrack, createTrackFromLegs } from '../../dev/simulator';
 import { importFiles } from '../support/batchImport';
 import { createPhone } from '../support/createPhone';
 import { createFlight } from '../support/flights';
@@ -28,6 +28,10 @@ function getStatuses(results) {
 }
 
 describe('an unusable file', () => {
+  const hopLegs = [
+    { durationMs: 90_000, speedKmh: 30 },
+    { durationMs: 180_000, speedKmh: 0 },
+  ];
   const supersonicText = formatIgc(createStraightTrack({ durationMs: 60_000, speedKmh: 2000 }));
 
   test.each([
@@ -36,6 +40,11 @@ describe('an unusable file', () => {
     ['a truncated file', createIgcText().split('B100005')[0] + 'B1000', /too short.* line 14\./],
     ['many bad records', createIgcText().replace(/^B100[12].*/gm, 'B1'), /damaged.* line 69\./],
     ['fixes that the filter drops', supersonicText, /jump too far/],
+    [
+      '101 takeoffs',
+      formatIgc(createTrackFromLegs(Array(101).fill(hopLegs).flat())),
+      /100 takeoffs/,
+    ],
     ['a truncated ZIP', 'PK\x03\x04 and no directory', /ZIP is damaged or incomplete/],
   ])('names the cause for %s', async (_description, content, expectedMessage) => {
     const { runtime, account } = await createEmptyPhone();
@@ -59,6 +68,20 @@ describe('an unusable file', () => {
 
     await expect(results).rejects.toThrow('holds no IGC files');
   });
+});
+
+test.each(['race.xctsk', '1042'])('recognises a task in a file named %s', async (name) => {
+  const { runtime, account } = await createEmptyPhone();
+  const turnpoints = [45.8, 45.9].map((lat) => ({
+    radius: 400,
+    waypoint: { name: 'A', lat, lon: 6.2, altSmoothed: 900 },
+  }));
+  const file = createExternalFile(
+    name,
+    JSON.stringify({ taskType: 'CLASSIC', version: 1, turnpoints }),
+  );
+
+  expect(await readSelection(runtime, account, [file])).toMatchObject({ kind: 'task' });
 });
 
 describe('a batch', () => {

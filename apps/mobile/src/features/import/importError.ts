@@ -9,6 +9,7 @@ export type ImportErrorCode =
   | 'no_igc_files'
   | 'no_consistent_fixes'
   | 'no_takeoff'
+  | 'too_many_segments'
   | 'invalid_backup'
   | 'backup_too_large'
   | 'multiple_backups'
@@ -20,6 +21,8 @@ export class ImportError extends Error {
   constructor(
     readonly code: ImportErrorCode,
     message: string,
+    /** The first invalid field of a backup, such as flights.0.startAt. */
+    readonly fieldPath?: string,
   ) {
     super(message);
   }

@@ -10,6 +10,7 @@ import { ImportError, type ImportErrorCode } from './importError';
 import {
   GIGABYTE,
   MAX_BACKUP_SIZE_BYTES,
+  MAX_SEGMENT_COUNT,
   MAX_ZIP_ENTRY_COUNT,
   MAX_ZIP_UNPACKED_BYTES,
   MEGABYTE,
@@ -27,6 +28,7 @@ const MESSAGE_BY_CODE: Record<IgcParseErrorCode | ImportErrorCode, string> = {
   too_many_bad_records: 'This file is damaged: more than a tenth of its positions cannot be read.',
   no_consistent_fixes: 'The positions in this file jump too far to form a track.',
   no_takeoff: 'No takeoff was found. Import this file on its own to save it anyway.',
+  too_many_segments: `This file holds more than ${MAX_SEGMENT_COUNT} takeoffs. Export one file for each day.`,
   invalid_zip: 'This ZIP is damaged or incomplete. Download it again.',
   too_many_entries: `This ZIP holds more than ${formatNumber(MAX_ZIP_ENTRY_COUNT)} files. Split it into smaller ones.`,
   zip_too_large: `This ZIP unpacks to more than ${MAX_ZIP_UNPACKED_BYTES / GIGABYTE} GB. Split it into smaller ones.`,
@@ -47,6 +49,9 @@ const MESSAGE_BY_CODE: Record<IgcParseErrorCode | ImportErrorCode, string> = {
 export function getImportErrorMessage(error: unknown): string {
   if (error instanceof IgcParseError && error.lineNumber !== undefined) {
     return `${MESSAGE_BY_CODE[error.code]} The first bad record is on line ${error.lineNumber}.`;
+  }
+  if (error instanceof ImportError && error.fieldPath) {
+    return `${MESSAGE_BY_CODE[error.code]} The first bad value is ${error.fieldPath}.`;
   }
   if (error instanceof IgcParseError || error instanceof ImportError) {
     return MESSAGE_BY_CODE[error.code];

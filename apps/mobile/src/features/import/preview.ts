@@ -1,11 +1,11 @@
-import { detectFlights, getTakeoffPosition } from '@flight-logger/core';
+import { getTakeoffPosition } from '@flight-logger/core';
 
 import type { Account } from '../../account';
 import type { RuntimeServices } from '../../services';
 import { createFlightDraft, type FlightDraft } from '../flights/flightDraft';
 import type { FlightSite } from '../sites/siteCache';
 import type { ProgressOptions } from './progress';
-import type { TrackFile } from './trackFile';
+import { detectSegments, type TrackFile } from './trackFile';
 
 export interface PreviewFlight {
   /** Fixed before saving, so that a retried save adds no second copy. */
@@ -39,7 +39,7 @@ export async function createPreview(
   { signal, onProgress }: ProgressOptions,
 ): Promise<Preview | undefined> {
   const { points, ...file } = track;
-  const segments = detectFlights(points);
+  const segments = detectSegments(track);
   const flights: PreviewFlight[] = [];
   for (const segment of segments) {
     const draft = await createFlightDraft(points, segment, (progress) =>

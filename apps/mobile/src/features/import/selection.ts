@@ -15,6 +15,14 @@ export type Selection =
   | { kind: 'batch'; batch: Batch }
   | { kind: 'task'; task: ImportedTask };
 
+async function isTaskFile(file: ExternalFile): Promise<boolean> {
+  if (/\.[a-z]+$/i.test(file.name)) {
+    return /\.xctsk$/i.test(file.name);
+  }
+  // A task is a JSON object, and an IGC file starts with a letter.
+  return new TextDecoder().decode(await file.readRange(0, 1)) === '{';
+}
+
 async function readFiles(
   runtime: BaseRuntime,
   account: Account,
@@ -26,7 +34,7 @@ async function readFiles(
     const batch = await scanBatch(files, runtime.log, options);
     return batch && { kind: 'batch', batch };
   }
-  if (/\.xctsk$/i.test(file.name)) {
+  if (await isTaskFile(file)) {
     return { kind: 'task', task: await readTaskFile(file) };
   }
   const track = await readTrackFile(runtime.services, file);

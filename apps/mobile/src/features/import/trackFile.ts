@@ -1,4 +1,11 @@
-import { filterTrack, parseIgc, validateIgcSize, type IgcFile } from '@flight-logger/core';
+import {
+  detectFlights,
+  filterTrack,
+  parseIgc,
+  validateIgcSize,
+  type DetectedFlight,
+  type IgcFile,
+} from '@flight-logger/core';
 
 import type { RuntimeServices } from '../../services';
 import type { ExternalFile } from '../../services/externalFiles';
@@ -6,6 +13,7 @@ import type { Bytes } from '../../services/fileStore';
 import { getSha256 } from '../../sync/trackTransfer';
 import { yieldToEventLoop } from '../flights/flightDraft';
 import { ImportError } from './importError';
+import { MAX_SEGMENT_COUNT } from './limits';
 
 /** A parsed IGC file. Its points are filtered, and there is at least one. */
 export interface TrackFile extends IgcFile {
@@ -29,4 +37,15 @@ export async function readTrackFile(
     );
   }
   return { ...igcFile, points, bytes, sha256: await getSha256(services, bytes) };
+}
+
+export function detectSegments({ points }: TrackFile): DetectedFlight[] {
+  const segments = detectFlights(points);
+  if (segments.length > MAX_SEGMENT_COUNT) {
+    throw new ImportError(
+      'too_many_segments',
+      `Expected at most ${MAX_SEGMENT_COUNT} segments, found ${segments.length}`,
+    );
+  }
+  return segments;
 }

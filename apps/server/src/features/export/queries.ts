@@ -1,9 +1,11 @@
 import type { ServerRecords } from '@flight-logger/contract';
 import { and, eq, or } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { canViewPilot, isActivePilot } from '../../access/pilots';
+import { canViewBlock, canViewPilot } from '../../access/pilots';
 import type { Database } from '../../db/database';
 import { accounts } from '../accounts/tables';
+import { competitions, entries, flightExclusions } from '../competitions/tables';
 import { followLinks } from '../followLinks/tables';
 import { livePositions, trailPoints } from '../live/tables';
 import { friendships } from '../pilots/tables';
@@ -21,11 +23,7 @@ function listFriendships(database: Database, pilotId: string): Promise<Rows> {
     and(eq(requesterId, pilotId), eq(addresseeId, profiles.id)),
     and(eq(addresseeId, pilotId), eq(requesterId, profiles.id)),
   );
-  const isOwnBlock = and(
-    eq(requesterId, pilotId),
-    eq(status, 'blocked'),
-    isActivePilot(profiles.id),
-  );
+  const isOwnBlock = and(eq(requesterId, pilotId), canViewBlock(pilotId, profiles.id));
   return database
     .select({
       pilotName: profiles.displayName,
@@ -53,31 +51,27 @@ export async function getServerRecords(
   database: Database,
   pilotId: string,
 ): Promise<ServerRecords> {
+  const listRows = (pilotColumn: PgColumn): Promise<Rows> =>
+    database.select().from(pilotColumn.table).where(eq(pilotColumn, pilotId));
   return {
     accounts: await database
       .select({ email: accounts.email, createdAt: accounts.createdAt })
       .from(accounts)
       .where(eq(accounts.id, pilotId)),
     friendships: await listFriendships(database, pilotId),
+    organisedCompetitions: await listRows(competitions.organiserId),
+    competitionEntries: await listRows(entries.pilotId),
+    flightExclusions: await listRows(flightExclusions.pilotId),
     addedSites: await listAddedSites(database, pilotId),
-    siteConfirmations: await database
-      .select()
-      .from(siteConfirmations)
-      .where(eq(siteConfirmations.pilotId, pilotId)),
+    siteConfirmations: await listRows(siteConfirmations.pilotId),
     followLinks: await database
       .select({ label: followLinks.label, expiresAt: followLinks.expiresAt })
       .from(followLinks)
       .where(eq(followLinks.pilotId, pilotId)),
-    livePositions: await database
-      .select()
-      .from(livePositions)
-      .where(eq(livePositions.pilotId, pilotId)),
-    trailPoints: await database.select().from(trailPoints).where(eq(trailPoints.pilotId, pilotId)),
-    sosEvents: await database.select().from(sosEvents).where(eq(sosEvents.pilotId, pilotId)),
-    landingReports: await database
-      .select()
-      .from(landingReports)
-      .where(eq(landingReports.pilotId, pilotId)),
-    liftOffers: await database.select().from(liftOffers).where(eq(liftOffers.driverId, pilotId)),
+    livePositions: await listRows(livePositions.pilotId),
+    trailPoints: await listRows(trailPoints.pilotId),
+    sosEvents: await listRows(sosEvents.pilotId),
+    landingReports: await listRows(landingReports.pilotId),
+    liftOffers: await listRows(liftOffers.driverId),
   };
 }

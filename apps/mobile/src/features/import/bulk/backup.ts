@@ -16,7 +16,9 @@ const backupSchema = z.object({
   flights: z.array(
     flightFieldsSchema
       .extend({ id: idSchema })
-      .refine(({ startAt, endAt }) => Date.parse(startAt) <= Date.parse(endAt)),
+      .refine(({ startAt, endAt }) => Date.parse(startAt) <= Date.parse(endAt), {
+        path: ['endAt'],
+      }),
   ),
   equipment: z.array(equipmentFieldsSchema.extend({ id: idSchema })),
   plans: z.array(planFieldsSchema.extend({ id: idSchema })),
@@ -38,6 +40,7 @@ export async function readBackup(file: ExternalFile): Promise<Backup> {
   try {
     return backupFileSchema.parse(JSON.parse(text));
   } catch (error) {
-    throw new ImportError('invalid_backup', `Cannot parse the backup: ${error}`);
+    const fieldPath = error instanceof z.ZodError ? error.issues[0].path.join('.') : undefined;
+    throw new ImportError('invalid_backup', `Cannot parse the backup: ${error}`, fieldPath);
   }
 }

@@ -1,10 +1,5 @@
 import type { FlightFields, Visibility } from '@flight-logger/contract';
-import {
-  detectFlights,
-  formatInstant,
-  getFlightTimeRange,
-  type TimeRange,
-} from '@flight-logger/core';
+import { getFlightTimeRange, type TimeRange } from '@flight-logger/core';
 
 import type { Account } from '../../../account';
 import type { BaseRuntime } from '../../../baseRuntime';
@@ -19,7 +14,7 @@ import { formatFlightStart } from '../formatFlightStart';
 import { ImportError } from '../importError';
 import { suggestSite } from '../preview';
 import type { ProgressOptions } from '../progress';
-import { readTrackFile, type TrackFile } from '../trackFile';
+import { detectSegments, readTrackFile, type TrackFile } from '../trackFile';
 import type { BackupFlight } from './backup';
 import type { Batch, BatchTrack } from './batch';
 import { createFailure, createSuccess, type ImportResult } from './importResult';
@@ -113,12 +108,14 @@ class BatchImport {
   }
 
   /** A backup's time ranges take precedence over detection, since the pilot may have corrected them. */
-  private findSegments({ points, sha256 }: TrackFile): Segment[] {
-    const backupFlights = this.backupFlights.filter(({ trackSha256 }) => trackSha256 === sha256);
+  private findSegments(track: TrackFile): Segment[] {
+    const backupFlights = this.backupFlights.filter(
+      ({ trackSha256 }) => trackSha256 === track.sha256,
+    );
     if (backupFlights.length > 0) {
       return backupFlights.map(createBackupSegment);
     }
-    const timeRanges = detectFlights(points).filter(({ isLikelyFlight }) => isLikelyFlight);
+    const timeRanges = detectSegments(track).filter(({ isLikelyFlight }) => isLikelyFlight);
     if (timeRanges.length === 0) {
       throw new ImportError('no_takeoff', 'The track has no likely flight');
     }
