@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.l,
     overflow: 'hidden',
   },
-  label: { textAlign: 'center', lineHeight: 15, userSelect: 'none' },
+  label: { paddingHorizontal: 3, textAlign: 'center', lineHeight: 15, userSelect: 'none' },
 });

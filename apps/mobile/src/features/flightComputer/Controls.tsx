@@ -19,7 +19,7 @@ import { HoldButton } from './HoldButton';
 const SOUND_MODES = {
   off: { label: 'Sound off', icon: VolumeX, nextMode: 'climb' },
   climb: { label: 'Climb tone', icon: Volume1, nextMode: 'climbAndSink' },
-  climbAndSink: { label: 'Climb and sink', icon: Volume2, nextMode: 'off' },
+  climbAndSink: { label: 'Climb + sink', icon: Volume2, nextMode: 'off' },
 } as const;
 
 const PAGE_BUTTONS = {
@@ -28,6 +28,7 @@ const PAGE_BUTTONS = {
 } as const;
 
 const SCREEN_SHARE = 0.125;
+const MIN_HEIGHT = 82;
 
 interface ControlsProps {
   isLandscape: boolean;
@@ -54,7 +55,7 @@ export function Controls({
         styles.controls,
         isLandscape
           ? { width: width * SCREEN_SHARE }
-          : { height: height * SCREEN_SHARE, flexDirection: 'row' },
+          : { height: Math.max(MIN_HEIGHT, height * SCREEN_SHARE), flexDirection: 'row' },
       ]}
     >
       <HoldButton

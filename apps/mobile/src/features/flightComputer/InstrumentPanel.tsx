@@ -29,6 +29,8 @@ export function InstrumentPanel({
 }: InstrumentPanelProps): ReactNode {
   const { page } = useStore(useRuntime().recorder.preferences);
   const taskSources = useTaskSources();
+  const { main, upper, lower } = DEFAULT_TILE_LAYOUT;
+  const mainRows = page === 'digits' && !isLandscape ? main.map((tileId) => [tileId]) : [main];
   const map = page === 'map' && (
     <View style={{ flex: isLandscape ? 1 : PORTRAIT_MAP_WEIGHT }}>
       <ErrorBoundary>
@@ -41,15 +43,18 @@ export function InstrumentPanel({
   return (
     <View style={styles.panel}>
       <View style={styles.rows}>
-        <InstrumentRow
-          tileIds={DEFAULT_TILE_LAYOUT.main}
-          readings={readings}
-          weight={MAIN_ROW_WEIGHT}
-        />
-        <InstrumentRow tileIds={DEFAULT_TILE_LAYOUT.upper} readings={readings} />
+        {mainRows.map((tileIds, rowIndex) => (
+          <InstrumentRow
+            key={rowIndex}
+            tileIds={tileIds}
+            readings={readings}
+            weight={MAIN_ROW_WEIGHT}
+          />
+        ))}
+        <InstrumentRow tileIds={upper} readings={readings} />
         {!isLandscape && map}
         <TaskTiles readings={readings} />
-        <InstrumentRow tileIds={DEFAULT_TILE_LAYOUT.lower} readings={readings} />
+        <InstrumentRow tileIds={lower} readings={readings} />
       </View>
       {isLandscape && map}
     </View>

@@ -6,25 +6,21 @@ import { INSTRUMENT_COLORS, SPACING, type Tone } from '../../ui/theme';
 import { InstrumentText } from './InstrumentText';
 
 const BORDER_WIDTH = 1.5;
-const UNIT_FONT_SIZE = 13;
+const MIN_FONT_SIZE = 13;
 // Widths as a share of the font size, with a margin for the widest system font.
-const DIGIT_WIDTH = 0.66;
+const DIGIT_WIDTH = 0.68;
 const PUNCTUATION_WIDTH = 0.32;
 // Sizing every value for at least this width keeps the digits still as it changes.
 const MIN_VALUE_WIDTH = 3 * DIGIT_WIDTH + PUNCTUATION_WIDTH;
-const LINE_HEIGHT = 1.1;
+const LINE_HEIGHT = 1.15;
 
 type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
-function getFontSize({ value, unit }: FormattedQuantity, { width, height }: Size): number {
-  const digitCount = value.replace(/[.,: ]/g, '').length;
+function getFontSize(value: string, { width, height }: Size): number {
+  const digitCount = value.replace(/[.: ]/g, '').length;
   const valueWidth = digitCount * DIGIT_WIDTH + (value.length - digitCount) * PUNCTUATION_WIDTH;
-  const availableWidth = width - unit.length * DIGIT_WIDTH * UNIT_FONT_SIZE;
-  const fontSize = Math.min(
-    height / LINE_HEIGHT,
-    availableWidth / Math.max(valueWidth, MIN_VALUE_WIDTH),
-  );
-  return Math.max(UNIT_FONT_SIZE, Math.floor(fontSize));
+  const fontSize = Math.min(height / LINE_HEIGHT, width / Math.max(valueWidth, MIN_VALUE_WIDTH));
+  return Math.max(MIN_FONT_SIZE, Math.floor(fontSize));
 }
 
 interface TileProps {
@@ -39,7 +35,9 @@ interface TileProps {
 /** One value, in the largest digits that fit. */
 export function Tile({ label, quantity, note, tone, icon }: TileProps): ReactNode {
   const [size, setSize] = useState<Size>({ width: 100, height: 32 });
-  const fontSize = getFontSize(quantity, size);
+  // At a glance, a thousands separator looks like a decimal point.
+  const value = quantity.value.replaceAll(',', '');
+  const fontSize = getFontSize(value, size);
   const color = tone ? 'onFill' : 'text';
   return (
     <View
@@ -47,9 +45,14 @@ export function Tile({ label, quantity, note, tone, icon }: TileProps): ReactNod
       aria-label={`${label}: ${quantity.text}`}
       style={[styles.tile, { backgroundColor: INSTRUMENT_COLORS[tone ?? 'surface'] }]}
     >
-      <InstrumentText color={color} numberOfLines={1} style={styles.label}>
-        {note ? `${label} · ${note}` : label}
-      </InstrumentText>
+      <View style={styles.header}>
+        <InstrumentText color={color} numberOfLines={1} style={styles.label}>
+          {note ? `${label} · ${note}` : label}
+        </InstrumentText>
+        <InstrumentText color={color} style={styles.unit}>
+          {quantity.unit}
+        </InstrumentText>
+      </View>
       <View style={styles.body}>
         {icon}
         <View style={styles.valueBox} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -59,10 +62,7 @@ export function Tile({ label, quantity, note, tone, icon }: TileProps): ReactNod
             numberOfLines={1}
             style={[styles.value, { fontSize, lineHeight: fontSize * LINE_HEIGHT }]}
           >
-            {quantity.value}
-            <InstrumentText color={color} allowFontScaling={false} style={styles.unit}>
-              {quantity.unit}
-            </InstrumentText>
+            {value}
           </InstrumentText>
         </View>
       </View>
@@ -91,11 +91,20 @@ const styles = StyleSheet.create({
     marginTop: -BORDER_WIDTH,
     backgroundColor: INSTRUMENT_COLORS.border,
   },
-  tile: { flex: 1, paddingHorizontal: SPACING.s, paddingTop: SPACING.xs, overflow: 'hidden' },
-  label: { fontSize: 14 },
+  tile: { flex: 1, paddingHorizontal: 6, paddingTop: SPACING.xs, overflow: 'hidden' },
+  header: { flexDirection: 'row', gap: 2 },
+  label: { flex: 1, fontSize: 13 },
+  unit: { fontSize: 13, fontWeight: '400' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   valueBox: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  // Out of the flow, so that the font size cannot change the box that it is computed from.
-  value: { position: 'absolute', fontWeight: '800', letterSpacing: -1, includeFontPadding: false },
-  unit: { fontSize: UNIT_FONT_SIZE, letterSpacing: 0 },
+  // Out of the flow, so that the font size cannot change the box that it is computed from, and
+  // wider than the box, so that an ellipsis never replaces a digit.
+  value: {
+    position: 'absolute',
+    width: 1000,
+    maxWidth: 1000,
+    fontWeight: '800',
+    letterSpacing: -1,
+    includeFontPadding: false,
+  },
 });

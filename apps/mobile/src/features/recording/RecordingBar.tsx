@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ErrorBoundary } from '../../ui/ErrorBoundary';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -48,7 +49,12 @@ function ActiveRecordingBar({ recording }: { recording: Recording }): ReactNode 
 /** Leads back to the flight computer while the pilot's recording runs. */
 export function RecordingBar(): ReactNode {
   const recording = useRecording();
-  return recording && <ActiveRecordingBar recording={recording} />;
+  // The View has no height of its own, so a fallback cannot cover the tabs.
+  return (
+    <View>
+      <ErrorBoundary>{recording && <ActiveRecordingBar recording={recording} />}</ErrorBoundary>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -14,6 +14,6 @@ export function createPreferenceStore(storage: KeyValueStore): PreferenceStore {
   return createPersistentStore<FlightPreferences>(storage, 'flightPreferences', {
     soundMode: 'off',
     page: 'map',
-    mapZoom: 13,
+    mapZoom: 14,
   });
 }
