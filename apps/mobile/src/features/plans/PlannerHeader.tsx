@@ -12,11 +12,11 @@ import type { TaskHistory } from './useTaskHistory';
 
 function getMapHint(task: Task, selectedIndex: number | undefined): string {
   if (selectedIndex !== undefined) {
-    return `Tap the map to move ${selectedIndex + 1}`;
+    return 'Tap the map to move it';
   }
   return canAddTurnpoint(task)
-    ? 'Tap the map to add a turnpoint'
-    : `${PLANNER_LIMITS.maxTurnpointCount} turnpoints is the limit`;
+    ? 'Tap to add a turnpoint'
+    : `Limit: ${PLANNER_LIMITS.maxTurnpointCount} turnpoints`;
 }
 
 interface PlannerHeaderProps {

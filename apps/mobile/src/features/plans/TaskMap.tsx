@@ -1,5 +1,5 @@
 import type { OptimisedRoute, Task } from '@flight-logger/core';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapCamera, MapViewProps } from '../../services/mapView';
@@ -31,6 +31,7 @@ export function TaskMap({
 }: TaskMapProps): ReactNode {
   const { colors } = useTheme();
   const format = useFormat();
+  const [zoom, setZoom] = useState(0);
   const triangleLabel = useMemo(() => getTriangleLabel(task), [task]);
   const sources = useMemo(
     () => [
@@ -40,7 +41,7 @@ export function TaskMap({
     [task, route, colors],
   );
   const markers = [
-    ...createLegMarkers(route, format),
+    ...createLegMarkers(task.turnpoints, route, zoom, format),
     ...createTurnpointMarkers(task.turnpoints, { selectedIndex, onSelect }),
   ];
   return (
@@ -49,6 +50,7 @@ export function TaskMap({
       accessibilityLabel="Task map"
       sources={sources}
       markers={markers}
+      onRegionChange={(region) => setZoom(region.zoom)}
       style={styles.map}
     >
       {route.legDistancesM.length > 0 && (
@@ -69,12 +71,18 @@ export function TaskMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: MIN_HEIGHT_PT },
+  // One line, so that it stays within the camera's padding and covers no turnpoint.
   summary: {
     position: 'absolute',
-    top: SPACING.s,
-    left: SPACING.s,
+    top: SPACING.xs,
+    left: SPACING.xs,
+    maxWidth: '98%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.s,
     paddingHorizontal: SPACING.m,
-    paddingVertical: SPACING.s,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.s,
     pointerEvents: 'none',
   },

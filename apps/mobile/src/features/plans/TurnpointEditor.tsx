@@ -38,6 +38,13 @@ export function TurnpointEditor({ history, index, onSelect }: TurnpointEditorPro
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Column>
+          <RadiusField
+            key={index}
+            radiusM={turnpoint.radiusM}
+            onChange={(radiusM) =>
+              setTask(updateTurnpoint(task, index, { radiusM }), `radius-${index}`)
+            }
+          />
           <TextField
             label={`Turnpoint ${index + 1} name`}
             value={turnpoint.name}
@@ -47,13 +54,6 @@ export function TurnpointEditor({ history, index, onSelect }: TurnpointEditorPro
             returnKeyType="done"
             onChangeText={(name) =>
               setTask(updateTurnpoint(task, index, { name }), `name-${index}`)
-            }
-          />
-          <RadiusField
-            key={index}
-            radiusM={turnpoint.radiusM}
-            onChange={(radiusM) =>
-              setTask(updateTurnpoint(task, index, { radiusM }), `radius-${index}`)
             }
           />
         </Column>

@@ -1,9 +1,4 @@
-import {
-  getBearingDeg,
-  getDestination,
-  type OptimisedRoute,
-  type Turnpoint,
-} from '@flight-logger/core';
+import type { OptimisedRoute, Turnpoint } from '@flight-logger/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,9 +7,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { MapPin } from '../maps/MapPin';
 import type { Format } from '../profile/useFormat';
-
-// With the whole task in view, the label of a shorter leg would cover its turnpoints.
-const MIN_LABELLED_LEG_FRACTION = 0.15;
+import { layOutLegLabels } from './legLabels';
 
 export interface TurnpointSelection {
   selectedIndex?: number;
@@ -50,18 +43,17 @@ function LegLabel({ text }: { text: string }): ReactNode {
   );
 }
 
-export function createLegMarkers(route: OptimisedRoute, format: Format): MapMarker[] {
-  return route.legDistancesM.flatMap((distanceM, index) => {
-    if (distanceM <= route.distanceM * MIN_LABELLED_LEG_FRACTION) {
-      return [];
-    }
-    const [from, to] = route.touchPoints.slice(index);
-    return {
-      id: `leg-${index}`,
-      position: getDestination(from, distanceM / 2, getBearingDeg(from, to)),
-      element: <LegLabel text={format.distance(distanceM).text} />,
-    };
-  });
+export function createLegMarkers(
+  turnpoints: Turnpoint[],
+  route: OptimisedRoute,
+  zoom: number,
+  format: Format,
+): MapMarker[] {
+  return layOutLegLabels(route, turnpoints, zoom).map(({ legIndex, position }) => ({
+    id: `leg-${legIndex}`,
+    position,
+    element: <LegLabel text={format.distance(route.legDistancesM[legIndex]).text} />,
+  }));
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Navigation from 'lucide-react-native/icons/navigation-2';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { useLoadedPlanId, usePilotNavigation } from './hooks';
 
-/** Loads a plan into the flight computer from the plan's own screen, or unloads it. */
+/** Opening the flight computer starts a recording, so a plan can also be loaded without that. */
 export function LoadPlanButtons({ planId }: { planId: string }): ReactNode {
   const { navigate } = useNavigation();
   const pilotNavigation = usePilotNavigation();
@@ -19,10 +18,12 @@ export function LoadPlanButtons({ planId }: { planId: string }): ReactNode {
 
   return (
     <Row gap="s">
-      {isLoaded && (
-        <Button label="Unload" variant="secondary" onPress={() => pilotNavigation.unloadPlan()} />
-      )}
-      <Button label="Fly this plan" icon={Navigation} isFlexible onPress={flyPlan} />
+      <Button
+        label={isLoaded ? 'Unload' : 'Load for later'}
+        variant="secondary"
+        onPress={() => (isLoaded ? pilotNavigation.unloadPlan() : pilotNavigation.loadPlan(planId))}
+      />
+      <Button label="Fly this plan" isFlexible onPress={flyPlan} />
     </Row>
   );
 }
