@@ -30,7 +30,7 @@ test('the bundled app exports the track that it imported from a ZIP', async () =
   }
   await page.getByLabel('Profile tab').click();
   const download = page.waitForEvent('download');
-  for (const name of ['Settings', 'Export', 'Export everything']) {
+  for (const name of ['Export', 'Export everything']) {
     await pressButton(name);
   }
 

@@ -3,9 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { launchApp, openTab, pressButton } from '../../../../../test/support/app';
 
-async function exportFromSettings() {
+async function exportFromProfile() {
   await openTab('Profile');
-  await pressButton(/^Settings/);
   await pressButton(/^Export/);
   await pressButton('Export everything');
 }
@@ -13,7 +12,7 @@ async function exportFromSettings() {
 test('opens the share sheet for a complete export', async () => {
   const { phone } = await launchApp();
 
-  await exportFromSettings();
+  await exportFromProfile();
 
   await screen.findByText(/Your export is ready/);
   expect(phone.services.system.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
@@ -23,7 +22,7 @@ test('warns instead of sharing when the export is incomplete', async () => {
   const { phone } = await launchApp();
   act(() => phone.services.network.setOnline(false));
 
-  await exportFromSettings();
+  await exportFromProfile();
 
   await screen.findByText(/The server could not be reached/);
   expect(screen.getByRole('button', { name: 'Save incomplete export' })).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
 import { useAction } from '../../ui/useAction';
 import { BatchForm } from './bulk/BatchForm';
 import { PreviewForm } from './PreviewForm';
@@ -65,23 +66,25 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen>
       <ErrorNotice error={pick.error ?? read.error} />
-      <RowGroup>
-        <ListRow
-          icon={Route}
-          title="One flight"
-          subtitle="An IGC file from a vario or another app"
-        />
-        <ListRow
-          icon={FileArchive}
-          title="A whole logbook"
-          subtitle="Many IGC files, or a ZIP from an online contest"
-        />
-        <ListRow
-          icon={RotateCcw}
-          title="An export from this app"
-          subtitle="Restores flights, notes, equipment and plans"
-        />
-      </RowGroup>
+      <Section title="What you can import">
+        <RowGroup>
+          <ListRow
+            icon={Route}
+            title="One flight"
+            subtitle="An IGC file from a vario or another app"
+          />
+          <ListRow
+            icon={FileArchive}
+            title="A whole logbook"
+            subtitle="Many IGC files, or a ZIP from an online contest"
+          />
+          <ListRow
+            icon={RotateCcw}
+            title="An export from this app"
+            subtitle="Restores flights, notes, equipment and plans"
+          />
+        </RowGroup>
+      </Section>
       <Button label="Choose files" icon={FileUp} isPending={pick.isPending} onPress={pick.run} />
     </Screen>
   );

@@ -8,8 +8,10 @@ import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/formatCount';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
+import { useContentPadding } from '../../ui/useContentPadding';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { suggestWing } from '../equipment/equipment';
 import {
@@ -29,6 +31,7 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
   const services = useServices();
   const { data } = useAccount();
   const navigation = useNavigation();
+  const footerPadding = useContentPadding();
   const { flights, header, warnings, bytes, sha256 } = preview;
   const [selectedFlights, setSelectedFlights] = useState(
     flights.filter(({ isLikelyFlight }) => isLikelyFlight),
@@ -100,33 +103,37 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
 
   const save = useAction(form.handleSubmit(saveSelectedFlights));
   return (
-    <Screen>
-      {flights.map((flight) => (
-        <PreviewFlightCard
-          key={flight.id}
-          flight={flight}
-          hasSwitch={flights.length > 1 || !flight.isLikelyFlight}
-          isSelected={selectedFlights.includes(flight)}
-          onChange={(isSelected) => selectFlight(flight, isSelected)}
+    <>
+      <Screen>
+        {flights.map((flight) => (
+          <PreviewFlightCard
+            key={flight.id}
+            flight={flight}
+            hasSwitch={flights.length > 1 || !flight.isLikelyFlight}
+            isSelected={selectedFlights.includes(flight)}
+            onChange={(isSelected) => selectFlight(flight, isSelected)}
+          />
+        ))}
+        {warnings.map(({ code, recordCount, lineNumber }) => (
+          <Notice
+            key={code}
+            tone="warning"
+            message={`Skipped ${formatCount(recordCount, 'damaged record')}, starting on line ${lineNumber}.`}
+          />
+        ))}
+        <NamedWingNotice gliderName={header.gliderType} form={form} />
+        <FlightDetailsFields form={form} takeoff={getTakeoffPosition(firstFlight.draft)} />
+      </Screen>
+      <Column gap="s" style={footerPadding}>
+        <ErrorNotice error={save.error} />
+        {selectedFlights.length === 0 && <Caption>Switch on a flight above to save it.</Caption>}
+        <Button
+          label={selectedFlights.length > 1 ? `Save ${selectedFlights.length} flights` : 'Save'}
+          isDisabled={selectedFlights.length === 0}
+          isPending={save.isPending}
+          onPress={save.run}
         />
-      ))}
-      {warnings.map(({ code, recordCount, lineNumber }) => (
-        <Notice
-          key={code}
-          tone="warning"
-          message={`Skipped ${formatCount(recordCount, 'damaged record')}, starting on line ${lineNumber}.`}
-        />
-      ))}
-      <NamedWingNotice gliderName={header.gliderType} form={form} />
-      <FlightDetailsFields form={form} takeoff={getTakeoffPosition(firstFlight.draft)} />
-      <ErrorNotice error={save.error} />
-      {selectedFlights.length === 0 && <Caption>Switch on a flight above to save it.</Caption>}
-      <Button
-        label={selectedFlights.length > 1 ? `Save ${selectedFlights.length} flights` : 'Save'}
-        isDisabled={selectedFlights.length === 0}
-        isPending={save.isPending}
-        onPress={save.run}
-      />
-    </Screen>
+      </Column>
+    </>
   );
 }
