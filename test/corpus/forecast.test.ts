@@ -9,7 +9,10 @@ import { startForecastServer } from '../support/forecastServer';
 const upstream = await startForecastServer();
 
 function replayResponse(fileName, status = 200) {
-  upstream.response = { status, body: readFileSync(getSamplePath(`weather/${fileName}`), 'utf8') };
+  upstream.response = {
+    status,
+    body: readFileSync(getSamplePath(`formats/weather/${fileName}`), 'utf8'),
+  };
   return createOpenMeteoProvider(upstream.url).getForecast(46, 7);
 }
 

@@ -53,6 +53,15 @@ test('the sites of a kept area are downloaded', async () => {
   expect(sites.findSite(planfait.id)).toBeDefined();
 });
 
+test('a site on the edge between two cells is listed once', async () => {
+  await createSite(creator, { lat: 10, lon: 10.5 });
+  const { sites } = (await createNewPilotPhone()).account;
+
+  await sites.loadNear({ lat: 10, lon: 10.5 });
+
+  expect(sites.cells.getAllSites()).toHaveLength(1);
+});
+
 test('the sites of a released area are removed after 90 days', async () => {
   const { account, services } = await createNewPilotPhone();
   await account.sites.keepArea('annecy', ANNECY);

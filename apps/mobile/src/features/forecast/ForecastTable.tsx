@@ -7,7 +7,7 @@ import {
   type ForecastHour,
 } from '@flight-logger/core';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '../../ui/Stack';
@@ -16,7 +16,7 @@ import { RADIUS, useTheme, type ColorName } from '../../ui/theme';
 
 const ROW_LABELS = ['', 'From', 'Wind', 'Gusts', 'Cloud %', 'Rain %'];
 const FIRST_VISIBLE_TIME = '10:00';
-const COLUMN_WIDTH_PT = 36;
+const MIN_COLUMN_WIDTH_PT = 32;
 const CELL_HEIGHT_PT = 34;
 const STRONG_GUST_KMH = 25;
 const SEVERE_GUST_KMH = 35;
@@ -90,7 +90,10 @@ interface ForecastTableProps {
 
 export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
-  const minWidth = COLUMN_WIDTH_PT * Math.max(1, useWindowDimensions().fontScale);
+  const minColumnWidth = MIN_COLUMN_WIDTH_PT * Math.max(1, useWindowDimensions().fontScale);
+  const [viewWidth, setViewWidth] = useState(minColumnWidth);
+  // Only whole columns show: a gust of 36 that the edge cuts off would read as 3.
+  const width = viewWidth / Math.max(1, Math.floor(viewWidth / minColumnWidth));
   const earlyHourCount = hours.filter((hour) => getTimeOfDay(hour) < FIRST_VISIBLE_TIME).length;
 
   function renderHour(hour: ForecastHour): ReactNode {
@@ -101,7 +104,7 @@ export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNod
         key={hour.time}
         accessible
         aria-label={describeHour(hour, isMatch)}
-        style={[styles.column, { minWidth }]}
+        style={[styles.column, { width }]}
       >
         <Cell text={getTimeOfDay(hour).replace(':00', '')} />
         {hour.wind_dir ? (
@@ -128,8 +131,11 @@ export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNod
         ref={scrollView}
         horizontal
         persistentScrollbar
+        style={styles.hours}
+        snapToInterval={width}
+        onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
         onContentSizeChange={() =>
-          scrollView.current?.scrollTo({ x: earlyHourCount * minWidth, animated: false })
+          scrollView.current?.scrollTo({ x: earlyHourCount * width, animated: false })
         }
       >
         {hours.map(renderHour)}
@@ -139,6 +145,7 @@ export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNod
 }
 
 const styles = StyleSheet.create({
+  hours: { flex: 1 },
   column: { alignItems: 'center' },
   cell: { height: CELL_HEIGHT_PT, justifyContent: 'center' },
   arrow: { padding: 6, borderRadius: RADIUS.s },

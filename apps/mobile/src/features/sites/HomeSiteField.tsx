@@ -27,7 +27,7 @@ export function HomeSiteField({ siteId, onChange }: HomeSiteFieldProps): ReactNo
     <>
       <PickerButton
         label="Home site"
-        hint="The takeoffs around it are saved on this phone for use offline."
+        hint="Shown on your pilot page. The takeoffs around it are saved for use offline."
         valueLabel={siteId ? (site?.name ?? missingNameLabel) : 'Choose'}
         onPress={() => setIsOpen(true)}
       />

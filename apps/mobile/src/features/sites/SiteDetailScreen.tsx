@@ -1,4 +1,4 @@
-import type { Site } from '@flight-logger/contract';
+import type { Flight, SharedFlight, Site } from '@flight-logger/contract';
 import { getDistanceM } from '@flight-logger/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -15,6 +15,7 @@ import { SectionHeader } from '../../ui/Section';
 import { Caption } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { FlightRow } from '../flights/FlightRow';
+import { useOwnFlights } from '../flights/queries';
 import { useSharedFlights } from '../flights/useSharedFlights';
 import { useFormat } from '../profile/useFormat';
 import { getDirectionsUrl } from './directions';
@@ -55,6 +56,7 @@ export function SiteDetailScreen({ route }: StaticScreenProps<{ siteId: string }
   const { siteId } = route.params;
   const { sites, queryClient } = useAccount();
   const { site, query } = useSite(siteId);
+  const ownFlights = useOwnFlights().filter((flight) => flight.siteId === siteId);
   const sharedFlights = useSharedFlights({ siteId });
   // A pilot who looks at a takeoff may well be there tomorrow, with no signal.
   useEffect(() => {
@@ -74,14 +76,14 @@ export function SiteDetailScreen({ route }: StaticScreenProps<{ siteId: string }
     return <QueryState query={query} />;
   }
   return (
-    <List
-      items={sharedFlights.flights}
+    <List<Flight | SharedFlight>
+      items={sharedFlights.query.data ?? ownFlights}
       getKey={(flight) => flight.id}
       renderRow={(flight) => <FlightRow flight={flight} />}
       header={
         <>
           <SiteHeader site={site} />
-          <SiteOverview site={site} detail={query.data} />
+          <SiteOverview site={site} detail={query.data} ownFlightCount={ownFlights.length} />
           <SectionHeader title="Flights" />
         </>
       }

@@ -3,6 +3,7 @@ import { getDistanceM, type LatLon } from '@flight-logger/core';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
 
+import { loadNextPage } from '../../api/loadNextPage';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
@@ -60,7 +61,7 @@ export function SiteList({ searchText, origin, header, onSelect }: SiteListProps
         </QueryState>
       }
       onRefresh={query.isPaused ? undefined : query.refetch}
-      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

@@ -11,7 +11,6 @@ import { formatCount } from '../../ui/formatCount';
 import { Column, Row } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { useOwnFlights } from '../flights/queries';
 import { ForecastSection } from '../forecast/ForecastSection';
 import { BaseMap } from '../maps/BaseMap';
 import { MapPin } from '../maps/MapPin';
@@ -35,11 +34,11 @@ interface SiteOverviewProps {
   site: Site;
   /** Undefined until the server has responded. */
   detail?: SiteDetail;
+  ownFlightCount: number;
 }
 
-export function SiteOverview({ site, detail }: SiteOverviewProps): ReactNode {
+export function SiteOverview({ site, detail, ownFlightCount }: SiteOverviewProps): ReactNode {
   const navigation = useNavigation();
-  const ownFlightCount = useOwnFlights().filter((flight) => flight.siteId === site.id).length;
   const position = { lat: site.lat, lon: site.lon };
   const turnpoint = { ...position, name: site.name, altitudeM: site.altM ?? undefined };
   return (

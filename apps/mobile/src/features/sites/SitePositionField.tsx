@@ -43,7 +43,11 @@ function PositionMap({ position, onChange }: PositionProps): ReactNode {
 export function SitePositionField(props: PositionProps & { errorMessage?: string }): ReactNode {
   const { position, onChange, errorMessage } = props;
   const [isOpen, setIsOpen] = useState(false);
-  const positionRequest = usePositionRequest(onChange);
+  const positionRequest = usePositionRequest((phonePosition) => {
+    onChange(phonePosition);
+    // The phone's position may be approximate, so the pilot checks it on the map.
+    setIsOpen(true);
+  });
   return (
     <>
       <PickerButton

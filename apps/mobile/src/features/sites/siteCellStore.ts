@@ -39,7 +39,11 @@ export class SiteCellStore {
 
   /** Returns the same array until a cell changes. */
   getAllSites(): readonly Site[] {
-    this.snapshot ??= this.getKeys().flatMap((key) => this.get(key)?.sites ?? []);
+    if (!this.snapshot) {
+      // A site on the edge between two cells is in both.
+      const sites = this.getKeys().flatMap((key) => this.get(key)?.sites ?? []);
+      this.snapshot = [...new Map(sites.map((site) => [site.id, site])).values()];
+    }
     return this.snapshot;
   }
 

@@ -127,6 +127,7 @@ test('confirming a site counts once', async () => {
 test('the profile form saves a home site', async () => {
   const { phone } = await launchApp();
   await pressButton('Set up your profile');
+  await enterText('Name', 'Pilot B');
 
   await pressButton('Home site: Choose');
   await pressButton('Planfait');

@@ -10,12 +10,12 @@ import {
   getGreatCircleDistanceM,
   getSearchWords,
   selectTakeoffSite,
-  sortByDistance,
   TAKEOFF_SITE_RADIUS_M,
   type LatLon,
   type SiteBounds,
 } from '@flight-logger/core';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { canViewFlight } from '../../access/flights';
 import type { Database } from '../../db/database';
@@ -28,8 +28,9 @@ const ROUNDING_MARGIN_M = 1;
 
 interface SiteQuery {
   condition: SQL | undefined;
-  order?: SQL;
+  order?: (SQL | PgColumn)[];
   limit: number;
+  offset?: number;
 }
 
 function findSites(database: Database, viewerId: string, query: SiteQuery): Promise<Site[]> {
@@ -38,8 +39,9 @@ function findSites(database: Database, viewerId: string, query: SiteQuery): Prom
     .select({ ...getTableColumns(sites), isOwn })
     .from(sites)
     .where(query.condition)
-    .orderBy(...(query.order ? [query.order] : []))
-    .limit(query.limit);
+    .orderBy(...(query.order ?? []))
+    .limit(query.limit)
+    .offset(query.offset ?? 0);
 }
 
 /** The rule of the core's filterSitesByName. A search word holds no tsquery operator. */
@@ -50,25 +52,22 @@ function matchesSearch(searchText: string): SQL | undefined {
     : undefined;
 }
 
-/** The index's planar order is wrong away from the equator, but its results bound the search. */
-async function findNearestSites(
+/**
+ * Returns a box that holds the siteCount sites nearest to origin. The index's planar order is
+ * wrong away from the equator, but the farthest of its results bounds the true ones.
+ */
+async function getNearestBounds(
   database: Database,
-  viewerId: string,
   origin: LatLon,
-  { condition, limit }: SiteQuery,
-): Promise<Site[]> {
-  const order = getPlanarDistance(origin);
-  const candidates = await findSites(database, viewerId, { condition, order, limit });
-  if (candidates.length < limit) {
-    const sortedById = candidates.toSorted((first, second) => (first.id < second.id ? -1 : 1));
-    return sortByDistance(sortedById, origin);
-  }
-  const radiusM = Math.max(...candidates.map((site) => getGreatCircleDistanceM(origin, site)));
-  return findSites(database, viewerId, {
-    condition: and(condition, isInBounds(getCircleBounds(origin, radiusM + ROUNDING_MARGIN_M))),
-    order: sql`${getHaversine(origin)}, ${sites.id}`,
-    limit,
-  });
+  siteCount: number,
+): Promise<SiteBounds> {
+  const candidates = await database
+    .select({ lat: sites.lat, lon: sites.lon })
+    .from(sites)
+    .orderBy(getPlanarDistance(origin))
+    .limit(siteCount);
+  const radiusM = Math.max(0, ...candidates.map((site) => getGreatCircleDistanceM(origin, site)));
+  return getCircleBounds(origin, radiusM + ROUNDING_MARGIN_M);
 }
 
 export async function listSites(
@@ -76,13 +75,15 @@ export async function listSites(
   viewerId: string,
   { search = '', lat, lon, offset = 0 }: SiteFilter,
 ): Promise<Site[]> {
-  const query = { condition: matchesSearch(search), limit: offset + SITE_PAGE_SIZE };
-  const nameOrder = sql`${sites.searchName}, ${sites.id}`;
-  const matches =
-    lat === undefined || lon === undefined
-      ? await findSites(database, viewerId, { ...query, order: nameOrder })
-      : await findNearestSites(database, viewerId, { lat, lon }, query);
-  return matches.slice(offset);
+  const page = { condition: matchesSearch(search), limit: SITE_PAGE_SIZE, offset };
+  if (lat === undefined || lon === undefined) {
+    return findSites(database, viewerId, { ...page, order: [sites.searchName, sites.id] });
+  }
+  const origin = { lat, lon };
+  const condition =
+    page.condition ?? isInBounds(await getNearestBounds(database, origin, offset + SITE_PAGE_SIZE));
+  const order = [getHaversine(origin), sites.id];
+  return findSites(database, viewerId, { ...page, condition, order });
 }
 
 export function listSitesInBounds(

@@ -40,7 +40,9 @@ function parseRows(text: string): string[][] {
     return Papa.parse<string[]>(text, options).data.some(isHeader);
   });
   if (!delimiter) {
-    throw new SiteFileError('Expected a CSV header row with the columns name, lat and lon');
+    throw new SiteFileError(
+      'Expected GeoJSON, or a CSV header row with the columns name, lat and lon',
+    );
   }
   const { data, errors } = Papa.parse<string[]>(text, {
     delimiter,
