@@ -11,21 +11,23 @@ import { getRetentionCutoff } from './positions';
 import { isPublisherAuthorized, type Publisher } from './publisher';
 
 /** Returns the statuses by pilot id, without the publishers whose session has ended. */
-export async function findOwnStatuses(
-  database: Database,
+export type OwnStatusFinder = (
   publishers: Publisher[],
   nowMs: number,
-): Promise<Map<string, OwnLiveStatus>> {
+) => Promise<Map<string, OwnLiveStatus>>;
+
+/** Building and planning the query take longer than running it, so it is prepared once. */
+export function createOwnStatusFinder(database: Database): OwnStatusFinder {
   const { id, liveShare } = settings;
-  const publishersJson = JSON.stringify(publishers, ['pilotId', 'sessionId']);
-  const rows = await database
+  const publishersJson = sql.placeholder('publishersJson');
+  const query = database
     .select({
       id,
       liveShare,
       viewerCount: sql<number>`counts.viewer_count`,
       retrieveMemberCount: sql<number>`counts.retrieve_member_count`,
       sos: selectActiveSos(id, id),
-      landingReport: selectLandingReport(id, id, getRetentionCutoff(nowMs)),
+      landingReport: selectLandingReport(id, id, sql.placeholder('cutoff')),
     })
     .from(sql`json_to_recordset(${publishersJson}) as publisher ("pilotId" uuid, "sessionId" uuid)`)
     .innerJoin(settings, eq(id, sql`publisher."pilotId"`))
@@ -37,10 +39,15 @@ export async function findOwnStatuses(
     ) counts`,
     )
     .where(isPublisherAuthorized(sql`publisher."sessionId"`))
-    // Planning this query takes longer than running it.
-    .prepare('find_own_statuses')
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
+    .prepare('find_own_statuses');
+
+  return async (publishers, nowMs) => {
+    const rows = await query.execute({
+      publishersJson: JSON.stringify(publishers, ['pilotId', 'sessionId']),
+      cutoff: getRetentionCutoff(nowMs),
+    });
+    return new Map(rows.map((row) => [row.id, row]));
+  };
 }
 
 function listContacts(database: Database, condition: SQL): Promise<OwnLiveView['retrieveMembers']> {
@@ -60,7 +67,8 @@ export async function getOwnLiveView(
   pilotId: string,
   nowMs: number,
 ): Promise<OwnLiveView> {
-  const status = (await findOwnStatuses(database, [{ pilotId }], nowMs)).get(pilotId);
+  const findOwnStatuses = createOwnStatusFinder(database);
+  const status = (await findOwnStatuses([{ pilotId }], nowMs)).get(pilotId);
   if (!status) {
     throw createNotFoundError('Pilot');
   }

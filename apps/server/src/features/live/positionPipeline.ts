@@ -1,7 +1,7 @@
 import {
-  POSITION_RETENTION_MS,
   positionReportSchema,
   type FixOutcome,
+  type LiveFix,
   type OwnLiveStatus,
   type PositionReport,
   type PositionSource,
@@ -11,39 +11,17 @@ import type { Database } from '../../db/database';
 import { HttpError } from '../../http/errors';
 import type { Caller } from '../../http/handler';
 import { BatchQueue } from './batchQueue';
-import { findOwnStatuses } from './ownStatus';
-import { isFutureDated, normalizePosition } from './positions';
+import { createOwnStatusFinder, type OwnStatusFinder } from './ownStatus';
+import { getRetentionCutoff, isFutureDated, normalizePosition } from './positions';
 import { storePositions, type PositionWrite } from './storePositions';
 
 export type WriteResult = OwnLiveStatus & { outcome: FixOutcome };
 
-/** Returns a result for each write: undefined if its pilot or its session no longer exists. */
-export async function writePositions(
-  database: Database,
-  writes: PositionWrite[],
-  nowMs: number,
-): Promise<(WriteResult | undefined)[]> {
-  const validWrites = writes.filter(
-    ({ pilotId, position }) =>
-      !isFutureDated(position, nowMs) && Date.parse(position.t) > nowMs - POSITION_RETENTION_MS,
-  );
-  const acceptedIds = await storePositions(database, validWrites);
-  const statusByPilotId = await findOwnStatuses(database, writes, nowMs);
-
-  function getOutcome({ pilotId, position }: PositionWrite, status: OwnLiveStatus): FixOutcome {
-    if (acceptedIds.has(pilotId)) {
-      return 'accepted';
-    }
-    if (status.liveShare === 'off') {
-      return 'sharing_off';
-    }
-    return isFutureDated(position, nowMs) ? 'future_dated' : 'outdated';
+function getRejectionReason(fix: LiveFix, status: OwnLiveStatus, nowMs: number): FixOutcome {
+  if (status.liveShare === 'off') {
+    return 'sharing_off';
   }
-
-  return writes.map((write) => {
-    const status = statusByPilotId.get(write.pilotId);
-    return status && { ...status, outcome: getOutcome(write, status) };
-  });
+  return isFutureDated(fix, nowMs) ? 'future_dated' : 'outdated';
 }
 
 /**
@@ -52,14 +30,19 @@ export async function writePositions(
  */
 export class PositionPipeline {
   private readonly queue: BatchQueue<PositionWrite, WriteResult | undefined>;
+  private readonly findOwnStatuses: OwnStatusFinder;
 
-  constructor(database: Database, getTimeMs: () => number) {
+  constructor(
+    private readonly database: Database,
+    private readonly getTimeMs: () => number,
+  ) {
+    this.findOwnStatuses = createOwnStatusFinder(database);
     this.queue = new BatchQueue({
       intervalMs: 25,
       maxBatchSize: 1000,
       maxItemCountPerKey: 20,
       maxKeyCount: 20_000,
-      processBatch: (writes) => writePositions(database, writes, getTimeMs()),
+      processBatch: (writes) => this.writeBatch(writes),
     });
   }
 
@@ -88,5 +71,26 @@ export class PositionPipeline {
 
   protected writePosition(write: PositionWrite): Promise<WriteResult | undefined> {
     return this.queue.addItem(write.pilotId, write);
+  }
+
+  /** Returns a result for each write: undefined if its pilot or its session no longer exists. */
+  protected async writeBatch(writes: PositionWrite[]): Promise<(WriteResult | undefined)[]> {
+    const nowMs = this.getTimeMs();
+    const cutoff = getRetentionCutoff(nowMs);
+    const acceptedIds = await storePositions(
+      this.database,
+      writes.filter(({ position }) => position.t > cutoff && !isFutureDated(position, nowMs)),
+    );
+    const statusByPilotId = await this.findOwnStatuses(writes, nowMs);
+    return writes.map(({ pilotId, position }) => {
+      const status = statusByPilotId.get(pilotId);
+      if (!status) {
+        return undefined;
+      }
+      const outcome = acceptedIds.has(pilotId)
+        ? 'accepted'
+        : getRejectionReason(position, status, nowMs);
+      return { ...status, outcome };
+    });
   }
 }
