@@ -52,7 +52,7 @@ async function openTerrainPage(props) {
   page.on('pageerror', (error) => console.error(error));
   const initialProps = {
     names: ['onReady', 'onRendererError'],
-    props: { bounds, skyColor: '#ffffff', isFollowing: false, ...props },
+    props: { bounds, isFollowing: false, ...props },
   };
   await page.addInitScript(
     (injectedObject) => {

@@ -41,7 +41,6 @@ export interface TerrainViewProps extends MapContent {
   ref: RefObject<TerrainViewHandle | null>;
   /** The area shown at first, and whenever the camera stops following. */
   bounds: MapBounds;
-  skyColor: string;
   isFollowing: boolean;
   /** Called when ref can be used, and again if the system restarts the web view, which empties it. */
   onReady: () => void;

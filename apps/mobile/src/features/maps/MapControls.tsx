@@ -28,7 +28,7 @@ export function MapButton({ label, icon: Icon, isSelected, onPress }: MapButtonP
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
+      style={[styles.button, { backgroundColor, borderColor: colors.border }]}
     >
       <Icon size={18} color={colors[color]} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     gap: SPACING.s,
     paddingHorizontal: SPACING.m,
     borderRadius: RADIUS.s,
+    borderWidth: 1,
     boxShadow: '0 1px 4px #10202f40',
   },
 });

@@ -6,7 +6,7 @@ import { createFeatureCollection, MAX_MERCATOR_LAT_DEG } from './geometry';
 
 const GRID_COLORS = {
   light: { background: '#eef1f4', line: '#c2cbd5' },
-  dark: { background: '#18222c', line: '#3a4856' },
+  dark: { background: '#18222c', line: '#4d5d6c' },
 };
 const MIN_CELLS_ACROSS = 4;
 // Reaches well past the view, so that panning shows no edge.

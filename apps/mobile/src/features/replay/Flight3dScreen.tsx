@@ -27,7 +27,7 @@ function Flight3d({ flight, points }: LoadedTrack): ReactNode {
       <MapControls>
         <MapButton label="Replay" icon={Play} onPress={openReplay} />
       </MapControls>
-      <Caption style={styles.hint}>Drag to move. Use two fingers to zoom, turn and tilt.</Caption>
+      <Caption style={styles.hint}>Use two fingers to zoom, turn and tilt.</Caption>
     </>
   );
 }

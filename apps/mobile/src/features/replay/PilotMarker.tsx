@@ -2,11 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReplayFlight } from '../../services/terrainView';
+import { getInitials } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
 
-const SIZE_PT = 22;
+const SIZE_PT = 26;
 
-/** A dot in the flight's colour, with the pilot's initial if hasLabel is set. */
+/** A dot in the flight's colour, with the pilot's initials if hasLabel is set. */
 export const PilotMarker = memo(function PilotMarker({
   flight,
   hasLabel,
@@ -14,12 +15,11 @@ export const PilotMarker = memo(function PilotMarker({
   flight: ReplayFlight;
   hasLabel: boolean;
 }): ReactNode {
-  const [initial] = flight.pilotName;
   return (
     <View aria-hidden style={[styles.marker, { backgroundColor: flight.color }]}>
       {hasLabel && (
         <Text variant="captionBold" allowFontScaling={false} style={styles.label}>
-          {initial}
+          {getInitials(flight.pilotName)}
         </Text>
       )}
     </View>
@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: '#ffffff',
   },
-  label: { fontSize: 11, color: '#ffffff' },
+  label: { fontSize: 10, color: '#ffffff' },
 });

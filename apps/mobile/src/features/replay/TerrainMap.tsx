@@ -6,7 +6,6 @@ import { useServices } from '../../RuntimeContext';
 import type { Playback, ReplayFlight, TerrainViewHandle } from '../../services/terrainView';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Column } from '../../ui/Stack';
-import { useTheme } from '../../ui/theme';
 import { getBounds } from '../maps/geometry';
 import { createGridSource, getGrid } from '../maps/grid';
 import { MapFooter } from '../maps/MapFooter';
@@ -14,7 +13,8 @@ import { useMapStyle } from '../maps/useMapStyle';
 import { getReplayTimeMs } from './playback';
 import { getPositions } from './replayFlight';
 
-const SKY_COLORS = { light: '#b9d8f3', dark: '#101c2b' };
+// The track's shadow cannot be seen on the dark map.
+const MAP_THEME = 'light';
 
 interface TerrainMapProps {
   /** Sent to the view only when the array's identity changes, so memoize it. */
@@ -27,11 +27,10 @@ interface TerrainMapProps {
 /** Flights at their altitude over the terrain, or over a grid where that cannot be loaded. */
 export function TerrainMap({ flights, playback, isFollowing = false }: TerrainMapProps): ReactNode {
   const { TerrainView, clock } = useServices();
-  const theme = useTheme().isDark ? 'dark' : 'light';
   const viewRef = useRef<TerrainViewHandle>(null);
   const [startCount, countStart] = useReducer((count: number) => count + 1, 0);
   const [hasRendererError, setHasRendererError] = useState(false);
-  const { isDegraded, ...styleProps } = useMapStyle(theme, { isViewReady: startCount > 0 });
+  const { isDegraded, ...styleProps } = useMapStyle(MAP_THEME, { isViewReady: startCount > 0 });
   const mainTrack = flights[0].track;
   const bounds = useMemo(() => getBounds(getPositions(mainTrack)), [mainTrack]);
 
@@ -70,8 +69,7 @@ export function TerrainMap({ flights, playback, isFollowing = false }: TerrainMa
         {...styleProps}
         ref={viewRef}
         bounds={bounds}
-        sources={isDegraded ? [createGridSource(getGrid(bounds), theme)] : []}
-        skyColor={SKY_COLORS[theme]}
+        sources={isDegraded ? [createGridSource(getGrid(bounds), MAP_THEME)] : []}
         isFollowing={isFollowing}
         onReady={countStart}
         onRendererError={() => setHasRendererError(true)}

@@ -11,12 +11,12 @@ const TERRAIN_SOURCE_ID = 'terrain';
 
 const FLAVORS: Record<MapTheme, Flavor> = {
   light: { ...LIGHT, earth: '#e9ebdf', water: '#a6cfea', city_label: '#2b3743' },
-  dark: { ...DARK, earth: '#232c2e', water: '#173a57', city_label: '#c3ced9' },
+  dark: { ...DARK, earth: '#303b3d', water: '#173a57', city_label: '#c3ced9' },
 };
 
 const HILLSHADE_COLORS = {
   light: { shadow: '#4a5346', highlight: '#ffffff' },
-  dark: { shadow: '#000000', highlight: '#66757d' },
+  dark: { shadow: '#000000', highlight: '#8797a0' },
 };
 
 function createLayers({ basemap, terrain }: MapData, theme: MapTheme): StyleLayer[] {

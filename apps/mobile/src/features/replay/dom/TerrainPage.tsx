@@ -6,6 +6,8 @@ import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from 'rea
 import type { TerrainViewHandle, TerrainViewProps } from '../../../services/terrainView';
 import { TerrainScene } from './terrainScene';
 
+const SKY_COLOR = '#b9d8f3';
+
 // Expo types every method of a handle as taking any JSON. TerrainViewHandle's arguments are JSON.
 type DomHandle = TerrainViewHandle & DOMImperativeFactory;
 
@@ -40,7 +42,7 @@ export default function TerrainPage(props: TerrainViewProps & { dom?: DOMProps }
   return (
     <div
       ref={containerRef}
-      style={{ position: 'absolute', inset: 0, backgroundColor: props.skyColor }}
+      style={{ position: 'absolute', inset: 0, backgroundColor: SKY_COLOR }}
     />
   );
 }

@@ -89,6 +89,26 @@ export function createShadowSource({ lats, lons }: ReplayTrack): MapSource {
   };
 }
 
+function createNameLayer(pilots: Pilot[]): Layer {
+  return new TextLayer<Pilot>({
+    id: 'pilot-names',
+    data: pilots,
+    getPosition: (pilot) => pilot.vertex,
+    getText: (pilot) => pilot.name,
+    getColor: WHITE,
+    getBackgroundColor: (pilot) => pilot.color,
+    getPixelOffset: [0, -22],
+    getSize: 13,
+    background: true,
+    backgroundPadding: [5, 2],
+    backgroundBorderRadius: 4,
+    characterSet: 'auto',
+    fontFamily: 'system-ui, sans-serif',
+    fontWeight: 600,
+    parameters: IGNORE_DEPTH,
+  });
+}
+
 export function createPilotLayers(flights: ReplayFlight[], timeMs: number): Layer[] {
   const pilots = flights.map(({ pilotName, color, track }): Pilot => {
     const { lon, lat, altitudeM } = sampleTrack(track, timeMs);
@@ -118,22 +138,6 @@ export function createPilotLayers(flights: ReplayFlight[], timeMs: number): Laye
       billboard: true,
       parameters: IGNORE_DEPTH,
     }),
-    new TextLayer<Pilot>({
-      id: 'pilot-names',
-      data: pilots.length > 1 ? pilots : [],
-      getPosition: (pilot) => pilot.vertex,
-      getText: (pilot) => pilot.name,
-      getColor: WHITE,
-      getBackgroundColor: (pilot) => pilot.color,
-      getPixelOffset: [0, -22],
-      getSize: 13,
-      background: true,
-      backgroundPadding: [5, 2],
-      backgroundBorderRadius: 4,
-      characterSet: 'auto',
-      fontFamily: 'system-ui, sans-serif',
-      fontWeight: 600,
-      parameters: IGNORE_DEPTH,
-    }),
+    ...(pilots.length > 1 ? [createNameLayer(pilots)] : []),
   ];
 }
