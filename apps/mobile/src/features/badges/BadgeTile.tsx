@@ -33,10 +33,9 @@ export function BadgeTile({ badge }: { badge: BadgeStatus }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { name, metric, target, value, earningFlight } = badge;
-  const { icon, formatValue } = METRICS[metric];
-  const caption = earningFlight
-    ? formatDate(earningFlight.localDate, 'date')
-    : formatValue(value, format);
+  const { icon, formatValue, isCount } = METRICS[metric];
+  const progressText = isCount ? `${value} of ${target}` : formatValue(value, format);
+  const caption = earningFlight ? formatDate(earningFlight.localDate, 'date') : progressText;
   const status = earningFlight ? `Earned on ${caption}` : `Locked, ${caption} so far`;
 
   const showRule = useAction(async () => {

@@ -87,7 +87,7 @@ export function PriorUsageFields({ control }: KindFieldsProps): ReactNode {
           inputMode="numeric"
         />
       </FieldRow>
-      <Caption>Use that is not in this logbook, yours or a previous owner’s.</Caption>
+      <Caption>Flying that is not in this logbook, by you or a previous owner.</Caption>
     </Column>
   );
 }

@@ -30,10 +30,11 @@ export function RepackStatus({ reserve }: { reserve: Equipment }): ReactNode {
   const { equipment } = useAccount().data;
   const today = useToday();
   const [previous, setPrevious] = useState<Pick<Equipment, 'repackDueAt'>>();
+  const repackDueAt = getNextRepackDate(today, reserve.repackIntervalMonths);
+  const canUndo = previous !== undefined && reserve.repackDueAt === repackDueAt;
   const toggleRepack = useAction(() => {
-    const repacked = { repackDueAt: getNextRepackDate(today, reserve.repackIntervalMonths) };
-    equipment.update(reserve.id, previous ?? repacked);
-    setPrevious(previous ? undefined : { repackDueAt: reserve.repackDueAt });
+    equipment.update(reserve.id, canUndo ? previous : { repackDueAt });
+    setPrevious(canUndo ? undefined : { repackDueAt: reserve.repackDueAt });
   });
   return (
     <Column style={styles.status}>
@@ -42,7 +43,7 @@ export function RepackStatus({ reserve }: { reserve: Equipment }): ReactNode {
       </Row>
       <ErrorNotice error={toggleRepack.error} />
       <Button
-        label={previous ? 'Undo repack' : 'Repacked today'}
+        label={canUndo ? 'Undo repack' : 'Repacked today'}
         variant="secondary"
         onPress={toggleRepack.run}
       />

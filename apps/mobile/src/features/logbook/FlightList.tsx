@@ -1,6 +1,6 @@
 import type { Flight } from '@flight-logger/contract';
 import { formatDuration, selectPeriodFlights, sumFlights } from '@flight-logger/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../RuntimeContext';
@@ -11,9 +11,6 @@ import { SectionHeader } from '../../ui/Section';
 import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { FlightRow } from '../flights/FlightRow';
-
-// The list computes a layout for every item that it is given, whether or not it is visible.
-const PAGE_SIZE = 50;
 
 function MonthHeader({ flights, month }: { flights: readonly Flight[]; month: string }): ReactNode {
   const { flightCount, airtimeMs } = sumFlights(selectPeriodFlights(flights, month));
@@ -55,10 +52,9 @@ interface FlightListProps {
 /** The pilot's own flights, grouped by month. */
 export function FlightList({ flights, header, empty }: FlightListProps): ReactNode {
   const account = useAccount();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <List
-      items={flights.slice(0, rowCount)}
+      items={flights}
       getKey={(flight) => flight.id}
       renderRow={(flight) => <LogbookRow flights={flights} flight={flight} />}
       getGroupKey={(flight) => flight.localDate.slice(0, 7)}
@@ -66,7 +62,6 @@ export function FlightList({ flights, header, empty }: FlightListProps): ReactNo
       header={header}
       empty={empty}
       onRefresh={() => account.sync.task.run()}
-      onEndReached={rowCount < flights.length ? () => setRowCount(rowCount * 2) : undefined}
     />
   );
 }

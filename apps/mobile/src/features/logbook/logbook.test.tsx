@@ -102,6 +102,17 @@ test('a manual flight reaches a second phone', async () => {
   ]);
 });
 
+test('edits the distance of a manual flight', async () => {
+  await openLogbook(addTwoYears);
+  await pressButton(/Semnoz/);
+  await pressButton(/^Edit/);
+
+  await enterText(/^Distance \(km/, '33');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Free distance: 33.0 km')).toBeOnTheScreen();
+});
+
 test('consecutive manual flights do not overlap', async () => {
   await openLogbook();
   await enterManualFlight();

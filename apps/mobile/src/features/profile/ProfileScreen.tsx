@@ -13,6 +13,7 @@ import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, TabScreen } from '../../ui/Screen';
 import { OverdueReserveNotice } from '../equipment/OverdueReserveNotice';
+import { useSite } from '../sites/queries';
 import { SignOutButton } from './SignOutButton';
 import { WING_CLASS_LABELS } from './wingClasses';
 
@@ -20,6 +21,8 @@ export function ProfileScreen(): ReactNode {
   const { navigate } = useNavigation();
   const profile = useSingleton(useAccount().data.profile);
   const { email } = useStore(useRuntime().session.store);
+  const homeSite = useSite(profile.homeSiteId).site;
+  const details = [WING_CLASS_LABELS[profile.wingClass], homeSite?.name].filter(Boolean);
   return (
     <TabScreen title="Profile">
       <Screen>
@@ -27,7 +30,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             leading={<Avatar name={profile.displayName} size={56} />}
             title={profile.displayName || 'Add your name'}
-            subtitle={`${WING_CLASS_LABELS[profile.wingClass]}\n${email}`}
+            subtitle={`${details.join(' · ')}\n${email}`}
             onPress={() => navigate('EditProfile')}
           />
         </RowGroup>

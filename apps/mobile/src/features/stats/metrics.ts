@@ -24,6 +24,8 @@ import type { Format } from '../profile/useFormat';
 
 interface MetricDisplay {
   icon: LucideIcon;
+  /** A count has no unit. */
+  isCount?: boolean;
   formatValue(value: number, format: Format): string;
 }
 
@@ -44,11 +46,11 @@ export const METRICS: Record<BestCategory | BadgeMetric, MetricDisplay> = {
   gain: { icon: ArrowUpFromLine, formatValue: formatAltitudeValue },
   climb: { icon: TrendingUp, formatValue: (climbMps, format) => format.vario(climbMps).text },
   speed: { icon: Gauge, formatValue: (speedKmh, format) => format.speed(speedKmh).text },
-  flightCount: { icon: Wind, formatValue: formatCountValue },
+  flightCount: { icon: Wind, formatValue: formatCountValue, isCount: true },
   totalAirtime: { icon: Clock, formatValue: formatDuration },
   totalDistance: { icon: Globe, formatValue: formatDistanceValue },
-  siteCount: { icon: MapPin, formatValue: formatCountValue },
-  calendarMonthCount: { icon: CalendarCheck, formatValue: formatCountValue },
+  siteCount: { icon: MapPin, formatValue: formatCountValue, isCount: true },
+  calendarMonthCount: { icon: CalendarCheck, formatValue: formatCountValue, isCount: true },
 };
 
 export const BEST_LABELS: Record<BestCategory, string> = {
