@@ -31,7 +31,7 @@ export const planSchema = planFieldsSchema.extend({
 export type Plan = z.infer<typeof planSchema>;
 
 /** A published plan. It has no date, which would tell strangers where its author will be. */
-export const sharedRouteSchema = planSchema
+const sharedRouteSchema = planSchema
   .pick({ name: true, type: true, turnpoints: true, race: true, optimisedDistanceM: true })
   .extend({
     id: idSchema,

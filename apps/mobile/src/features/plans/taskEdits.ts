@@ -12,7 +12,7 @@ export const EMPTY_TASK: Task = { type: 'open', turnpoints: [] };
 // Letters, because a number in a name would contradict the order after reordering.
 const DEFAULT_NAMES = Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ', (letter) => `Point ${letter}`);
 
-export type TurnpointPosition = LatLon & Partial<Pick<Turnpoint, 'name' | 'altitudeM'>>;
+type TurnpointPosition = LatLon & Partial<Pick<Turnpoint, 'name' | 'altitudeM'>>;
 
 function getUnusedName({ turnpoints }: Task): string {
   const usedNames = new Set(turnpoints.map(({ name }) => name));
