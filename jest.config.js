@@ -9,7 +9,7 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
+
   '@wuba',
   'echarts',
   'zrender',

@@ -3,10 +3,12 @@ import { createElement } from 'react';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/device';
+import { handleUncaughtErrors } from './src/device/uncaughtErrors';
 import { createAppRuntime } from './src/runtime';
 
 const services = createDeviceServices();
 // This defines the location task, so it must run on a background launch too, where nothing renders.
 const runtime = createAppRuntime(services);
+handleUncaughtErrors(runtime);
 
 registerRootComponent(() => createElement(App, { runtime, services }));

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../apps/server/src/context';
 import { findAccount } from '../../apps/server/src/features/accounts/queries';
+import { seedCompetitions } from './competitions';
 import { seedEquipment } from './equipment';
 import { seedSeason } from './flights';
 import { seedFriendships } from './friendships';
@@ -27,6 +28,7 @@ async function seedFeatures(context: ServerContext): Promise<void> {
   const pilots = await seedPilots(context);
   await seedSites(context, pilots.demoId, pilots.otherIds);
   await seedFriendships(context, pilots);
+  await seedCompetitions(context, pilots);
   await seedSeason(context, pilots.demoId, { seed: 1, flightCount: 28 });
   await seedPlans(context, pilots.demoId, pilots.otherIds);
   await seedEquipment(context, pilots.demoId);

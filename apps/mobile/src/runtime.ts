@@ -1,4 +1,5 @@
 import { BaseRuntime } from './baseRuntime';
+import { AccountDeletion } from './features/deletion/accountDeletion';
 import { FlightRecorder } from './features/recording/flightRecorder';
 import { LocationUpdates } from './features/recording/locationUpdates';
 import { TaskNavigation } from './features/taskNavigation/taskNavigation';
@@ -13,9 +14,11 @@ export class AppRuntime extends BaseRuntime {
     this.recorder.recordFixes(fixes),
   );
   readonly recorder: FlightRecorder = new FlightRecorder(this, this.location);
+  readonly accountDeletion: AccountDeletion = new AccountDeletion(this, this.recorder);
   readonly taskNavigation: TaskNavigation = new TaskNavigation(this, this.recorder);
 
   override stop(): void {
+    this.accountDeletion.stop();
     this.recorder.stop();
     this.location.stop();
     super.stop();

@@ -6,6 +6,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_credentials: 401,
   unauthorized: 401,
   session_ended: 401,
+  account_deleted: 401,
   not_found: 404,
   conflict: 409,
   limit_exceeded: 409,

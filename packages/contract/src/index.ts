@@ -1,4 +1,6 @@
 export * from './accounts';
+export * from './competitions';
+export * from './deletion';
 export * from './equipment';
 export * from './errors';
 export * from './export';
@@ -9,6 +11,7 @@ export * from './live';
 export * from './push';
 export * from './safety';
 export * from './maps';
+export * from './pilots';
 export * from './plans';
 export * from './profile';
 export * from './replay';

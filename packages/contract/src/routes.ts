@@ -1,7 +1,10 @@
 import { accountRoutes } from './accounts';
+import { competitionRoutes } from './competitions';
+import { deletionRoutes } from './deletion';
 import { exportRoutes } from './export';
 import { flightRoutes } from './flights';
 import { mapRoutes } from './maps';
+import { pilotRoutes } from './pilots';
 import { planRoutes } from './plans';
 import { replayRoutes } from './replay';
 import { followLinkRoutes } from './followLinks';
@@ -21,6 +24,9 @@ const planWriteRoutes = createWriteRoutes(entityTypes.plans);
 /** Every endpoint of the server. */
 export const routes = {
   ...accountRoutes,
+  ...competitionRoutes,
+  ...deletionRoutes,
+  ...pilotRoutes,
   ...exportRoutes,
   ...flightRoutes,
   ...mapRoutes,

@@ -1,4 +1,5 @@
 export * from './airspace';
+export * from './competitions';
 export * from './forecast';
 export * from './geo';
 export * from './igc';

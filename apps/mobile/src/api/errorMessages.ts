@@ -17,6 +17,7 @@ const MESSAGE_BY_CODE: Record<string, string | undefined> = {
     'Wrong email or password. If you never confirmed your email, tap Forgot password.',
   unauthorized: SIGNED_OUT_MESSAGE,
   session_ended: SIGNED_OUT_MESSAGE,
+  account_deleted: 'This account has been deleted.',
   not_found: 'This is no longer available.',
   conflict: 'This already exists.',
   limit_exceeded: 'You have reached the limit. Remove one before adding another.',

@@ -26,9 +26,11 @@ interface Secrets {
 interface SessionState extends Identity {
   /** The server has ended the session. The pilot's data stays usable; nothing syncs. */
   isExpired: boolean;
+  /** The last account that the server has confirmed as deleted. */
+  deletedPilotId?: string;
 }
 
-/** Who is signed in on this phone. Only the pilot or an explicit session_ended changes that. */
+/** Who is signed in on this phone. Only the pilot or an explicit error code changes that. */
 export class Session {
   readonly store: StoreApi<SessionState>;
   private secrets: Secrets = { signOutQueue: [] };
@@ -60,6 +62,15 @@ export class Session {
   signOut(): void {
     this.replaceTokens(undefined);
     this.setIdentity({ pilotId: undefined, email: this.store.getState().email });
+  }
+
+  /** Unlike an expired session, a deleted account has nothing to sign in to again. */
+  signOutDeletedAccount(pilotId: string): void {
+    if (this.store.getState().pilotId === pilotId) {
+      this.updateSecrets({ tokens: undefined });
+      this.setIdentity({ pilotId: undefined, email: '' });
+    }
+    this.store.setState({ deletedPilotId: pilotId });
   }
 
   /** Ends signed-out sessions on the server, which also removes their push tokens. */
@@ -117,6 +128,10 @@ export class Session {
       const body = { refreshToken: previous.refreshToken };
       tokens = await this.publicApi.request(routes.refreshSession, { body, signal });
     } catch (error) {
+      if (hasErrorCode(error, 'account_deleted')) {
+        this.signOutDeletedAccount(previous.pilotId);
+        return;
+      }
       if (!hasErrorCode(error, 'session_ended')) {
         throw error;
       }

@@ -5,6 +5,9 @@ import {
 } from '@react-navigation/native-stack';
 
 import { accountScreens } from '../features/accounts/screens';
+import { competitionScreens } from '../features/competitions/screens';
+import { deletionScreens } from '../features/deletion/screens';
+import { pilotScreens } from '../features/pilots/screens';
 import { equipmentScreens } from '../features/equipment/screens';
 import { flightComputerScreens } from '../features/flightComputer/screens';
 import { flightScreens } from '../features/flights/screens';
@@ -46,6 +49,9 @@ const SignedInStack = createNativeStackNavigator({
     ...importScreens,
     ...planScreens,
     ...profileScreens,
+    ...pilotScreens,
+    ...competitionScreens,
+    ...deletionScreens,
     ...siteScreens,
     ...equipmentScreens,
     ...logbookScreens,

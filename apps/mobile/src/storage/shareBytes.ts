@@ -2,9 +2,13 @@ import type { RuntimeServices } from '../services';
 
 const SHARE_DIRECTORY = 'share';
 
-/** Returns the path for a file to share. Only the latest is kept, since another app may be reading it. */
-export function prepareSharePath({ fileStore }: RuntimeServices, fileName: string): string {
+export function deleteSharedFiles({ fileStore }: RuntimeServices): void {
   fileStore.deleteDirectory(SHARE_DIRECTORY);
+}
+
+/** Returns the path for a file to share. Only the latest is kept, since another app may be reading it. */
+export function prepareSharePath(services: RuntimeServices, fileName: string): string {
+  deleteSharedFiles(services);
   return `${SHARE_DIRECTORY}/${fileName.replace(/[^\p{L}\p{N}.]+/gu, '-')}`;
 }
 

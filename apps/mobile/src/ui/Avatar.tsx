@@ -10,7 +10,7 @@ interface AvatarProps {
   size?: number;
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const words = name.split(/\s+/).filter(Boolean).slice(0, 2);
   return words.map((word) => Array.from(word)[0].toUpperCase()).join('') || '?';
 }

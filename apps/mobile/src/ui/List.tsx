@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Divider } from './Card';
 import { Column } from './Stack';
@@ -53,8 +52,9 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
     );
   }
 
+  // Not FlashList: version 2 throws from a row's onLayout when a search has shortened the list.
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={props.getKey}
       renderItem={renderItem}
@@ -64,8 +64,7 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       onEndReached={props.onEndReached}
       refreshControl={refreshControl}
       contentContainerStyle={padding}
-      // The default keeps the visible rows still, which hides a new first row above them.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Caption, Text } from './Text';
-import { SPACING } from './theme';
+import { SPACING, TYPOGRAPHY } from './theme';
 
 export interface Stat {
   label: string;
@@ -12,10 +12,13 @@ export interface Stat {
 
 // Below this window width, in units of the text size, three figures no longer fit side by side.
 const THREE_COLUMN_MIN_WIDTH = 310;
+// Below this one, "1,147 km" at full size wraps in a third of a card.
+const FULL_FIGURE_MIN_WIDTH = 360;
 
 export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '33.33%' : '50%';
+  const isCompact = width / fontScale < FULL_FIGURE_MIN_WIDTH;
   return (
     <View style={styles.grid}>
       {stats.map(({ label, quantity }) => (
@@ -26,7 +29,7 @@ export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
           style={{ width: cellWidth }}
         >
           <Caption>{label}</Caption>
-          <Text variant="figure" style={styles.figure}>
+          <Text variant="figure" style={[styles.figure, isCompact && styles.compactFigure]}>
             {quantity.value}
             <Caption> {quantity.unit}</Caption>
           </Text>
@@ -40,4 +43,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.m },
   // Keeps the figures of a row level when one label wraps.
   figure: { marginTop: 'auto' },
+  compactFigure: { fontSize: TYPOGRAPHY.heading.fontSize },
 });

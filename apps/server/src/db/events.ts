@@ -14,14 +14,16 @@ export interface ServerEvent<Payload> {
   payloadSchema: ZodType<Payload>;
 }
 
-/** Inside a transaction, the event is delivered on commit and in commit order. */
+/** Publishes once for each payload. Inside a transaction, delivery is on commit, in commit order. */
 export async function publishEvent<Payload>(
   database: Database,
   event: ServerEvent<Payload>,
-  payload: Payload,
+  ...payloads: Payload[]
 ): Promise<void> {
-  const message = JSON.stringify([event.name, payload]);
-  await database.execute(sql`select pg_notify(${NOTIFY_CHANNEL}, ${message})`);
+  const messages = sql.param(payloads.map((payload) => JSON.stringify([event.name, payload])));
+  await database.execute(
+    sql`select pg_notify(${NOTIFY_CHANNEL}, message) from unnest(${messages}::text[]) as message`,
+  );
 }
 
 /** Receives the events of all processes on one LISTEN connection, and keeps it open. */

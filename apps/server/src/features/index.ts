@@ -1,5 +1,8 @@
 import type { ServerContext, ServerFeature } from '../context';
 import { createAccountsFeature } from './accounts/routes';
+import { createCompetitionsFeature } from './competitions/routes';
+import { createDeletionFeature } from './deletion/routes';
+import { createPilotsFeature } from './pilots/routes';
 import { createExportFeature } from './export/routes';
 import { equipmentRepository } from './equipment/repository';
 import { createEquipmentFeature } from './equipment/routes';
@@ -27,6 +30,9 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createPushFeature(context),
     createFollowLinksFeature(context),
     createAccountsFeature(context),
+    createCompetitionsFeature(context),
+    createDeletionFeature(context),
+    createPilotsFeature(context),
     createExportFeature(context),
     createFlightsFeature(context),
     createEquipmentFeature(context),

@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+function getPilotDirectoryKey(pilotId: string): string {
+  return `tracks/${pilotId}`;
+}
+
 export function getTrackFileKey(pilotId: string, flightId: string): string {
-  return `tracks/${pilotId}/${flightId}.igc`;
+  return `${getPilotDirectoryKey(pilotId)}/${flightId}.igc`;
 }
 
 async function flushDirectory(directory: string): Promise<void> {
@@ -43,5 +47,9 @@ export class TrackStorage {
 
   deleteFile(fileKey: string): Promise<void> {
     return rm(this.getPath(fileKey), { force: true });
+  }
+
+  deletePilotFiles(pilotId: string): Promise<void> {
+    return rm(this.getPath(getPilotDirectoryKey(pilotId)), { recursive: true, force: true });
   }
 }

@@ -1,7 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '../../navigation/screenOptions';
+import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -21,14 +23,26 @@ type FlightDetailScreenProps = StaticScreenProps<{
 
 export function FlightDetailScreen({ route }: FlightDetailScreenProps): ReactNode {
   const { savedFlightIds } = route.params;
-  const { flight, query } = useFlight(route.params.flightId);
+  const { flight, ownFlight, query } = useFlight(route.params.flightId);
+  const { navigate } = useNavigation();
   const format = useFormat();
   if (!flight) {
     return <QueryState query={query} />;
   }
   return (
     <Screen>
-      <ScreenHeader title={getFlightTitle(flight)} />
+      <ScreenHeader
+        title={getFlightTitle(flight)}
+        headerRight={() =>
+          ownFlight && (
+            <IconButton
+              icon={Pencil}
+              accessibilityLabel="Edit"
+              onPress={() => navigate('EditFlight', { flightId: flight.id })}
+            />
+          )
+        }
+      />
       {flight.source !== 'manual' && <FlightMapHeader flight={flight} />}
       {savedFlightIds && <NewAchievements flightIds={savedFlightIds} />}
       <Card>

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
+import { isActivePilot } from '../../access/pilots';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/errors';
 import { sessions } from './tables';
@@ -35,7 +36,9 @@ export class Authenticator {
   async verifySession(accessToken: string): Promise<TokenClaims> {
     const claims = await this.verifyToken(accessToken);
     const { database } = this.context;
-    if ((await database.$count(sessions, eq(sessions.id, claims.sessionId))) === 0) {
+    // A sign-in that was under way during the account's deletion can leave a session behind.
+    const isOpen = and(eq(sessions.id, claims.sessionId), isActivePilot(claims.pilotId));
+    if ((await database.$count(sessions, isOpen)) === 0) {
       throw new HttpError('unauthorized', 'Session has ended');
     }
     return claims;

@@ -7,6 +7,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { publishEvent } from '../../db/events';
 import { HttpError } from '../../http/errors';
+import { deletionRequests } from '../deletion/tables';
 import { sessions } from './tables';
 import { TokenSigner } from './tokens';
 
@@ -53,6 +54,9 @@ export async function refreshSession(
   const claims = await signer.verifyToken('refresh', refreshToken);
   if (!claims) {
     throw new HttpError('session_ended', 'refreshToken is invalid or expired');
+  }
+  if ((await database.$count(deletionRequests, eq(deletionRequests.pilotId, claims.pilotId))) > 0) {
+    throw new HttpError('account_deleted', 'The account of refreshToken has been deleted');
   }
   const generation = claims.generation + 1;
   const [session] = await database
