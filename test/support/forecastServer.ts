@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { afterAll } from 'vitest';
 
-export interface ForecastServer {
+interface ForecastServer {
   url: string;
   /** The response to every request. While it is undefined, requests get none. */
   response?: { status: number; body: string };

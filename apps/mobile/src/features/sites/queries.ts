@@ -48,7 +48,7 @@ export function roundPosition({ lat, lon }: LatLon): LatLon {
   return { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
 }
 
-export interface SiteSearch {
+interface SiteSearch {
   /** From the offline cache until the server has responded. */
   sites: Site[];
   query: UseInfiniteQueryResult<InfiniteData<Site[]>>;

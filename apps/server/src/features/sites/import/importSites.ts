@@ -20,7 +20,7 @@ interface ImportOptions {
   onProgress?(processedCount: number): void;
 }
 
-export interface ImportCounts {
+interface ImportCounts {
   addedCount: number;
   updatedCount: number;
   unchangedCount: number;
