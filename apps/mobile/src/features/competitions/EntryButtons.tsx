@@ -46,7 +46,7 @@ export function LeaveButton({ competition }: { competition: Competition }): Reac
       <Button
         label={`Leave ${competition.kind}`}
         icon={LogOut}
-        variant="secondary"
+        variant="plain"
         isPending={leave.isPending}
         onPress={leave.run}
       />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { formatDate } from '../../ui/dates';
 import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
 import { getFlightTitle } from '../flights/FlightRow';
 import { TrackThumbnail } from '../flights/TrackThumbnail';
 import { useFormat } from '../profile/useFormat';
@@ -33,7 +34,7 @@ export function EntryFlightRow({ entryFlight, scoring }: EntryFlightRowProps): R
   const format = useFormat();
   const { flight, status, score, exclusionReason } = entryFlight;
   const lines = [
-    formatDate(flight.localDate),
+    formatDate(flight.localDate, 'date'),
     REASON_BY_STATUS[status],
     status === 'excluded' && exclusionReason,
   ];
@@ -42,7 +43,9 @@ export function EntryFlightRow({ entryFlight, scoring }: EntryFlightRowProps): R
       leading={<TrackThumbnail thumbnail={flight.thumbnail} />}
       title={getFlightTitle(flight)}
       subtitle={lines.filter(Boolean).join('\n')}
-      value={status === 'counted' ? formatScore(score, scoring, format) : undefined}
+      trailing={
+        status === 'counted' && <Text variant="label">{formatScore(score, scoring, format)}</Text>
+      }
       onPress={() => navigate('FlightDetail', { flightId: flight.id })}
     />
   );

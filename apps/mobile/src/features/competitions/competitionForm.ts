@@ -4,7 +4,8 @@ import {
   type CompetitionFields,
 } from '@flight-logger/contract';
 import { parseDecimal } from '@flight-logger/core';
-import { addMonths, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
