@@ -45,7 +45,7 @@ export function PreviewFlightCard({
             aria-label={`Include ${times}`}
             value={isSelected}
             onValueChange={onChange}
-            trackColor={{ true: colors.accent }}
+            trackColor={{ true: colors.accent, false: colors.border }}
           />
         )}
       </Row>
