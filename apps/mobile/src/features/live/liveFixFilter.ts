@@ -1,0 +1,51 @@
+import { liveFixSchema, type LiveFix } from '@flight-logger/contract';
+import {
+  formatInstant,
+  getGreatCircleDistanceM,
+  isSampleStale,
+  KMH_PER_MPS,
+  SECOND_MS,
+  TrackFilter,
+  type TrackPoint,
+} from '@flight-logger/core';
+
+import type { GpsFix } from '../recording/fixValidator';
+
+// A value out of range must not make the server reject the position.
+const altitudeSchema = liveFixSchema.shape.altM.catch(null);
+const speedSchema = liveFixSchema.shape.speedKmh.catch(null);
+
+function getSpeedKmh(previous: TrackPoint | undefined, point: TrackPoint): number | undefined {
+  if (!previous || isSampleStale(previous.timeMs, point.timeMs)) {
+    return undefined;
+  }
+  const durationS = (point.timeMs - previous.timeMs) / SECOND_MS;
+  return (getGreatCircleDistanceM(previous, point) / durationS) * KMH_PER_MPS;
+}
+
+export function createLiveFix({ timeMs, lat, lon, gpsAltM }: GpsFix, speedKmh?: number): LiveFix {
+  const altM = altitudeSchema.parse(gpsAltM);
+  return { t: formatInstant(timeMs), lat, lon, altM, speedKmh: speedSchema.parse(speedKmh) };
+}
+
+/** Applies the jump filter, which the recorder's own cannot do after Stop. */
+export class LiveFixFilter {
+  private readonly filter = new TrackFilter();
+  private lastPoint?: TrackPoint;
+
+  /** Returns the newest of fixes that passes, if any does. */
+  addFixes(fixes: GpsFix[]): LiveFix | undefined {
+    let liveFix: LiveFix | undefined;
+    for (const fix of fixes) {
+      const points = this.filter.addPoint({ ...fix, gpsAltM: fix.gpsAltM ?? 0 });
+      const point = points.at(-1);
+      if (point) {
+        const gpsAltM = fix.gpsAltM === undefined ? undefined : point.gpsAltM;
+        const speedKmh = getSpeedKmh(points.at(-2) ?? this.lastPoint, point);
+        liveFix = createLiveFix({ ...point, gpsAltM }, speedKmh);
+        this.lastPoint = point;
+      }
+    }
+    return liveFix;
+  }
+}
