@@ -281,6 +281,15 @@ CREATE TABLE "sites" (
 	"created_by" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "sync_receipts" (
+	"session_id" uuid NOT NULL,
+	"entity_type" text NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence_number" bigint NOT NULL,
+	"updated_at" jsonb NOT NULL,
+	CONSTRAINT "sync_receipts_session_id_entity_type_id_pk" PRIMARY KEY("session_id","entity_type","id")
+);
+--> statement-breakpoint
 CREATE TABLE "sync_records" (
 	"pilot_id" uuid NOT NULL,
 	"entity_type" text NOT NULL,
@@ -332,6 +341,7 @@ ALTER TABLE "sos_views" ADD CONSTRAINT "sos_views_viewer_id_profiles_id_fk" FORE
 ALTER TABLE "site_confirmations" ADD CONSTRAINT "site_confirmations_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "site_confirmations" ADD CONSTRAINT "site_confirmations_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_profiles_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
