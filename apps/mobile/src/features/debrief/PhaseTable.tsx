@@ -1,0 +1,125 @@
+import {
+  formatDuration,
+  formatLocalTime,
+  formatNumber,
+  getCompassPoint,
+  MINUTE_MS,
+  SECOND_MS,
+  type FlightPhase,
+} from '@flight-logger/core';
+import MoveDownRight from 'lucide-react-native/icons/move-down-right';
+import Tornado from 'lucide-react-native/icons/tornado';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../ui/Stack';
+import { Caption, Text } from '../../ui/Text';
+import { SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { UNAVAILABLE_QUANTITY, useFormat, type Format } from '../profile/useFormat';
+
+const COLUMN_TITLES = ['Gain', 'Climb, glide', 'Wind'];
+const APPEARANCE_BY_KIND = {
+  thermal: { label: 'Thermal', icon: Tornado, color: 'warning' },
+  glide: { label: 'Glide', icon: MoveDownRight, color: 'accent' },
+} as const;
+
+interface Cell {
+  figure: string;
+  detail?: string;
+}
+
+interface PhaseRowProps {
+  phase: FlightPhase;
+  utcOffsetMinutes: number;
+  isSelected: boolean;
+  onSelect(phase: FlightPhase): void;
+}
+
+function formatPhaseDuration({ startMs, endMs }: FlightPhase): string {
+  const durationMs = endMs - startMs;
+  return durationMs < MINUTE_MS
+    ? `${formatNumber(durationMs / SECOND_MS)} s`
+    : formatDuration(durationMs);
+}
+
+/** Returns the cells in the order of COLUMN_TITLES. */
+function getCells(phase: FlightPhase, format: Format): Cell[] {
+  const { gainM, glideRatio, wind } = phase;
+  const gain = `${gainM >= 1 ? '+' : ''}${format.altitude(gainM).text}`;
+  const climb = format.vario(phase.averageClimbMps).text;
+  const windCell = wind
+    ? { figure: getCompassPoint(wind.fromDeg), detail: format.speed(wind.speedKmh).text }
+    : { figure: UNAVAILABLE_QUANTITY.text };
+  if (phase.kind === 'thermal') {
+    return [{ figure: gain }, { figure: climb }, windCell];
+  }
+  const ratio =
+    glideRatio === undefined ? UNAVAILABLE_QUANTITY.text : `${formatNumber(glideRatio, 1)}:1`;
+  return [
+    { figure: gain, detail: format.distance(phase.distanceM).text },
+    { figure: climb, detail: ratio },
+    windCell,
+  ];
+}
+
+export function PhaseTableHeader(): ReactNode {
+  return (
+    <Row aria-hidden gap="xs" style={styles.header}>
+      <Caption style={styles.firstCell}>Phase</Caption>
+      {COLUMN_TITLES.map((title) => (
+        <Caption key={title} style={[styles.cell, styles.figure]}>
+          {title}
+        </Caption>
+      ))}
+    </Row>
+  );
+}
+
+/** Memoized, so that a tap renders only the two rows whose selection changes. */
+export const PhaseRow = memo(function PhaseRow(props: PhaseRowProps): ReactNode {
+  const { phase, utcOffsetMinutes, isSelected, onSelect } = props;
+  const { colors } = useTheme();
+  const cells = getCells(phase, useFormat());
+  const { label, icon: Icon, color } = APPEARANCE_BY_KIND[phase.kind];
+  const times = `${formatLocalTime(phase.startMs, utcOffsetMinutes)} · ${formatPhaseDuration(phase)}`;
+  const cellLabels = cells.map(({ figure, detail = '' }, index) =>
+    `${COLUMN_TITLES[index]} ${figure} ${detail}`.trim(),
+  );
+  return (
+    <Touchable
+      aria-label={[`${label} at ${times}`, ...cellLabels].join('. ')}
+      aria-selected={isSelected}
+      onPress={() => onSelect(phase)}
+      style={[styles.row, isSelected && { backgroundColor: colors.successSoft }]}
+    >
+      <Row gap="xs">
+        <View style={styles.firstCell}>
+          <Row gap="xs">
+            <Icon size={14} color={colors[color]} />
+            <Text variant="captionBold" color={color}>
+              {label}
+            </Text>
+          </Row>
+          <Caption>{times}</Caption>
+        </View>
+        {cells.map(({ figure, detail }, index) => (
+          <View key={COLUMN_TITLES[index]} style={styles.cell}>
+            <Text variant="captionBold" style={styles.figure}>
+              {figure}
+            </Text>
+            {detail !== undefined && <Caption style={styles.figure}>{detail}</Caption>}
+          </View>
+        ))}
+      </Row>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.m },
+  row: { margin: SPACING.xs, paddingHorizontal: SPACING.s, borderRadius: SPACING.m },
+  firstCell: { flex: 1.6 },
+  cell: { flex: 1 },
+  figure: { textAlign: 'right' },
+});

@@ -1,0 +1,34 @@
+import type { Flight, SharedFlight } from '@flight-logger/contract';
+import type { FlightSummary } from '@flight-logger/core';
+import type { ReactNode } from 'react';
+
+import { Card } from '../../ui/Card';
+import { StatGrid, type Stat } from '../../ui/StatGrid';
+import { Text } from '../../ui/Text';
+import { useFormat, type Format } from '../profile/useFormat';
+import { describeXcRoute, getHeadlineStats } from './labels';
+
+function getTrackStats(flight: FlightSummary, format: Format): Stat[] {
+  return [
+    { label: 'Total distance', quantity: format.distance(flight.distanceM) },
+    { label: 'Max altitude', quantity: format.altitude(flight.maxAltM) },
+    { label: 'Gain', quantity: format.altitude(flight.gainM) },
+    { label: 'Max climb', quantity: format.vario(flight.maxClimbMs) },
+    { label: 'Max speed', quantity: format.speed(flight.maxSpeedKmh) },
+    { label: 'Average speed', quantity: format.speed(flight.avgSpeedKmh) },
+    { label: 'Max sink', quantity: format.vario(flight.maxSinkMs) },
+  ];
+}
+
+export function SummaryCard({ flight }: { flight: Flight | SharedFlight }): ReactNode {
+  const format = useFormat();
+  const isManual = flight.source === 'manual';
+  const trackStats = isManual ? [] : getTrackStats(flight, format);
+  return (
+    <Card>
+      {isManual && <Text variant="label">Entered by hand</Text>}
+      {flight.xcRoute && <Text variant="label">{describeXcRoute(flight.xcRoute, format)}</Text>}
+      <StatGrid stats={[...getHeadlineStats(flight, format), ...trackStats]} />
+    </Card>
+  );
+}

@@ -1,0 +1,125 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Chart } from '../../ui/Chart';
+import { SegmentedControl, type SegmentedControlProps } from '../../ui/SegmentedControl';
+import { useTheme } from '../../ui/theme';
+import { useFormat } from '../profile/useFormat';
+import { getTimeFraction } from './chartData';
+import { createChartModel, PLOT_INSETS_PT, type SeriesName } from './chartOption';
+import { ChartTouchArea, type ChartTouchHandlers } from './ChartTouchArea';
+import { useTerrain, type ChartTrack, type FixRange } from './chartTrack';
+
+const DOT_SIZE_PT = 11;
+const SERIES_NAMES: SeriesName[] = ['altitudesM', 'speedsKmh', 'climbRatesMps'];
+const LABEL_BY_SERIES: Record<SeriesName, string> = {
+  altitudesM: 'Altitude',
+  speedsKmh: 'Speed',
+  climbRatesMps: 'Vario',
+};
+
+const MemoizedChart = memo(Chart);
+
+interface TrackChartProps extends ChartTouchHandlers {
+  track: ChartTrack;
+  seriesName: SeriesName;
+  heightPt: number;
+  selection?: FixRange;
+}
+
+interface CursorLineProps {
+  track: ChartTrack;
+  getValueFraction(fixIndex: number): number;
+}
+
+function CursorLine({ track, getValueFraction }: CursorLineProps): ReactNode {
+  const { colors } = useTheme();
+  const { fixIndex } = useStore(track.cursor);
+  if (fixIndex === undefined) {
+    return null;
+  }
+  const leftPercent = 100 * getTimeFraction(track.points, fixIndex);
+  const bottomPercent = 100 * getValueFraction(fixIndex);
+  const dotColors = { backgroundColor: colors.surface, borderColor: colors.text };
+  return (
+    <>
+      <View style={[styles.cursor, { left: `${leftPercent}%`, backgroundColor: colors.text }]} />
+      <View
+        style={[styles.dot, dotColors, { left: `${leftPercent}%`, bottom: `${bottomPercent}%` }]}
+      />
+    </>
+  );
+}
+
+function SelectionBand({
+  track,
+  selection,
+}: {
+  track: ChartTrack;
+  selection: FixRange;
+}): ReactNode {
+  const { colors } = useTheme();
+  const leftPercent = 100 * getTimeFraction(track.points, selection.startIndex);
+  const widthPercent = 100 * getTimeFraction(track.points, selection.endIndex) - leftPercent;
+  return (
+    <View
+      testID="chart-selection"
+      style={[
+        styles.band,
+        { left: `${leftPercent}%`, width: `${widthPercent}%`, borderColor: colors.success },
+      ]}
+    >
+      <View style={[styles.bandFill, { backgroundColor: colors.success }]} />
+    </View>
+  );
+}
+
+export function SeriesSelector(
+  props: Pick<SegmentedControlProps<SeriesName>, 'value' | 'onChange'>,
+): ReactNode {
+  const options = SERIES_NAMES.map((value) => ({ value, label: LABEL_BY_SERIES[value] }));
+  return <SegmentedControl label="Chart" options={options} {...props} />;
+}
+
+/** One series over time. The cursor and the selection are plain views above the drawing. */
+export function TrackChart(props: TrackChartProps): ReactNode {
+  const { track, seriesName, heightPt, selection, ...touchHandlers } = props;
+  const { colors } = useTheme();
+  const { units } = useFormat();
+  const loadedTerrain = useTerrain(track);
+  const terrain = seriesName === 'altitudesM' ? loadedTerrain : undefined;
+  const { option, getValueFraction } = useMemo(
+    () => createChartModel({ track, seriesName, terrain, units, colors }),
+    [track, seriesName, terrain, units, colors],
+  );
+  return (
+    <View>
+      <MemoizedChart
+        option={option}
+        height={heightPt}
+        accessibilityLabel={`${LABEL_BY_SERIES[seriesName]} chart`}
+      />
+      <View style={styles.plot}>
+        {selection && <SelectionBand track={track} selection={selection} />}
+        <CursorLine track={track} getValueFraction={getValueFraction} />
+      </View>
+      <ChartTouchArea points={track.points} {...touchHandlers} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { position: 'absolute', ...PLOT_INSETS_PT },
+  cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, marginLeft: -0.5 },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE_PT,
+    height: DOT_SIZE_PT,
+    margin: -DOT_SIZE_PT / 2,
+    borderRadius: DOT_SIZE_PT / 2,
+    borderWidth: 2,
+  },
+  band: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 2, borderRightWidth: 2 },
+  bandFill: { flex: 1, opacity: 0.15 },
+});

@@ -1,0 +1,44 @@
+import type { Flight, SharedFlight } from '@flight-logger/contract';
+import {
+  createQuantity,
+  formatDuration,
+  formatLocalTime,
+  formatNumber,
+  getFlightTimeRange,
+  type FlightSummary,
+  type RouteType,
+  type XcRoute,
+} from '@flight-logger/core';
+
+import type { Stat } from '../../ui/StatGrid';
+import type { Format } from '../profile/useFormat';
+
+const LABEL_BY_ROUTE_TYPE: Record<RouteType, string> = {
+  free_flight: 'Free flight',
+  flat_triangle: 'Flat triangle',
+  closed_flat_triangle: 'Closed flat triangle',
+  fai_triangle: 'FAI triangle',
+  closed_fai_triangle: 'Closed FAI triangle',
+};
+
+/** Formats "14:05–17:52", in the takeoff's local time. */
+export function formatFlightTimes(flight: Flight | SharedFlight): string {
+  const { startMs, endMs } = getFlightTimeRange(flight);
+  return [startMs, endMs]
+    .map((timeMs) => formatLocalTime(timeMs, flight.utcOffsetMinutes))
+    .join('–');
+}
+
+/** Formats "Flat triangle · 49.2 km · 68.8 pts". */
+export function describeXcRoute({ routeType, distanceM, score }: XcRoute, format: Format): string {
+  const distance = format.distance(distanceM).text;
+  return `${LABEL_BY_ROUTE_TYPE[routeType]} · ${distance} · ${formatNumber(score, 1)}\u00a0pts`;
+}
+
+/** Returns the figures that every flight has, with or without a track. */
+export function getHeadlineStats(flight: FlightSummary, format: Format): Stat[] {
+  return [
+    { label: 'Airtime', quantity: createQuantity(formatDuration(flight.durationMs), '') },
+    { label: 'Free distance', quantity: format.distance(flight.freeDistanceM) },
+  ];
+}
