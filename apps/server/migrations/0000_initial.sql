@@ -23,6 +23,22 @@ CREATE TABLE "sessions" (
 	"refreshed_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "airspace_sources" (
+	"name" text PRIMARY KEY NOT NULL,
+	"date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "airspaces" (
+	"source_name" text NOT NULL,
+	"id" text NOT NULL,
+	"west" double precision NOT NULL,
+	"south" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"definition" json NOT NULL,
+	CONSTRAINT "airspaces_source_name_id_pk" PRIMARY KEY("source_name","id")
+);
+--> statement-breakpoint
 CREATE TABLE "competitions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -315,6 +331,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_pilot_id_accounts_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "airspaces" ADD CONSTRAINT "airspaces_source_name_airspace_sources_name_fk" FOREIGN KEY ("source_name") REFERENCES "public"."airspace_sources"("name") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "competitions" ADD CONSTRAINT "competitions_organiser_id_profiles_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -345,6 +362,7 @@ ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_session_id_sessions_id
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "airspaces_box_index" ON "airspaces" USING gist (box(point(west, south), point(east, north)));--> statement-breakpoint
 CREATE INDEX "competitions_organiser_id_index" ON "competitions" USING btree ("organiser_id");--> statement-breakpoint
 CREATE INDEX "entries_competition_id_score_pilot_id_index" ON "entries" USING btree ("competition_id","score" DESC NULLS FIRST,"pilot_id");--> statement-breakpoint
 CREATE INDEX "flight_exclusions_pilot_id_competition_id_index" ON "flight_exclusions" USING btree ("pilot_id","competition_id");--> statement-breakpoint
