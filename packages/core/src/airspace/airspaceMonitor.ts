@@ -51,10 +51,10 @@ function compareWarnings(first: AirspaceWarning, second: AirspaceWarning): numbe
 
 /** Warns of airspace during one flight. It takes all times from the fixes. */
 export class AirspaceMonitor {
-  private readonly index: AirspaceIndex;
+  private index: AirspaceIndex;
   private readonly getTerrainM: TerrainLookup | undefined;
   private readonly motionPredictor = new MotionPredictor();
-  private readonly warningStates = new Map<Airspace, WarningState>();
+  private readonly warningStates = new Map<string, { airspace: Airspace; state: WarningState }>();
   private readonly muteEndTimesMs = new Map<string, number>();
   private categories: readonly AirspaceCategory[];
   private latestTimeMs = -Infinity;
@@ -65,14 +65,20 @@ export class AirspaceMonitor {
     this.categories = options.categories ?? DEFAULT_WARNING_CATEGORIES;
   }
 
+  /** Replaces the data during a flight. Warnings, announcement times and mutes carry over. */
+  setIndex(index: AirspaceIndex): void {
+    this.index = index;
+  }
+
   setCategories(categories: readonly AirspaceCategory[]): void {
     this.categories = categories;
   }
 
-  /** Mutes from the latest fix for durationMs, at most MAX_MUTE_DURATION_MS. 0 unmutes. */
-  muteAirspace(airspaceId: string, durationMs = AIRSPACE_MUTE_DURATION_MS): void {
+  /** Mutes from the latest fix for durationMs, at most MAX_MUTE_DURATION_MS, and returns the end. */
+  muteAirspace(airspaceId: string, durationMs = AIRSPACE_MUTE_DURATION_MS): number {
     const endMs = this.latestTimeMs + Math.min(durationMs, MAX_MUTE_DURATION_MS);
     this.muteEndTimesMs.set(airspaceId, endMs);
+    return endMs;
   }
 
   addFix(fix: TrackPoint): AirspaceStatus {
@@ -105,20 +111,20 @@ export class AirspaceMonitor {
     const motion = this.motionPredictor.addFix(fix);
     const predictedAirspaces = findPredictedAirspaces(this.index, motion, this.getTerrainM);
     for (const airspace of predictedAirspaces) {
-      if (!this.warningStates.has(airspace) && this.isSelected(airspace)) {
-        this.warningStates.set(airspace, new WarningState());
+      if (!this.warningStates.has(airspace.id) && this.isSelected(airspace)) {
+        this.warningStates.set(airspace.id, { airspace, state: new WarningState() });
       }
     }
 
     const warnings: AirspaceWarning[] = [];
-    for (const [airspace, state] of this.warningStates) {
+    for (const { airspace, state } of this.warningStates.values()) {
       const proximity = this.index.getProximity(airspace, fix, this.getTerrainM);
-      const detectedLevel = predictedAirspaces.includes(airspace)
+      const detectedLevel = predictedAirspaces.some(({ id }) => id === airspace.id)
         ? getWarningLevel(proximity, fix.timeMs)
         : undefined;
       const level = state.updateLevel(detectedLevel, fix.timeMs);
       if (!level || !this.isSelected(airspace)) {
-        this.warningStates.delete(airspace);
+        this.warningStates.delete(airspace.id);
         continue;
       }
       const muteEndMs = this.muteEndTimesMs.get(airspace.id) ?? -Infinity;

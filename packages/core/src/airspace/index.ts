@@ -7,7 +7,14 @@ export { HORIZONTAL_MARGIN_M, type AirspaceContainment } from './containment';
 export { formatAirspaceLimit } from './formatLimit';
 export { OpenAirParseError, type OpenAirWarning } from './openair/errors';
 export * from './openair/parseOpenAir';
+export { getCellBounds, getEnclosingBounds, hasBoundsOverlap } from './planar';
 export * from './routeCrossings';
 export * from './trackEntries';
-export { VERTICAL_MARGINS_M, type TerrainLookup, type VerticalPosition } from './vertical';
+export {
+  compareAirspaceFloors,
+  isSurfaceLimit,
+  VERTICAL_MARGINS_M,
+  type TerrainLookup,
+  type VerticalPosition,
+} from './vertical';
 export type { AirspaceWarningLevel } from './warningState';

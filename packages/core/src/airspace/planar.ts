@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE, type LatLon } from '../geo';
+import type { SiteCell } from '../sites';
 import type { AirspaceBounds } from './airspace';
 
 /** The size of a degree on WGS84 at one latitude. Within 20 km, planar distances err by 0.1 %. */
@@ -63,4 +64,17 @@ export function getBoundsDistanceM(
     Math.max(bounds.west - position.lon, 0, position.lon - bounds.east) * scale.metresPerLonDeg,
     Math.max(bounds.south - position.lat, 0, position.lat - bounds.north) * scale.metresPerLatDeg,
   );
+}
+
+export function hasBoundsOverlap(first: AirspaceBounds, second: AirspaceBounds): boolean {
+  return (
+    first.west <= second.east &&
+    second.west <= first.east &&
+    first.south <= second.north &&
+    second.south <= first.north
+  );
+}
+
+export function getCellBounds({ south, west }: SiteCell): AirspaceBounds {
+  return { west, south, east: west + 1, north: south + 1 };
 }

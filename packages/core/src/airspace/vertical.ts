@@ -40,12 +40,21 @@ const ABOVE_SURFACE: LimitOffset = { offsetM: Infinity, method: 'gps' };
 const BELOW_UNLIMITED: LimitOffset = { offsetM: -Infinity, method: 'gps' };
 
 // Files also write the surface as "0", "0 ft AMSL" or "FL0".
-function isSurface(floor: AirspaceLimit): boolean {
+export function isSurfaceLimit(floor: AirspaceLimit): boolean {
   return floor.reference !== 'unlimited' && floor.value === 0;
 }
 
+function getNominalHeightM(limit: AirspaceLimit): number {
+  return limit.reference === 'unlimited' ? Infinity : limit.value * ALTITUDE_UNITS[limit.unit].size;
+}
+
+/** Orders a list for display, lowest first. It ignores the floors' different references. */
+export function compareAirspaceFloors(first: Airspace, second: Airspace): number {
+  return getNominalHeightM(first.floor) - getNominalHeightM(second.floor);
+}
+
 export function requiresTerrain({ floor, ceiling }: Airspace): boolean {
-  return ceiling.reference === 'ground' || (floor.reference === 'ground' && !isSurface(floor));
+  return ceiling.reference === 'ground' || (floor.reference === 'ground' && !isSurfaceLimit(floor));
 }
 
 function getLimitOffset(
@@ -56,7 +65,7 @@ function getLimitOffset(
   if (limit.reference === 'unlimited') {
     return BELOW_UNLIMITED;
   }
-  const limitM = limit.value * ALTITUDE_UNITS[limit.unit].size;
+  const limitM = getNominalHeightM(limit);
   switch (limit.reference) {
     case 'seaLevel':
       return { offsetM: gpsAltM - limitM, method: 'gps' };
@@ -92,7 +101,7 @@ export function getVerticalPosition(
   altitudes: Altitudes,
   terrainM?: number,
 ): VerticalPosition {
-  const floor = isSurface(airspace.floor)
+  const floor = isSurfaceLimit(airspace.floor)
     ? ABOVE_SURFACE
     : getLimitOffset(airspace.floor, altitudes, terrainM);
   if (floor && floor.offsetM < 0) {

@@ -1,10 +1,8 @@
 import type { Site } from '@flight-logger/contract';
 import type { SiteCell } from '@flight-logger/core';
-import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../../services/keyValueStore';
-import { createScopedStore } from '../../storage/scopedStore';
-import { readJson, writeJson } from '../../storage/storedValue';
+import { CachedRecords } from '../../storage/cachedRecords';
 
 interface StoredCell {
   fetchedAtMs: number;
@@ -15,26 +13,13 @@ export function getCellKey({ south, west }: SiteCell): string {
   return `${south},${west}`;
 }
 
-/** The downloaded sites, one record per cell. A record is parsed when it is first needed. */
-export class SiteCellStore {
-  readonly changes = createStore(() => ({ writeCount: 0 }));
-  private readonly storage: KeyValueStore;
-  private readonly cellByKey = new Map<string, StoredCell | undefined>();
+/** The downloaded sites, one record per cell. */
+export class SiteCellStore extends CachedRecords<StoredCell> {
   private snapshot?: Site[];
 
   constructor(pilotStorage: KeyValueStore) {
-    this.storage = createScopedStore(pilotStorage, 'siteCells');
-  }
-
-  getKeys(): string[] {
-    return this.storage.getKeys();
-  }
-
-  get(key: string): StoredCell | undefined {
-    if (!this.cellByKey.has(key)) {
-      this.cellByKey.set(key, readJson(this.storage, key));
-    }
-    return this.cellByKey.get(key);
+    super(pilotStorage, 'siteCells');
+    this.changes.subscribe(() => (this.snapshot = undefined));
   }
 
   /** Returns the same array until a cell changes. */
@@ -45,21 +30,5 @@ export class SiteCellStore {
       this.snapshot = [...new Map(sites.map((site) => [site.id, site])).values()];
     }
     return this.snapshot;
-  }
-
-  set(key: string, cell: StoredCell): void {
-    writeJson(this.storage, key, cell);
-    this.publishChange(key);
-  }
-
-  delete(key: string): void {
-    this.storage.deleteItem(key);
-    this.publishChange(key);
-  }
-
-  private publishChange(key: string): void {
-    this.cellByKey.delete(key);
-    this.snapshot = undefined;
-    this.changes.setState(({ writeCount }) => ({ writeCount: writeCount + 1 }));
   }
 }

@@ -1,0 +1,75 @@
+import { NEAREST_AIRSPACE_RANGE_M, type AirspaceStatus } from '@flight-logger/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../ui/Stack';
+import { INSTRUMENT_COLORS, SPACING, type ColorName } from '../../ui/theme';
+import { InstrumentText } from '../flightComputer/InstrumentText';
+import { useFormat, type Format } from '../profile/useFormat';
+import { formatProximity } from './proximityLabels';
+import { useAirspaceStatus } from './useAirspaceStatus';
+
+const PREFIX_BY_CONTAINMENT = {
+  outside: '',
+  possiblyInside: 'Possibly inside · ',
+  inside: 'Inside · ',
+};
+
+interface Readout {
+  text: string;
+  color: ColorName;
+  name?: string;
+}
+
+function getReadout(status: AirspaceStatus | undefined, format: Format): Readout {
+  if (!status) {
+    return { text: 'No airspace check without GPS', color: 'warning' };
+  }
+  if (!status.hasAirspaceData) {
+    return { text: 'No airspace data here', color: 'warning' };
+  }
+  if (!status.nearest) {
+    const range = format.distance(NEAREST_AIRSPACE_RANGE_M).text;
+    return { text: `Known airspace over ${range} away`, color: 'text' };
+  }
+  const { airspace, containment } = status.nearest;
+  return {
+    text: PREFIX_BY_CONTAINMENT[containment] + formatProximity(status.nearest, format.units),
+    color: containment === 'outside' ? 'text' : 'danger',
+    name: airspace.name,
+  };
+}
+
+/** The nearest airspace, and what the check leaves out. */
+export function AirspaceReadout(): ReactNode {
+  const status = useAirspaceStatus();
+  const { text, color, name = 'Airspace' } = getReadout(status, useFormat());
+  const caveat = status?.hasTerrainData === false ? 'No terrain or NOTAM data' : 'No NOTAM data';
+  return (
+    <View accessible aria-label={`${name}: ${text}. ${caveat}`} style={styles.readout}>
+      <Row gap="s">
+        <InstrumentText variant="captionBold" numberOfLines={1} style={[styles.small, styles.name]}>
+          {name}
+        </InstrumentText>
+        <InstrumentText variant="caption" color="textSecondary" style={styles.small}>
+          {caveat}
+        </InstrumentText>
+      </Row>
+      <InstrumentText color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {text}
+      </InstrumentText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    paddingHorizontal: SPACING.m,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: INSTRUMENT_COLORS.border,
+    backgroundColor: INSTRUMENT_COLORS.surface,
+  },
+  name: { flex: 1 },
+  small: { fontSize: 12, lineHeight: 14 },
+});

@@ -1,0 +1,155 @@
+import {
+  AirspaceMonitor,
+  getTerrainTile,
+  getTerrainTileId,
+  type AirspaceStatus,
+  type AirspaceWarning,
+  type TrackPoint,
+} from '@flight-logger/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { BaseRuntime } from '../../baseRuntime';
+import { getUnits } from '../profile/useFormat';
+import type { FlightRecorder } from '../recording/flightRecorder';
+import type { Recording } from '../recording/recording';
+import { runIsolated } from '../recording/runIsolated';
+import type { TerrainStore } from '../terrain/terrainStore';
+import type { AirspaceLibrary } from './airspaceLibrary';
+import { AirspaceRegion } from './airspaceRegion';
+import { formatAnnouncement } from './proximityLabels';
+import { getSurroundings, SurroundingsDownload, type Surroundings } from './surroundings';
+
+interface FlightAirspaceState {
+  region: AirspaceRegion;
+  /** As of the latest fix; undefined before the first. */
+  status?: AirspaceStatus;
+  /** When that fix arrived, on the phone's clock. */
+  receivedAtMs?: number;
+}
+
+const EMPTY_REGION = new AirspaceRegion([]);
+
+/** Checks each recorded fix against the airspace and speaks the warnings, with or without a screen. */
+export class FlightAirspace {
+  readonly store: StoreApi<FlightAirspaceState> = createStore(() => ({ region: EMPTY_REGION }));
+  private readonly subscriptions: (() => void)[];
+  private readonly announcedIds = new Set<string>();
+  private monitor: AirspaceMonitor;
+  private download?: SurroundingsDownload;
+  private tileId?: number;
+  private regionRevision?: number;
+
+  constructor(
+    private readonly runtime: BaseRuntime,
+    recorder: FlightRecorder,
+    private readonly library: AirspaceLibrary,
+    private readonly terrain: TerrainStore,
+  ) {
+    this.monitor = this.createMonitor();
+    this.subscriptions = [
+      recorder.addPointListener((point, recording) => this.addPoint(point, recording)),
+      recorder.store.subscribe(({ recording }, previous) => {
+        if (recording !== previous.recording) {
+          this.reset();
+        }
+      }),
+    ];
+  }
+
+  /** Returns the data that the running recording depends on, if there is one. */
+  getSurroundings(): Surroundings | undefined {
+    return this.download?.surroundings;
+  }
+
+  /** Takes effect on the screen at once, without waiting for the next fix. */
+  muteAirspace(airspaceId: string): void {
+    const mutedUntilMs = this.monitor.muteAirspace(airspaceId);
+    const { status } = this.store.getState();
+    if (status) {
+      const warnings = status.warnings.map((warning) =>
+        warning.airspace.id === airspaceId ? { ...warning, mutedUntilMs } : warning,
+      );
+      this.store.setState({ status: { ...status, warnings } });
+      // The queue may also hold the announcement of another airspace.
+      if (warnings.every((warning) => warning.mutedUntilMs !== undefined)) {
+        void runIsolated(this.runtime.log, 'Stop speech', () =>
+          this.runtime.services.speech.stop(),
+        );
+      }
+    }
+  }
+
+  stop(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.download?.abort();
+  }
+
+  private createMonitor(): AirspaceMonitor {
+    return new AirspaceMonitor(EMPTY_REGION.index, { getTerrainM: this.terrain.getElevationM });
+  }
+
+  private reset(): void {
+    this.download?.abort();
+    this.download = undefined;
+    this.monitor = this.createMonitor();
+    this.announcedIds.clear();
+    this.store.setState({ region: EMPTY_REGION }, true);
+  }
+
+  private addPoint(point: TrackPoint, recording: Recording): void {
+    const download = this.updateDownload(point);
+    const region = this.updateRegion(download.surroundings);
+    this.monitor.setCategories(this.library.preferences.getState().categories);
+    const status = this.monitor.addFix(point);
+    // Airspace of a neighbouring cell says nothing about one that was never downloaded.
+    const hasAirspaceData = status.hasAirspaceData && !region.isInEmptyCell(point);
+    const receivedAtMs = this.runtime.services.clock.getTimeMs();
+    this.store.setState({ region, status: { ...status, hasAirspaceData }, receivedAtMs });
+    status.warnings
+      .filter((warning) => warning.isAnnouncementDue)
+      .forEach((warning) => this.announceWarning(warning, recording));
+    download.startIfDue(point.timeMs);
+  }
+
+  private updateDownload(point: TrackPoint): SurroundingsDownload {
+    const tile = getTerrainTile(point);
+    if (!this.download || this.tileId !== getTerrainTileId(tile)) {
+      const { runtime, library, terrain } = this;
+      const surroundings = getSurroundings(tile);
+      this.download?.abort();
+      this.download = new SurroundingsDownload(surroundings, runtime, library, terrain);
+      this.tileId = getTerrainTileId(tile);
+      this.regionRevision = undefined;
+      void terrain.loadTiles(surroundings.tiles);
+    }
+    return this.download;
+  }
+
+  private updateRegion({ cells }: Surroundings): AirspaceRegion {
+    const { revision } = this.library.changes.getState();
+    if (revision === this.regionRevision) {
+      return this.store.getState().region;
+    }
+    const region = this.library.createRegion(cells);
+    this.monitor.setIndex(region.index);
+    this.regionRevision = revision;
+    return region;
+  }
+
+  private announceWarning(warning: AirspaceWarning, recording: Recording): void {
+    const { log, services } = this.runtime;
+    const isFlying = recording.store.getState().flight.status === 'flying';
+    // A pilot who waits at a takeoff beside an airspace hears of it once.
+    if (!isFlying && this.announcedIds.has(warning.airspace.id)) {
+      return;
+    }
+    this.announcedIds.add(warning.airspace.id);
+    if (this.library.preferences.getState().isSpeechEnabled) {
+      const units = getUnits(this.runtime.getPilotData(recording.pilotId).settings.get());
+      void runIsolated(log, 'Speak warning', () =>
+        services.speech.speak(formatAnnouncement(warning, units)),
+      );
+    }
+    services.system.playHaptic('warning');
+  }
+}

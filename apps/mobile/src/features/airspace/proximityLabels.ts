@@ -1,0 +1,99 @@
+import {
+  ALTITUDE_UNITS,
+  formatAltitude,
+  formatDistance,
+  getCompassPoint,
+  VERTICAL_MARGINS_M,
+  type AirspaceProximity,
+  type AirspaceWarning,
+  type AirspaceWarningLevel,
+  type CompassPoint,
+  type Units,
+  type VerticalPosition,
+} from '@flight-logger/core';
+
+// Below this, tenths of a kilometre or a mile are too coarse, so the altitude unit is used.
+const SHORT_DISTANCE_M = 1000;
+const SPOKEN_ROUNDING_STEP = 10;
+const MAX_SPOKEN_NAME_WORD_COUNT = 4;
+
+export const WARNING_TITLES: Record<AirspaceWarningLevel, string> = {
+  approaching: 'Nearing airspace',
+  possiblyInside: 'Possibly inside airspace',
+  inside: 'Inside airspace',
+};
+
+/** Where the airspace is, given where the pilot is in relation to it. */
+const DIRECTION_BY_RELATION = { below: 'above you', above: 'below you' };
+const SPOKEN_UNITS: Record<Units['altitude'], string> = { m: 'metres', ft: 'feet' };
+const SPOKEN_COMPASS_POINTS: Record<CompassPoint, string> = {
+  N: 'north',
+  NE: 'north-east',
+  E: 'east',
+  SE: 'south-east',
+  S: 'south',
+  SW: 'south-west',
+  W: 'west',
+  NW: 'north-west',
+};
+
+function formatBoundary(proximity: AirspaceProximity, units: Units): string {
+  const { boundaryDistanceM, boundaryBearingDeg } = proximity;
+  const formatLength = boundaryDistanceM < SHORT_DISTANCE_M ? formatAltitude : formatDistance;
+  return `${formatLength(boundaryDistanceM, units).text} ${getCompassPoint(boundaryBearingDeg)}`;
+}
+
+function formatVertical(vertical: VerticalPosition, units: Units): string {
+  if (vertical.relation === 'unknownTerrain') {
+    return 'height unknown';
+  }
+  const margin =
+    vertical.method === 'gpsForPressure'
+      ? ` ±${formatAltitude(VERTICAL_MARGINS_M.gpsForPressure, units).text}`
+      : '';
+  if (vertical.relation === 'within') {
+    return `your level${vertical.isCertain ? '' : margin}`;
+  }
+  const distance = formatAltitude(vertical.distanceM, units).text;
+  return `${distance} ${DIRECTION_BY_RELATION[vertical.relation]}${margin}`;
+}
+
+/** Formats "1.2 km NE · your level", "300 m above you" or "Exit 250 m W". */
+export function formatProximity(proximity: AirspaceProximity, units: Units): string {
+  const boundary = formatBoundary(proximity, units);
+  const vertical = formatVertical(proximity.vertical, units);
+  if (proximity.horizontalDistanceM > 0) {
+    return `${boundary} · ${vertical}`;
+  }
+  const { relation, isCertain } = proximity.vertical;
+  if (relation === 'below' || relation === 'above') {
+    return vertical;
+  }
+  return isCertain ? `Exit ${boundary}` : `Exit ${boundary} · ${vertical}`;
+}
+
+/** Rounds down, so that the airspace is never nearer than announced. */
+function formatSpokenLength(lengthM: number, { altitude: unit }: Units): string {
+  const stepCount = Math.floor(lengthM / ALTITUDE_UNITS[unit].size / SPOKEN_ROUNDING_STEP);
+  return `${stepCount * SPOKEN_ROUNDING_STEP} ${SPOKEN_UNITS[unit]}`;
+}
+
+function formatSpokenPosition(proximity: AirspaceProximity, units: Units): string {
+  const { horizontalDistanceM, boundaryBearingDeg, vertical } = proximity;
+  const direction = SPOKEN_COMPASS_POINTS[getCompassPoint(boundaryBearingDeg)];
+  const parts: string[] = [];
+  if (horizontalDistanceM > 0) {
+    parts.push(`${formatSpokenLength(horizontalDistanceM, units)} ${direction}`);
+  }
+  if (vertical.relation === 'below' || vertical.relation === 'above') {
+    const distance = formatSpokenLength(vertical.distanceM, units);
+    parts.push(`${distance} ${DIRECTION_BY_RELATION[vertical.relation]}`);
+  }
+  return parts.length > 0 ? parts.join(', ') : `exit ${direction}`;
+}
+
+/** The name comes last and is cut short, since files append remarks and frequencies to it. */
+export function formatAnnouncement(warning: AirspaceWarning, units: Units): string {
+  const name = warning.airspace.name.split(/\s+/, MAX_SPOKEN_NAME_WORD_COUNT).join(' ');
+  return `${WARNING_TITLES[warning.level]}, ${formatSpokenPosition(warning, units)}. ${name}.`;
+}

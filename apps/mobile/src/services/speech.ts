@@ -1,0 +1,6 @@
+export interface Speech {
+  /** Queues English text. It is also spoken with the screen off or the silent switch on. */
+  speak(text: string): Promise<void>;
+  /** Ends the current text and empties the queue. */
+  stop(): Promise<void>;
+}
