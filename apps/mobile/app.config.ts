@@ -29,6 +29,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
+      // The location and audio plugins add their own modes.
+      UIBackgroundModes: ['bluetooth-central'],
       // The app receives a copy of an opened file, which needs no security-scoped access.
       LSSupportsOpeningDocumentsInPlace: false,
       UTImportedTypeDeclarations: [
@@ -110,6 +112,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: BAROMETER_PURPOSE }],
+    [
+      'react-native-ble-manager',
+      { bluetoothAlwaysPermission: 'Bluetooth is used to read your vario.' },
+    ],
     ['expo-notifications', { icon: './assets/icon-foreground.png', color: BRAND_COLOR }],
     [
       'react-native-audio-api',

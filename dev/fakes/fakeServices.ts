@@ -1,12 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { RuntimeServices } from '../../apps/mobile/src/services';
+import { FakeBluetooth } from './fakeBluetooth';
 import { FakeClock } from './fakeClock';
 import { FakeExternalFiles } from './fakeExternalFiles';
 import { FakeBarometer, FakeBattery, FakeKeepAwake, FakeVarioAudio } from './fakeFlightDevices';
 import { FakeLocalNotifications } from './fakeLocalNotifications';
 import { FakeLocationSource } from './fakeLocationSource';
 import { FakeNetwork, type Transport } from './fakeNetwork';
+import { FakeOfflineMaps } from './fakeOfflineMaps';
+import { FakeSpeech } from './fakeSpeech';
+import { FakePushNotifications } from './fakePushNotifications';
 import { FakeSystem } from './fakeSystem';
 import { MemoryFileStore, MemoryKeyValueStore } from './memoryStores';
 
@@ -16,6 +20,7 @@ export class FakeServices implements RuntimeServices {
   readonly appState = createStore(() => ({ isForeground: true }));
   readonly barometer = new FakeBarometer();
   readonly battery = new FakeBattery();
+  readonly bluetooth = new FakeBluetooth();
   readonly clock = new FakeClock();
   readonly crypto: RuntimeServices['crypto'] = {
     createId: () => crypto.randomUUID(),
@@ -28,7 +33,10 @@ export class FakeServices implements RuntimeServices {
   readonly localNotifications = new FakeLocalNotifications();
   readonly location = new FakeLocationSource();
   readonly network: FakeNetwork;
+  readonly offlineMaps = new FakeOfflineMaps(() => this.network.status.getState().isOnline);
+  readonly pushNotifications = new FakePushNotifications();
   readonly secureStore = new MemoryKeyValueStore();
+  readonly speech = new FakeSpeech();
   readonly system = new FakeSystem();
   readonly varioAudio = new FakeVarioAudio();
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { App } from '../../apps/mobile/src/App';
+import { viewCapture } from '../../apps/mobile/src/device/viewCapture';
 import TerrainPage from '../../apps/mobile/src/features/replay/dom/TerrainPage';
 import { createAppRuntime, type AppRuntime } from '../../apps/mobile/src/runtime';
 import type { Services } from '../../apps/mobile/src/services';
@@ -48,6 +49,8 @@ export function createPreviewApp(): ReactNode {
     keyValueStore: browserStore,
     secureStore: browserStore,
     system: new BrowserSystem(fakes.fileStore),
+    // react-native-view-shot supports browsers, so the preview runs the phone's adapter.
+    viewCapture,
     ChartView: BrowserChartView,
     DateTimePicker: BrowserDateTimePicker,
     MapView: BrowserMapView,

@@ -5,7 +5,8 @@ import { DAY_MS, formatIgc, formatInstant, HOUR_MS, MINUTE_MS } from '@flight-lo
 
 import type { ServerContext } from '../../apps/server/src/context';
 import { flightRepository } from '../../apps/server/src/features/flights/repository';
-import { getSha256, storeFlightFile } from '../../apps/server/src/features/flights/upload';
+import { getSha256 } from '../../apps/server/src/features/flights/sha256';
+import { storeFlightFile } from '../../apps/server/src/features/flights/upload';
 import { stampFields } from '../../apps/server/src/features/sync/conflicts';
 import { putEntity } from '../../apps/server/src/features/sync/writes';
 import { loadGroundAltitude } from '../maps/groundAltitude';

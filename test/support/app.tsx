@@ -9,6 +9,7 @@ import { FakeDialogHost, FakeDialogs } from '../../dev/fakes/FakeDialogs';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
 import { FakeQrScanner } from '../../dev/fakes/FakeQrScanner';
 import { FakeTerrainView } from '../../dev/fakes/FakeTerrainView';
+import { fakeViewCapture } from '../../dev/fakes/fakeViewCapture';
 import { TestPhone } from './phone';
 import { createPilot, type TestPilot } from './pilots';
 import { startServerProcess, type ServerProcess } from './serverProcess';
@@ -54,6 +55,7 @@ export function renderApp(phone: TestPhone, views: Partial<ViewServices> = {}): 
     ...phone.services,
     dialogs,
     qrScanner: new FakeQrScanner(),
+    viewCapture: fakeViewCapture,
     ChartView: () => null,
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,

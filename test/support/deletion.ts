@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getDefaultEquipmentFields } from '@flight-logger/contract';
 
 import { sendCodeJob } from '../../apps/server/src/features/accounts/jobs';
-import { deleteTrackFileJob } from '../../apps/server/src/features/flights/jobs';
+import { deleteTrackFileJob } from '../../apps/server/src/features/flights/jobDefinitions';
 import { enqueueJob } from '../../apps/server/src/jobs/job';
 import { createCompetition, joinCompetition } from './competitions';
 import { createFlight } from './flights';

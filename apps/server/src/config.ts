@@ -8,6 +8,7 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  METRICS_TOKEN: z.string().min(16).optional(),
   FORECAST_URL: z.url({ protocol: /^https?$/ }).optional(),
   DATA_DIRECTORY: z.string(),
   /** The default is every interface. */

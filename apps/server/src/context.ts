@@ -5,6 +5,7 @@ import type { Config } from './config';
 import type { Database } from './db/database';
 import type { EventListener } from './db/events';
 import type { PositionPipeline } from './features/live/positionPipeline';
+import type { Metrics } from './features/operations/metrics';
 import type { PushSender } from './features/push/pushSender';
 import type { RouteHandler } from './http/handler';
 import type { RateLimiter } from './http/rateLimiter';
@@ -37,6 +38,7 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   events: EventListener;
   channels: ChannelHub;
+  metrics: Metrics;
   positions: PositionPipeline;
   rateLimiter: RateLimiter;
   trackStorage: TrackStorage;

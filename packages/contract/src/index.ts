@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './airspace';
 export * from './competitions';
 export * from './deletion';
 export * from './equipment';
@@ -21,3 +22,4 @@ export * from './scalars';
 export * from './sites';
 export * from './socket';
 export * from './sync';
+export * from './terrain';

@@ -1,9 +1,11 @@
 import { accountRoutes } from './accounts';
+import { airspaceRoutes } from './airspace';
 import { competitionRoutes } from './competitions';
 import { deletionRoutes } from './deletion';
 import { exportRoutes } from './export';
 import { flightRoutes } from './flights';
 import { mapRoutes } from './maps';
+import { operationRoutes } from './operations';
 import { pilotRoutes } from './pilots';
 import { planRoutes } from './plans';
 import { replayRoutes } from './replay';
@@ -14,6 +16,7 @@ import { safetyRoutes } from './safety';
 import { forecastRoutes } from './forecast';
 import { siteRoutes } from './sites';
 import { createWriteRoutes, entityTypes, syncRoutes } from './sync';
+import { terrainRoutes } from './terrain';
 
 const profileWriteRoutes = createWriteRoutes(entityTypes.profiles);
 const settingsWriteRoutes = createWriteRoutes(entityTypes.settings);
@@ -24,12 +27,15 @@ const planWriteRoutes = createWriteRoutes(entityTypes.plans);
 /** Every endpoint of the server. */
 export const routes = {
   ...accountRoutes,
+  ...airspaceRoutes,
+  ...terrainRoutes,
   ...competitionRoutes,
   ...deletionRoutes,
   ...pilotRoutes,
   ...exportRoutes,
   ...flightRoutes,
   ...mapRoutes,
+  ...operationRoutes,
   ...planRoutes,
   ...replayRoutes,
   ...followLinkRoutes,

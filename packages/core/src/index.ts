@@ -9,6 +9,7 @@ export * from './phases';
 export * from './scoring';
 export * from './sites';
 export * from './tasks';
+export * from './terrain';
 export * from './text';
 export * from './time';
 export * from './track';

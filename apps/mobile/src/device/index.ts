@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import type { Services } from '../services';
 import { createAppState } from './appState';
+import { NativeBluetooth } from './bluetooth';
 import { getAppVersion, getServerUrl } from './configuration';
 import { externalFiles } from './externalFiles';
 import { fileStore } from './fileStore';
@@ -15,9 +16,13 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 import { NativeTerrainView } from './NativeTerrainView';
 import { createNetwork } from './network';
+import { offlineMaps } from './offlineMaps';
+import { pushNotifications } from './pushNotifications';
 import { qrScanner } from './qrScanner';
+import { speech } from './speech';
 import { dialogs, system } from './system';
 import { NativeVarioAudio } from './varioAudio';
+import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(): Services {
   return {
@@ -26,6 +31,7 @@ export function createDeviceServices(): Services {
     appState: createAppState(),
     barometer,
     battery,
+    bluetooth: new NativeBluetooth(),
     clock: { getTimeMs: Date.now },
     crypto: {
       createId: randomUUID,
@@ -39,10 +45,14 @@ export function createDeviceServices(): Services {
     localNotifications: createLocalNotifications(),
     location,
     network: createNetwork(),
+    offlineMaps,
+    pushNotifications,
     qrScanner,
     secureStore,
+    speech,
     system,
     varioAudio: new NativeVarioAudio(),
+    viewCapture,
     // With inline requires, this wrapper delays loading the chart library until the first chart.
     ChartView: (props) => createElement(NativeChartView, props),
     DateTimePicker: NativeDateTimePicker,

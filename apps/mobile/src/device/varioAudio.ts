@@ -1,12 +1,8 @@
 import { SECOND_MS, type VarioTone } from '@flight-logger/core';
-import {
-  AudioContext,
-  AudioManager,
-  type GainNode,
-  type OscillatorNode,
-} from 'react-native-audio-api';
+import { AudioContext, type GainNode, type OscillatorNode } from 'react-native-audio-api';
 
 import type { VarioAudio } from '../services/flightDevices';
+import { configureAudioSession } from './audioSession';
 
 // The audio thread ends a tone that is not renewed, so lost sensors never leave it sounding.
 const TONE_TIMEOUT_S = 3;
@@ -100,12 +96,7 @@ export class NativeVarioAudio implements VarioAudio {
 
   private getContext(): AudioContext {
     if (!this.context) {
-      // This category ignores the silent switch, and only a mixing session can start in the background.
-      AudioManager.setAudioSessionOptions({
-        iosCategory: 'playback',
-        iosMode: 'default',
-        iosOptions: ['mixWithOthers'],
-      });
+      configureAudioSession();
       this.context = new AudioContext();
     }
     return this.context;

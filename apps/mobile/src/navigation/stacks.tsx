@@ -8,6 +8,7 @@ import { accountScreens } from '../features/accounts/screens';
 import { competitionScreens } from '../features/competitions/screens';
 import { deletionScreens } from '../features/deletion/screens';
 import { pilotScreens } from '../features/pilots/screens';
+import { bluetoothVarioScreens } from '../features/bluetoothVario/screens';
 import { equipmentScreens } from '../features/equipment/screens';
 import { flightComputerScreens } from '../features/flightComputer/screens';
 import { flightScreens } from '../features/flights/screens';
@@ -54,6 +55,7 @@ const SignedInStack = createNativeStackNavigator({
     ...deletionScreens,
     ...siteScreens,
     ...equipmentScreens,
+    ...bluetoothVarioScreens,
     ...logbookScreens,
     ...settingsScreens,
     ...replayScreens,

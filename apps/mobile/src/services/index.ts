@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Bluetooth } from './bluetooth';
 import type { Clock } from './clock';
 import type { ExternalFiles } from './externalFiles';
 import type { Bytes, FileStore } from './fileStore';
@@ -11,8 +12,12 @@ import type { LocationSource } from './location';
 import type { MapViewProps } from './mapView';
 import type { TerrainViewProps } from './terrainView';
 import type { Network } from './network';
+import type { OfflineMaps } from './offlineMaps';
+import type { PushNotifications } from './pushNotifications';
 import type { QrScanner } from './qrScanner';
+import type { Speech } from './speech';
 import type { Dialogs, System } from './system';
+import type { ViewCapture } from './viewCapture';
 import type { ChartViewProps, DateTimePickerProps } from './views';
 
 /** What the app needs with no screen mounted. None of it imports React Native's components. */
@@ -22,6 +27,7 @@ export interface RuntimeServices {
   appState: StoreApi<{ isForeground: boolean }>;
   barometer: Barometer;
   battery: Battery;
+  bluetooth: Bluetooth;
   clock: Clock;
   crypto: { createId(): string; digestSha256(bytes: Bytes): Promise<ArrayBuffer> };
   externalFiles: ExternalFiles;
@@ -31,7 +37,10 @@ export interface RuntimeServices {
   localNotifications: LocalNotifications;
   location: LocationSource;
   network: Network;
+  offlineMaps: OfflineMaps;
+  pushNotifications: PushNotifications;
   secureStore: SecureStore;
+  speech: Speech;
   system: System;
   varioAudio: VarioAudio;
 }
@@ -40,6 +49,7 @@ export interface RuntimeServices {
 export interface ViewServices {
   dialogs: Dialogs;
   qrScanner: QrScanner;
+  viewCapture: ViewCapture;
   ChartView: ComponentType<ChartViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;

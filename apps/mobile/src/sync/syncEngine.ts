@@ -32,7 +32,9 @@ const MAX_FAULTS_PER_RUN = 10;
 export class SyncEngine {
   readonly task: RetryingTask;
   readonly cursors: PersistentStore<Cursors>;
+  private readonly sequence: PersistentStore<{ lastNumber: number }>;
   private readonly subscriptions: (() => void)[];
+  private controller = new AbortController();
 
   constructor(
     private readonly data: PilotData,
@@ -40,6 +42,7 @@ export class SyncEngine {
     private readonly log: DiagnosticLog,
   ) {
     this.cursors = createPersistentStore<Cursors>(data.storage, 'syncCursors', {});
+    this.sequence = createPersistentStore(data.storage, 'syncSequence', { lastNumber: 0 });
     this.task = new RetryingTask(
       () => this.synchronize(),
       (error) => log.recordError('Sync', error),
@@ -51,6 +54,12 @@ export class SyncEngine {
         }
       }),
     );
+  }
+
+  /** Times out the request under way, for a caller that runs while timers are frozen. */
+  abortRequest(): void {
+    this.controller.abort();
+    this.controller = new AbortController();
   }
 
   stop(): void {
@@ -66,7 +75,7 @@ export class SyncEngine {
         throw serverFaults[0];
       }
     } catch (error) {
-      if (!hasErrorCode(error, 'unknown_cursor')) {
+      if (this.task.isStopped || !hasErrorCode(error, 'unknown_cursor')) {
         throw error;
       }
       // The server was restored from a backup. Each field carries its time, so the newest still wins.
@@ -81,25 +90,33 @@ export class SyncEngine {
     let entry = this.findNextEntry(faultByWrite);
     while (entry && !this.task.isStopped) {
       try {
-        const { change, latestCursor } = await this.sendWrite(entry);
-        this.cursors.setState({ latestCursor });
-        entry.collection.acknowledgeWrite(entry.write, change);
+        await this.sendEntry(entry);
       } catch (error) {
-        if (isRejection(error)) {
-          this.log.recordError('Rejected write', error);
-          this.markRejected(entry, error.code);
-        } else if (
-          hasErrorCode(error, 'internal_error') &&
-          faultByWrite.size < MAX_FAULTS_PER_RUN
-        ) {
-          faultByWrite.set(entry.write, error);
-        } else {
+        if (!hasErrorCode(error, 'internal_error') || faultByWrite.size === MAX_FAULTS_PER_RUN) {
           throw error;
         }
+        faultByWrite.set(entry.write, error);
       }
       entry = this.findNextEntry(faultByWrite);
     }
     return [...faultByWrite.values()];
+  }
+
+  /** After stop(), the data belongs to the next engine or is erased, so a response is dropped. */
+  private async sendEntry(entry: OutboxEntry): Promise<void> {
+    try {
+      const { change, latestCursor } = await this.sendWrite(entry);
+      if (!this.task.isStopped) {
+        this.cursors.setState({ latestCursor });
+        entry.collection.acknowledgeWrite(entry.write, change);
+      }
+    } catch (error) {
+      if (this.task.isStopped || !isRejection(error)) {
+        throw error;
+      }
+      this.log.recordError('Rejected write', error);
+      entry.collection.markRejected(entry.id, entry.record, error.code);
+    }
   }
 
   private findNextEntry(skippedWrites: Map<PendingWrite, unknown>): OutboxEntry | undefined {
@@ -119,19 +136,26 @@ export class SyncEngine {
     const options = {
       params: { id },
       query: { latestCursor: this.cursors.getState().latestCursor },
+      signal: this.controller.signal,
     };
     if (write.method === 'delete') {
       return this.api.request(writeRoutes.delete, options);
     }
-    const body = createWriteBody(record, write, collection.writableFieldNames);
+    const body = {
+      ...createWriteBody(record, write, collection.writableFieldNames),
+      sequenceNumber: this.takeSequenceNumber(),
+    };
     return this.api.request(writeRoutes[write.method], { ...options, body });
   }
 
-  private markRejected({ collection, id, record }: OutboxEntry, rejectionCode: string): void {
-    // An edit made while the request was under way may have fixed the cause.
-    if (collection.records.get(id) === record) {
-      collection.records.set(id, { ...record, rejectionCode });
-    }
+  private takeSequenceNumber(): number {
+    // The clock keeps the numbers increasing when a phone is restored from its own backup.
+    const lastNumber = Math.max(
+      this.sequence.getState().lastNumber + 1,
+      Math.floor(this.data.clock.getTimeMs()),
+    );
+    this.sequence.setState({ lastNumber });
+    return lastNumber;
   }
 
   private async pullChanges(): Promise<void> {
@@ -140,6 +164,7 @@ export class SyncEngine {
       const { changes, cursor, latestCursor } = await this.api.request(routes.pullChanges, {
         query: this.cursors.getState(),
         timeoutMs: PULL_TIMEOUT_MS,
+        signal: this.controller.signal,
       });
       if (this.task.isStopped) {
         return;

@@ -65,7 +65,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
           aria-label={rowProps.title}
           value={isOn}
           onValueChange={onChange}
-          trackColor={{ true: colors.accent }}
+          trackColor={{ true: colors.accent, false: colors.border }}
         />
       }
     />

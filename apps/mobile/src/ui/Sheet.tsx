@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
@@ -18,11 +18,18 @@ interface SheetProps {
 /** A native sheet for a choice that belongs to the screen beneath it. Render it only while open. */
 export function Sheet({ title, closeLabel = 'Done', onClose, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
   return (
-    <Modal animationType="slide" presentationStyle="pageSheet" onRequestClose={onClose}>
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      // Without this, iOS turns a sheet over a landscape screen to portrait.
+      supportedOrientations={width > height ? ['landscape', 'portrait'] : ['portrait']}
+      onRequestClose={onClose}
+    >
       <SafeAreaProvider>
         <SafeAreaView
-          edges={['top']}
+          edges={['top', 'left', 'right']}
           style={[styles.sheet, { backgroundColor: colors.background }]}
         >
           <Column style={styles.header}>

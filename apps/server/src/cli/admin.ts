@@ -2,8 +2,10 @@ import { Command } from 'commander';
 
 import { runEntryPoint } from '../entryPoint';
 import { importSitesCommand } from './importSites';
+import { verifyTracksCommand } from './verifyTracks';
 
 const program = new Command('admin').description('Operator commands of the Flight Logger server');
 program.addCommand(importSitesCommand);
+program.addCommand(verifyTracksCommand);
 
 await runEntryPoint(() => program.parseAsync());

@@ -9,6 +9,7 @@ import { createEquipmentFeature } from './equipment/routes';
 import { createFlightsFeature } from './flights/routes';
 import { flightRepository } from './flights/repository';
 import { createMapsFeature } from './maps/routes';
+import { createOperationsFeature } from './operations/routes';
 import { planRepository } from './plans/repository';
 import { createPlansFeature } from './plans/routes';
 import { createReplayFeature } from './replay/routes';
@@ -37,6 +38,7 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createFlightsFeature(context),
     createEquipmentFeature(context),
     createMapsFeature(context),
+    createOperationsFeature(context),
     createPlansFeature(context),
     createReplayFeature(context),
     createProfileFeature(context),

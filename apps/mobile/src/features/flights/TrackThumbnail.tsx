@@ -14,22 +14,20 @@ import { RADIUS, useTheme } from '../../ui/theme';
 const SIZE = 52;
 const MARGIN = 7;
 
-/** Fits positions into the thumbnail with north up, and returns them as SVG points. */
-function projectPositions(positions: LatLon[]): string {
+/** Fits positions into a square with north up, and returns each as SVG coordinates, "x,y". */
+export function projectPositions(positions: LatLon[], size: number, margin: number): string[] {
   const [origin] = positions;
   const lonScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const xValues = positions.map(({ lon }) => getAngleDifferenceDeg(origin.lon, lon) * lonScale);
   const yValues = positions.map(({ lat }) => origin.lat - lat);
   const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
   const [minY, maxY] = [Math.min(...yValues), Math.max(...yValues)];
-  const scale = (SIZE - 2 * MARGIN) / (Math.max(maxX - minX, maxY - minY) || 1);
-  return positions
-    .map((_, index) => {
-      const x = SIZE / 2 + (xValues[index] - (minX + maxX) / 2) * scale;
-      const y = SIZE / 2 + (yValues[index] - (minY + maxY) / 2) * scale;
-      return `${x.toFixed(1)},${y.toFixed(1)}`;
-    })
-    .join(' ');
+  const scale = (size - 2 * margin) / (Math.max(maxX - minX, maxY - minY) || 1);
+  return positions.map((_, index) => {
+    const x = size / 2 + (xValues[index] - (minX + maxX) / 2) * scale;
+    const y = size / 2 + (yValues[index] - (minY + maxY) / 2) * scale;
+    return `${x.toFixed(1)},${y.toFixed(1)}`;
+  });
 }
 
 /** The outline of a track or a route, for a list row. */
@@ -40,7 +38,7 @@ export function ShapeThumbnail({ positions }: { positions: LatLon[] }): ReactNod
       {positions.length > 0 ? (
         <Svg width={SIZE} height={SIZE}>
           <Polyline
-            points={projectPositions(positions)}
+            points={projectPositions(positions, SIZE, MARGIN).join(' ')}
             fill="none"
             stroke={colors.accent}
             strokeWidth={1.6}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import FileDown from 'lucide-react-native/icons/file-down';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
@@ -37,6 +38,11 @@ export function ProfileScreen(): ReactNode {
         <OverdueReserveNotice />
         <RowGroup>
           <ListRow icon={Backpack} title="Equipment" onPress={() => navigate('Equipment')} />
+          <ListRow
+            icon={Bluetooth}
+            title="Bluetooth vario"
+            onPress={() => navigate('BluetoothVario')}
+          />
           <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
         </RowGroup>
         <RowGroup>

@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { getErrorCodeMessage } from '../../api/errorMessages';
 import { useAccount, useRuntime } from '../../RuntimeContext';
@@ -21,6 +22,7 @@ function RejectedRow({ collection, id }: RejectedRecord): ReactNode {
   const retry = useAction(
     () => record && collection.records.set(id, { ...record, rejectionCode: undefined }),
   );
+  const undo = useAction(() => collection.discardEdits(id));
   return (
     <ListRow
       title={
@@ -29,7 +31,14 @@ function RejectedRow({ collection, id }: RejectedRecord): ReactNode {
           : `A change in ${collection.entityType.name}`
       }
       subtitle={`${getErrorCodeMessage(record?.rejectionCode ?? '')} It is kept on this phone.`}
-      trailing={<Button label="Retry" variant="plain" onPress={retry.run} />}
+      trailing={
+        <View>
+          <Button label="Retry" variant="plain" onPress={retry.run} />
+          {record?.pending?.method === 'patch' && (
+            <Button label="Undo edit" variant="plain" onPress={undo.run} />
+          )}
+        </View>
+      }
     />
   );
 }
