@@ -302,7 +302,8 @@ CREATE TABLE "sync_receipts" (
 	"entity_type" text NOT NULL,
 	"id" uuid NOT NULL,
 	"sequence_number" bigint NOT NULL,
-	"updated_at" jsonb NOT NULL,
+	"client_updated_at" jsonb NOT NULL,
+	"server_updated_at" jsonb NOT NULL,
 	CONSTRAINT "sync_receipts_session_id_entity_type_id_pk" PRIMARY KEY("session_id","entity_type","id")
 );
 --> statement-breakpoint
@@ -321,6 +322,44 @@ CREATE TABLE "sync_revisions" (
 	"revision" integer NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	CONSTRAINT "sync_revisions_pilot_id_revision_pk" PRIMARY KEY("pilot_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "ogn_devices" (
+	"device_id" text PRIMARY KEY NOT NULL,
+	"downloaded_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_fixes" (
+	"tracker_id" uuid NOT NULL,
+	"pilot_id" uuid NOT NULL,
+	"t" timestamp with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"alt_m" double precision,
+	"height_above_ground_m" double precision,
+	"state" text,
+	CONSTRAINT "tracker_fixes_tracker_id_t_pk" PRIMARY KEY("tracker_id","t")
+);
+--> statement-breakpoint
+CREATE TABLE "tracker_providers" (
+	"type" text PRIMARY KEY NOT NULL,
+	"next_request_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trackers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"device_id" text NOT NULL,
+	"token_hash" text,
+	"paired_at" timestamp with time zone NOT NULL,
+	"last_seen_at" timestamp with time zone,
+	"error_code" text,
+	"status" text DEFAULT 'normal' NOT NULL,
+	"status_at" timestamp with time zone NOT NULL,
+	"status_event_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"next_poll_at" timestamp with time zone,
+	"failed_poll_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -361,6 +400,9 @@ ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_profiles_id_fk" FOREIGN KEY
 ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_revisions" ADD CONSTRAINT "sync_revisions_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_fixes" ADD CONSTRAINT "tracker_fixes_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracker_fixes" ADD CONSTRAINT "tracker_fixes_pilot_id_profiles_id_fk" FOREIGN KEY ("pilot_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_pilot_id_index" ON "sessions" USING btree ("pilot_id");--> statement-breakpoint
 CREATE INDEX "airspaces_box_index" ON "airspaces" USING gist (box(point(west, south), point(east, north)));--> statement-breakpoint
 CREATE INDEX "competitions_organiser_id_index" ON "competitions" USING btree ("organiser_id");--> statement-breakpoint
@@ -384,4 +426,9 @@ CREATE INDEX "sites_position_index" ON "sites" USING gist (point(lon, lat));--> 
 CREATE INDEX "sites_search_words_index" ON "sites" USING gin ("search_words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "sites_search_name_id_index" ON "sites" USING btree ("search_name","id");--> statement-breakpoint
 CREATE INDEX "sites_created_by_index" ON "sites" USING btree ("created_by");--> statement-breakpoint
-CREATE INDEX "sync_records_pilot_id_revision_index" ON "sync_records" USING btree ("pilot_id","revision");
+CREATE INDEX "sync_records_pilot_id_revision_index" ON "sync_records" USING btree ("pilot_id","revision");--> statement-breakpoint
+CREATE INDEX "tracker_fixes_pilot_id_index" ON "tracker_fixes" USING btree ("pilot_id");--> statement-breakpoint
+CREATE INDEX "trackers_owner_id_index" ON "trackers" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "trackers_type_next_poll_at_index" ON "trackers" USING btree ("type","next_poll_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "trackers_token_hash_index" ON "trackers" USING btree ("token_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "trackers_device_index" ON "trackers" USING btree ("type",lower(device_id));
