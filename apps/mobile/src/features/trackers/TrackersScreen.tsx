@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { useAccount } from '../../RuntimeContext';
+import { useSingleton } from '../../sync/hooks';
+import { RowGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Caption } from '../../ui/Text';
+import { useTrackerList } from './queries';
+import { TrackerCard } from './TrackerCard';
+import { ICON_BY_TRACKER_TYPE } from './trackerIcons';
+import { TEXT_BY_TRACKER_TYPE } from './trackerTexts';
+
+export function TrackersScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const { liveShare } = useSingleton(useAccount().data.settings);
+  const query = useTrackerList();
+  if (!query.data) {
+    return (
+      <Screen>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const { trackers, enabledTypes } = query.data;
+  return (
+    <Screen onRefresh={query.refetch}>
+      {query.isPaused && <Notice message="You are offline, so this may be out of date." />}
+      {query.error && <Notice tone="warning" message={getErrorMessage(query.error)} />}
+      {liveShare === 'off' && (
+        <Notice
+          tone="warning"
+          message="Live sharing is off, so tracker positions are neither shown nor logged. An SOS still gets through."
+          action={{ label: 'Settings', onPress: () => navigate('Settings') }}
+        />
+      )}
+      {trackers.map((tracker) => (
+        <TrackerCard key={tracker.id} tracker={tracker} />
+      ))}
+      <Section title="Pair a tracker">
+        <RowGroup>
+          {enabledTypes.map((type) => (
+            <ListRow
+              key={type}
+              icon={ICON_BY_TRACKER_TYPE[type]}
+              title={TEXT_BY_TRACKER_TYPE[type].name}
+              subtitle={TEXT_BY_TRACKER_TYPE[type].summary}
+              onPress={() => navigate('PairTracker', { type })}
+            />
+          ))}
+        </RowGroup>
+        <Caption>
+          The people you share with see your newest position, from your phone or any tracker. A
+          tracker shows where you are for as long as it is on, so switch it off before you go home.
+        </Caption>
+      </Section>
+    </Screen>
+  );
+}
