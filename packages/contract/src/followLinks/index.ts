@@ -13,6 +13,11 @@ import {
 export const MAX_FOLLOW_LINK_COUNT = 20;
 export const MAX_FOLLOW_LINK_DURATION_HOURS = 30 * 24;
 
+export const followLinkFieldsSchema = z.object({
+  label: createTextSchema(MAX_NAME_LENGTH),
+  durationHours: z.int().min(1).max(MAX_FOLLOW_LINK_DURATION_HOURS),
+});
+
 const followLinkSchema = z.object({
   id: idSchema,
   /** Who the link is for. Only the pilot sees it. */
@@ -56,10 +61,7 @@ export const followLinkRoutes = {
     path: '/follow-links',
     summary: "Create a link that shows the caller's live position without an account",
     access: 'session',
-    body: z.object({
-      label: createTextSchema(MAX_NAME_LENGTH),
-      durationHours: z.int().min(1).max(MAX_FOLLOW_LINK_DURATION_HOURS),
-    }),
+    body: followLinkFieldsSchema,
     response: followLinkSchema,
   }),
   revokeFollowLink: defineRoute({

@@ -13,6 +13,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../RuntimeContext';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
+import { SosHoldButton } from '../safety/SosButton';
 import { ControlButton } from './ControlButton';
 import { HoldButton } from './HoldButton';
 
@@ -86,6 +87,7 @@ export function Controls({
       ) : (
         <ControlButton label="Lock" icon={Lock} onPress={() => onLockChange(true)} />
       )}
+      <SosHoldButton />
     </View>
   );
 }

@@ -7,18 +7,20 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useRuntime } from '../../RuntimeContext';
 import { Row } from '../../ui/Stack';
 import { INSTRUMENT_COLORS, SPACING, type ColorName } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { SharingButton } from '../live/SharingButton';
 import { useFormat } from '../profile/useFormat';
 import type { FlightReadings } from './flightReadings';
 import { InstrumentText } from './InstrumentText';
 import { useBattery } from './useBattery';
 
 const LOW_BATTERY_LEVEL = 0.2;
+const MIN_WIDTH_FOR_STATUS_TEXT_PT = 375;
 const LABEL_BY_FLIGHT_STATUS = { ground: 'Recording', flying: 'Flying', landed: 'Landed' };
 
 interface StatusItemProps {
@@ -26,15 +28,20 @@ interface StatusItemProps {
   text: string;
   icon: LucideIcon;
   iconColor?: ColorName;
+  isTextHidden?: boolean;
 }
 
-function StatusItem({ label, text, icon: Icon, iconColor = 'text' }: StatusItemProps): ReactNode {
+function StatusItem({
+  label,
+  text,
+  icon: Icon,
+  iconColor = 'text',
+  isTextHidden,
+}: StatusItemProps): ReactNode {
   return (
-    <Row gap="xs" accessible aria-label={`${label}: ${text}`} style={styles.item}>
+    <Row gap="xs" accessible aria-label={`${label}: ${text}`}>
       <Icon size={18} color={INSTRUMENT_COLORS[iconColor]} />
-      <InstrumentText numberOfLines={1} style={styles.item}>
-        {text}
-      </InstrumentText>
+      {!isTextHidden && <InstrumentText style={styles.text}>{text}</InstrumentText>}
     </Row>
   );
 }
@@ -47,6 +54,7 @@ interface StatusRowProps {
 export function StatusRow({ readings, isLocked }: StatusRowProps): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
+  const { width } = useWindowDimensions();
   const { level } = useBattery();
   const { signal } = useRuntime().location.store.getState();
   const hasSignal = signal && !isSampleStale(signal.timeMs, readings.nowMs);
@@ -65,7 +73,9 @@ export function StatusRow({ readings, isLocked }: StatusRowProps): ReactNode {
         text={LABEL_BY_FLIGHT_STATUS[readings.flight.status]}
         icon={CircleDot}
         iconColor="danger"
+        isTextHidden={width < MIN_WIDTH_FOR_STATUS_TEXT_PT}
       />
+      <SharingButton />
       <StatusItem
         label="GPS accuracy"
         text={format.altitude(hasSignal ? signal.accuracyM : undefined).text}
@@ -87,5 +97,5 @@ export function StatusRow({ readings, isLocked }: StatusRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between', paddingRight: SPACING.m },
   backButton: { alignItems: 'center' },
-  item: { flexShrink: 1 },
+  text: { fontSize: 14 },
 });

@@ -10,6 +10,7 @@ import {
 } from '@flight-logger/core';
 
 import type { GpsFix } from '../recording/fixValidator';
+import type { LocationUpdates } from '../recording/locationUpdates';
 
 // A value out of range must not make the server reject the position.
 const altitudeSchema = liveFixSchema.shape.altM.catch(null);
@@ -23,9 +24,22 @@ function getSpeedKmh(previous: TrackPoint | undefined, point: TrackPoint): numbe
   return (getGreatCircleDistanceM(previous, point) / durationS) * KMH_PER_MPS;
 }
 
-export function createLiveFix({ timeMs, lat, lon, gpsAltM }: GpsFix, speedKmh?: number): LiveFix {
+function createLiveFix({ timeMs, lat, lon, gpsAltM }: GpsFix, speedKmh?: number): LiveFix {
   const altM = altitudeSchema.parse(gpsAltM);
   return { t: formatInstant(timeMs), lat, lon, altM, speedKmh: speedSchema.parse(speedKmh) };
+}
+
+/** Asks the system for one position. Resolves with null if there is none. Never rejects. */
+export async function getCurrentFix(
+  location: LocationUpdates,
+  options?: { shouldRequestAccess: boolean },
+): Promise<LiveFix | null> {
+  const position = await location.getCurrentPosition(options);
+  // An approximate position is kilometres off, and would send rescuers to the wrong valley.
+  const isPrecise = location.store.getState().access === 'granted';
+  return position && isPrecise
+    ? createLiveFix({ ...position, timeMs: location.getTimeMs() })
+    : null;
 }
 
 /** Applies the jump filter, which the recorder's own cannot do after Stop. */

@@ -15,12 +15,12 @@ import type { GpsFix } from '../recording/fixValidator';
 import type { FlightRecorder } from '../recording/flightRecorder';
 import type { LocationUpdates } from '../recording/locationUpdates';
 import { runIsolated } from '../recording/runIsolated';
-import { startLandingPrompt } from '../safety/landingPrompt';
+import { startLandingNotifications } from '../safety/landingNotification';
 import { LandingReportQueue } from '../safety/landingReportQueue';
 import { SosQueue } from '../safety/sosQueue';
 import { Audience } from './audience';
 import type { LiveContext } from './liveContext';
-import { createLiveFix, LiveFixFilter } from './liveFixFilter';
+import { getCurrentFix, LiveFixFilter } from './liveFixFilter';
 import { LivePilotFeed } from './livePilotFeed';
 import { OwnStatus } from './ownStatus';
 import { PollScheduler } from './pollScheduler';
@@ -72,7 +72,7 @@ export class LiveSession {
     this.feed = new LivePilotFeed(context);
     this.pushRegistration = createPushRegistration(context);
     this.scheduler = new PollScheduler(context, location);
-    startLandingPrompt(context, this.sharing.store);
+    startLandingNotifications(context, this.sharing.store);
     this.subscriptions = [
       location.addListener((fixes) => this.handleFixes(fixes)),
       recorder.store.subscribe(requestPoll),
@@ -163,12 +163,9 @@ export class LiveSession {
 
   /** Under trees or in a gorge, no fix may ever pass the accuracy filter. */
   private async locateSos(): Promise<void> {
-    const { location } = this.runtime;
-    const position = await location.getCurrentPosition({ shouldRequestAccess: true });
-    // An approximate position is kilometres off, and would send rescuers to the wrong place.
-    const isPrecise = location.store.getState().access === 'granted';
-    if (position && isPrecise && this.sos.store.getState().sos?.fix === null) {
-      this.sos.setFix(createLiveFix({ ...position, timeMs: location.getTimeMs() }));
+    const fix = await getCurrentFix(this.runtime.location, { shouldRequestAccess: true });
+    if (fix && this.sos.store.getState().sos?.fix === null) {
+      this.sos.setFix(fix);
       this.context.requestPoll();
     }
   }

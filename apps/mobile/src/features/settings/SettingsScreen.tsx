@@ -18,6 +18,7 @@ import { Section } from '../../ui/Section';
 import { useAction } from '../../ui/useAction';
 import { DeleteAccountRow } from '../deletion/DeleteAccountRow';
 import { VisibilityField } from '../flights/VisibilityField';
+import { LiveSettings } from '../live/LiveSettings';
 
 interface UnitSetting {
   name: 'distanceUnit' | 'altitudeUnit' | 'speedUnit' | 'varioUnit';
@@ -47,6 +48,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(defaultVisibility) => update.run({ defaultVisibility })}
           />
         </Card>
+        <LiveSettings />
       </Section>
       <Section title="Units">
         <Card>
