@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@flight-logger/core';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { connectClient, createDatabase } from '../../apps/server/src/db/database';
-import { releaseStalledJobs } from '../../apps/server/src/features/safety/stalledJobs';
+import { releaseStalledJobs } from '../../apps/server/src/features/operations/stalledJobs';
 import { createFriendship } from '../support/friendships';
 import { createFlyingGroup, fetchLivePilot, sendSos } from '../support/live';
 import { createPilot } from '../support/pilots';

@@ -11,7 +11,6 @@ import { sendDueAlertsJob, sendSosMailJob } from './jobDefinitions';
 import { confirmPickup, offerLift, reportLandingStatus, withdrawLiftOffer } from './landingReports';
 import { sendSosMail } from './mails';
 import { cancelSos, markSosSeen, raiseSos } from './sos';
-import { releaseStalledJobs, releaseStalledJobsJob } from './stalledJobs';
 
 // Each report notifies every viewer. An SOS is never rate limited.
 const LANDING_REPORT_LIMIT = { name: 'landing_report', maxCount: 60, windowMs: HOUR_MS };
@@ -56,7 +55,6 @@ export function createSafetyFeature(context: ServerContext): ServerFeature {
     ],
     jobs: [
       handleJob(sendDueAlertsJob, () => sendDueAlerts(database, clock.getTimeMs())),
-      handleJob(releaseStalledJobsJob, () => releaseStalledJobs(database, clock.getTimeMs())),
       handleJob(sendSosMailJob, (payload) => sendSosMail(context, payload)),
     ],
   };
