@@ -4,7 +4,7 @@ import { formatInstant, SECOND_MS } from '@flight-logger/core';
 // A future-dated fix would hide every real one until its time has come.
 const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
-export function isFutureDated(fix: LiveFix, nowMs: number): boolean {
+export function isFutureDated(fix: Pick<LiveFix, 't'>, nowMs: number): boolean {
   return Date.parse(fix.t) > nowMs + MAX_CLOCK_SKEW_MS;
 }
 

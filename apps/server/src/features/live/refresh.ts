@@ -4,6 +4,7 @@ import { isSharingEnabled } from '../../access/live';
 import { isFriend } from '../../access/pilots';
 import type { Database } from '../../db/database';
 import { profiles, settings } from '../profile/tables';
+import { deleteTrackerFixes } from '../trackers/fixDeletion';
 import { liveAccessChangedEvent, liveViewsChangedEvent, publishItems } from './events';
 import { deleteFixes } from './queries';
 
@@ -27,6 +28,7 @@ export async function refreshLiveAccess(transaction: Database, pilotIds: string[
     .from(settings)
     .where(and(inArray(settings.id, pilotIds), not(isSharingEnabled())));
   await deleteFixes(transaction, nonSharingIds);
+  await deleteTrackerFixes(transaction, nonSharingIds);
   await publishItems(transaction, liveAccessChangedEvent, pilotIds);
   for (const pilotId of pilotIds) {
     await refreshLiveViews(transaction, pilotId);
