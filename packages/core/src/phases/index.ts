@@ -1,1 +1,2 @@
 export * from './detectPhases';
+export type { IndexRange } from './detectThermals';

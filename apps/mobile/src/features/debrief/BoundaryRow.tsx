@@ -34,13 +34,13 @@ export function BoundaryRow({ label, track, fixIndex, onChange }: BoundaryRowPro
             icon={ChevronLeft}
             color="accent"
             accessibilityLabel={`${label} earlier`}
-            onPress={() => onChange(stepFixIndex(track.points, fixIndex, 'earlier'))}
+            onPress={() => onChange(stepFixIndex(track.timesMs, fixIndex, 'earlier'))}
           />
           <IconButton
             icon={ChevronRight}
             color="accent"
             accessibilityLabel={`${label} later`}
-            onPress={() => onChange(stepFixIndex(track.points, fixIndex, 'later'))}
+            onPress={() => onChange(stepFixIndex(track.timesMs, fixIndex, 'later'))}
           />
         </Row>
       }

@@ -1,8 +1,8 @@
-import type { TrackPoint } from '@flight-logger/core';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { findFixIndex, getTrackTimeRange } from './chartData';
+import { findFixIndex } from '../replay/playback';
+import { getTrackTimeRange } from './chartData';
 import { PLOT_INSETS_PT } from './chartOption';
 
 // Below the 8 pt at which Android's scroll view takes a touch, so that a drag is recognised first.
@@ -23,16 +23,16 @@ interface Gesture {
 }
 
 /** Covers a chart and reports taps and horizontal drags. A vertical swipe is left to scroll. */
-export function ChartTouchArea(props: ChartTouchHandlers & { points: TrackPoint[] }): ReactNode {
-  const { points, onSelectFix, onDragChange } = props;
+export function ChartTouchArea(props: ChartTouchHandlers & { timesMs: number[] }): ReactNode {
+  const { timesMs, onSelectFix, onDragChange } = props;
   const widthPt = useRef(0);
   const gesture = useRef<Gesture>({ kind: 'tap', pageX: 0, pageY: 0, locationX: 0 });
 
   function getFixIndex(locationX: number): number {
     const { left, right } = PLOT_INSETS_PT;
-    const { startMs, endMs } = getTrackTimeRange(points);
+    const { startMs, endMs } = getTrackTimeRange(timesMs);
     const fraction = (locationX - left) / (widthPt.current - left - right);
-    return findFixIndex(points, startMs + fraction * (endMs - startMs));
+    return findFixIndex(timesMs, startMs + fraction * (endMs - startMs));
   }
 
   // On Android, locationX is relative to whichever view is under the finger, so a move uses pageX.

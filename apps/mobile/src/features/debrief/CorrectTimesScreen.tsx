@@ -31,8 +31,10 @@ function CorrectTimesForm({ flight, points }: { flight: Flight; points: TrackPoi
   const { flights } = useAccount().data;
   const navigation = useNavigation();
   const [track] = useState(() => createChartTrack(flight, points));
-  const [initialRange] = useState(() => findFixRange(points, getFlightTimeRange(flight)));
+  const { timesMs } = track;
+  const [initialRange] = useState(() => findFixRange(timesMs, getFlightTimeRange(flight)));
   const [range, setRange] = useState(initialRange);
+  const [editedBoundary, setEditedBoundary] = useState<Boundary>();
   const [seriesName, setSeriesName] = useState<SeriesName>('altitudesM');
   const [isDragging, setIsDragging] = useState(false);
   const [progress, setProgress] = useState(0);
@@ -40,10 +42,7 @@ function CorrectTimesForm({ flight, points }: { flight: Flight; points: TrackPoi
   const hasChanges = !shallow(range, initialRange);
   const isExtended =
     range.startIndex < initialRange.startIndex || range.endIndex > initialRange.endIndex;
-  const timeRange = {
-    startMs: points[range.startIndex].timeMs,
-    endMs: points[range.endIndex].timeMs,
-  };
+  const timeRange = { startMs: timesMs[range.startIndex], endMs: timesMs[range.endIndex] };
 
   const disableDiscardGuard = useDiscardGuard(hasChanges);
   const save = useAction(async () => {
@@ -57,11 +56,12 @@ function CorrectTimesForm({ flight, points }: { flight: Flight; points: TrackPoi
   });
 
   function setBoundary(boundary: Boundary, fixIndex: number): void {
-    setRange((previousRange) => moveBoundary(points, previousRange, boundary, fixIndex));
+    setEditedBoundary(boundary);
+    setRange((previousRange) => moveBoundary(timesMs, previousRange, boundary, fixIndex));
   }
 
   function handleSelectFix(fixIndex: number, originIndex: number): void {
-    draggedBoundary.current ??= findNearestBoundary(points, range, originIndex);
+    draggedBoundary.current ??= findNearestBoundary(timesMs, range, originIndex);
     setBoundary(draggedBoundary.current, fixIndex);
   }
 
@@ -72,15 +72,16 @@ function CorrectTimesForm({ flight, points }: { flight: Flight; points: TrackPoi
 
   return (
     <Screen isScrollEnabled={!isDragging}>
-      <FileMap track={track} range={range} />
+      <FileMap track={track} range={range} editedBoundary={editedBoundary} />
       <Card>
         <SeriesSelector value={seriesName} onChange={setSeriesName} />
-        <Caption>{`Airtime ${formatDuration(timeRange.endMs - timeRange.startMs)} · drag either green edge`}</Caption>
+        <Caption>{`Airtime ${formatDuration(timeRange.endMs - timeRange.startMs)} · drag a handle`}</Caption>
         <TrackChart
           track={track}
           seriesName={seriesName}
           heightPt={CHART_HEIGHT_PT}
           selection={range}
+          hasHandles
           onSelectFix={handleSelectFix}
           onDragChange={handleDragChange}
         />

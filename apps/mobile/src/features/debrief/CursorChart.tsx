@@ -1,4 +1,4 @@
-import { formatLocalTime } from '@flight-logger/core';
+import { formatLocalTime, type IndexRange } from '@flight-logger/core';
 import { useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +8,7 @@ import { Caption } from '../../ui/Text';
 import { useFormat, type Format } from '../profile/useFormat';
 import type { SeriesName } from './chartOption';
 import type { ChartTouchHandlers } from './ChartTouchArea';
-import type { ChartTrack, FixRange } from './chartTrack';
+import type { ChartTrack } from './chartTrack';
 import { SeriesSelector, TrackChart } from './TrackChart';
 
 const SCREEN_READER_STEP_COUNT = 40;
@@ -16,7 +16,7 @@ const SCREEN_READER_STEP_COUNT = 40;
 interface CursorChartProps extends Pick<ChartTouchHandlers, 'onDragChange'> {
   track: ChartTrack;
   heightPt: number;
-  selection?: FixRange;
+  selection?: IndexRange;
 }
 
 function describeFix(track: ChartTrack, fixIndex: number, format: Format): string {

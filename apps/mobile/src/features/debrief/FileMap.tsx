@@ -1,3 +1,4 @@
+import type { IndexRange } from '@flight-logger/core';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,10 +7,20 @@ import { BaseMap } from '../maps/BaseMap';
 import { getBounds } from '../maps/geometry';
 import { MapPin } from '../maps/MapPin';
 import { createTrackSource } from '../maps/trackSource';
-import type { ChartTrack, FixRange } from './chartTrack';
+import type { ChartTrack } from './chartTrack';
+import type { Boundary } from './flightRange';
+
+const BOUNDARY_ZOOM = 13;
+
+interface FileMapProps {
+  track: ChartTrack;
+  range: IndexRange;
+  /** The map follows this end of range. */
+  editedBoundary?: Boundary;
+}
 
 /** The whole recording, with pins at the takeoff and the landing of range. */
-export function FileMap({ track, range }: { track: ChartTrack; range: FixRange }): ReactNode {
+export function FileMap({ track, range, editedBoundary }: FileMapProps): ReactNode {
   const { points, climbRatesMps } = track;
   const source = useMemo(() => createTrackSource(points, climbRatesMps), [points, climbRatesMps]);
   const bounds = useMemo(() => getBounds(points), [points]);
@@ -17,7 +28,9 @@ export function FileMap({ track, range }: { track: ChartTrack; range: FixRange }
     <BaseMap
       accessibilityLabel="Map of the whole recording"
       isInteractive={false}
-      camera={{ bounds }}
+      camera={
+        editedBoundary ? { center: points[range[editedBoundary]], zoom: BOUNDARY_ZOOM } : { bounds }
+      }
       sources={[source]}
       markers={[
         {

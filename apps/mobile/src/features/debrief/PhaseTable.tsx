@@ -16,9 +16,9 @@ import { Row } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { UNAVAILABLE_QUANTITY, useFormat, type Format } from '../profile/useFormat';
+import { useFormat, type Format } from '../profile/useFormat';
 
-const COLUMN_TITLES = ['Gain', 'Climb, glide', 'Wind'];
+const COLUMN_TITLES = ['Gain\nDistance', 'Climb\nGlide', 'Wind'];
 const APPEARANCE_BY_KIND = {
   thermal: { label: 'Thermal', icon: Tornado, color: 'warning' },
   glide: { label: 'Glide', icon: MoveDownRight, color: 'accent' },
@@ -45,21 +45,20 @@ function formatPhaseDuration({ startMs, endMs }: FlightPhase): string {
 
 /** Returns the cells in the order of COLUMN_TITLES. */
 function getCells(phase: FlightPhase, format: Format): Cell[] {
-  const { gainM, glideRatio, wind } = phase;
-  const gain = `${gainM >= 1 ? '+' : ''}${format.altitude(gainM).text}`;
-  const climb = format.vario(phase.averageClimbMps).text;
-  const windCell = wind
-    ? { figure: getCompassPoint(wind.fromDeg), detail: format.speed(wind.speedKmh).text }
-    : { figure: UNAVAILABLE_QUANTITY.text };
-  if (phase.kind === 'thermal') {
-    return [{ figure: gain }, { figure: climb }, windCell];
-  }
-  const ratio =
-    glideRatio === undefined ? UNAVAILABLE_QUANTITY.text : `${formatNumber(glideRatio, 1)}:1`;
+  const { kind, gainM, glideRatio, wind } = phase;
   return [
-    { figure: gain, detail: format.distance(phase.distanceM).text },
-    { figure: climb, detail: ratio },
-    windCell,
+    {
+      figure: `${gainM > 0 ? '+' : ''}${format.altitude(gainM).text}`,
+      detail: kind === 'glide' ? format.distance(phase.distanceM).text : undefined,
+    },
+    {
+      figure: format.vario(phase.averageClimbMps).text,
+      detail: glideRatio === undefined ? undefined : `${formatNumber(glideRatio, 1)}:1`,
+    },
+    {
+      figure: format.speed(wind?.speedKmh).text,
+      detail: wind && `from ${getCompassPoint(wind.fromDeg)}`,
+    },
   ];
 }
 
@@ -83,12 +82,8 @@ export const PhaseRow = memo(function PhaseRow(props: PhaseRowProps): ReactNode 
   const cells = getCells(phase, useFormat());
   const { label, icon: Icon, color } = APPEARANCE_BY_KIND[phase.kind];
   const times = `${formatLocalTime(phase.startMs, utcOffsetMinutes)} · ${formatPhaseDuration(phase)}`;
-  const cellLabels = cells.map(({ figure, detail = '' }, index) =>
-    `${COLUMN_TITLES[index]} ${figure} ${detail}`.trim(),
-  );
   return (
     <Touchable
-      aria-label={[`${label} at ${times}`, ...cellLabels].join('. ')}
       aria-selected={isSelected}
       onPress={() => onSelect(phase)}
       style={[styles.row, isSelected && { backgroundColor: colors.successSoft }]}

@@ -43,8 +43,8 @@ function ShareOptions({ flight, points }: LoadedTrack): ReactNode {
       <Screen>
         <FlightPicture ref={pictureRef} flight={flight} points={points} />
         <Caption>
-          The IGC file runs from takeoff to landing and names no pilot or glider. It is unsigned: a
-          contest needs the original file, which is in your export.
+          The IGC file runs from takeoff to landing and names no pilot or glider. It is unsigned, so
+          an online contest needs the original file from the pilot’s export.
         </Caption>
       </Screen>
       <Column style={styles.footer}>

@@ -1,3 +1,4 @@
+import type { IndexRange } from '@flight-logger/core';
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,9 +10,11 @@ import { useFormat } from '../profile/useFormat';
 import { getTimeFraction } from './chartData';
 import { createChartModel, PLOT_INSETS_PT, type SeriesName } from './chartOption';
 import { ChartTouchArea, type ChartTouchHandlers } from './ChartTouchArea';
-import { useTerrain, type ChartTrack, type FixRange } from './chartTrack';
+import { useTerrain, type ChartTrack } from './chartTrack';
 
 const DOT_SIZE_PT = 11;
+// Centres a handle on the band's border.
+const HANDLE_OFFSET_PT = -7;
 const SERIES_NAMES: SeriesName[] = ['altitudesM', 'speedsKmh', 'climbRatesMps'];
 const LABEL_BY_SERIES: Record<SeriesName, string> = {
   altitudesM: 'Altitude',
@@ -25,7 +28,9 @@ interface TrackChartProps extends ChartTouchHandlers {
   track: ChartTrack;
   seriesName: SeriesName;
   heightPt: number;
-  selection?: FixRange;
+  selection?: IndexRange;
+  /** Shows that the edges of selection can be dragged. */
+  hasHandles?: boolean;
 }
 
 interface CursorLineProps {
@@ -39,7 +44,7 @@ function CursorLine({ track, getValueFraction }: CursorLineProps): ReactNode {
   if (fixIndex === undefined) {
     return null;
   }
-  const leftPercent = 100 * getTimeFraction(track.points, fixIndex);
+  const leftPercent = 100 * getTimeFraction(track.timesMs, fixIndex);
   const bottomPercent = 100 * getValueFraction(fixIndex);
   const dotColors = { backgroundColor: colors.surface, borderColor: colors.text };
   return (
@@ -55,13 +60,15 @@ function CursorLine({ track, getValueFraction }: CursorLineProps): ReactNode {
 function SelectionBand({
   track,
   selection,
-}: {
-  track: ChartTrack;
-  selection: FixRange;
-}): ReactNode {
+  hasHandles,
+}: Pick<TrackChartProps, 'track' | 'selection' | 'hasHandles'>): ReactNode {
   const { colors } = useTheme();
-  const leftPercent = 100 * getTimeFraction(track.points, selection.startIndex);
-  const widthPercent = 100 * getTimeFraction(track.points, selection.endIndex) - leftPercent;
+  if (!selection) {
+    return null;
+  }
+  const fill = { backgroundColor: colors.success };
+  const leftPercent = 100 * getTimeFraction(track.timesMs, selection.startIndex);
+  const widthPercent = 100 * getTimeFraction(track.timesMs, selection.endIndex) - leftPercent;
   return (
     <View
       testID="chart-selection"
@@ -70,7 +77,9 @@ function SelectionBand({
         { left: `${leftPercent}%`, width: `${widthPercent}%`, borderColor: colors.success },
       ]}
     >
-      <View style={[styles.bandFill, { backgroundColor: colors.success }]} />
+      <View style={[styles.bandFill, fill]} />
+      {hasHandles && <View style={[styles.handle, fill, { left: HANDLE_OFFSET_PT }]} />}
+      {hasHandles && <View style={[styles.handle, fill, { right: HANDLE_OFFSET_PT }]} />}
     </View>
   );
 }
@@ -84,7 +93,7 @@ export function SeriesSelector(
 
 /** One series over time. The cursor and the selection are plain views above the drawing. */
 export function TrackChart(props: TrackChartProps): ReactNode {
-  const { track, seriesName, heightPt, selection, ...touchHandlers } = props;
+  const { track, seriesName, heightPt, selection, hasHandles, ...touchHandlers } = props;
   const { colors } = useTheme();
   const { units } = useFormat();
   const loadedTerrain = useTerrain(track);
@@ -101,10 +110,10 @@ export function TrackChart(props: TrackChartProps): ReactNode {
         accessibilityLabel={`${LABEL_BY_SERIES[seriesName]} chart`}
       />
       <View style={styles.plot}>
-        {selection && <SelectionBand track={track} selection={selection} />}
+        <SelectionBand track={track} selection={selection} hasHandles={hasHandles} />
         <CursorLine track={track} getValueFraction={getValueFraction} />
       </View>
-      <ChartTouchArea points={track.points} {...touchHandlers} />
+      <ChartTouchArea timesMs={track.timesMs} {...touchHandlers} />
     </View>
   );
 }
@@ -121,5 +130,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   band: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 2, borderRightWidth: 2 },
+  handle: { position: 'absolute', top: 0, width: 12, height: 30, borderRadius: 6 },
   bandFill: { flex: 1, opacity: 0.15 },
 });

@@ -28,12 +28,13 @@ function createTrackPaths(points: TrackPoint[], climbRatesMps: number[]): Map<st
 }
 
 function createProfilePath(points: TrackPoint[], altitudesM: number[]): string {
+  const timesMs = points.map(({ timeMs }) => timeMs);
   const indices = selectPeakIndices(altitudesM);
   const drawnAltitudesM = indices.map((index) => altitudesM[index]);
   const minAltitudeM = Math.min(...drawnAltitudesM);
   const scale = PROFILE_HEIGHT / Math.max(1, Math.max(...drawnAltitudesM) - minAltitudeM);
   const coordinates = indices.map((index) => {
-    const x = TRACK_SIZE * getTimeFraction(points, index);
+    const x = TRACK_SIZE * getTimeFraction(timesMs, index);
     const y = TOTAL_HEIGHT - (altitudesM[index] - minAltitudeM) * scale;
     return `${x.toFixed(1)},${y.toFixed(1)}`;
   });

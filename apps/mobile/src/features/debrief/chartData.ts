@@ -1,40 +1,27 @@
-import { MINUTE_MS, type TimeRange, type TrackPoint } from '@flight-logger/core';
+import { MINUTE_MS, type TimeRange } from '@flight-logger/core';
 
 // Two values per bucket give about one value per point of a phone's width.
 const BUCKET_COUNT = 180;
-const MAX_VALUE_INTERVAL_COUNT = 4;
-const MAX_TIME_INTERVAL_COUNT = 5;
+const MAX_INTERVAL_COUNT = 5;
+const AXIS_PADDING_SHARE = 0.04;
+// Gives a constant series an axis with a length and a tick.
+const MIN_AXIS_PADDING = 0.5;
 const TIME_INTERVALS_MINUTES = [1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720];
 
-export interface ValueAxis {
+interface ValueAxis {
   min: number;
   max: number;
-  interval: number;
+  ticks: number[];
 }
 
-export function getTrackTimeRange(points: readonly TrackPoint[]): TimeRange {
-  return { startMs: points[0].timeMs, endMs: points[points.length - 1].timeMs };
+export function getTrackTimeRange(timesMs: readonly number[]): TimeRange {
+  return { startMs: timesMs[0], endMs: timesMs[timesMs.length - 1] };
 }
 
 /** Returns the position of a fix on the time axis, from 0 to 1. */
-export function getTimeFraction(points: readonly TrackPoint[], fixIndex: number): number {
-  const { startMs, endMs } = getTrackTimeRange(points);
-  return (points[fixIndex].timeMs - startMs) / (endMs - startMs);
-}
-
-/** Returns the index of the last fix at or before timeMs, or 0 if there is none. */
-export function findFixIndex(points: readonly TrackPoint[], timeMs: number): number {
-  let lowIndex = 0;
-  let highIndex = points.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if (points[middleIndex].timeMs <= timeMs) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
+export function getTimeFraction(timesMs: readonly number[], fixIndex: number): number {
+  const { startMs, endMs } = getTrackTimeRange(timesMs);
+  return (timesMs[fixIndex] - startMs) / (endMs - startMs);
 }
 
 /** Returns, in order, the indices of both ends and of each bucket's lowest and highest value. */
@@ -54,29 +41,31 @@ export function selectPeakIndices(values: readonly number[]): number[] {
   return [...indices.add(values.length - 1)];
 }
 
-/** Returns an axis that contains the values, with ticks at round whole numbers. */
+function getMultiples(interval: number, min: number, max: number): number[] {
+  const firstFactor = Math.ceil(min / interval);
+  const count = Math.floor(max / interval) - firstFactor + 1;
+  return Array.from({ length: count }, (_, index) => (firstFactor + index) * interval);
+}
+
+/** Returns an axis that closely contains the values, with ticks at round whole numbers. */
 export function createValueAxis(values: readonly number[]): ValueAxis {
   const minValue = Math.min(...values);
   const maxValue = Math.max(...values);
-  const minInterval = Math.max(1, (maxValue - minValue) / MAX_VALUE_INTERVAL_COUNT);
+  const padding = Math.max(MIN_AXIS_PADDING, (maxValue - minValue) * AXIS_PADDING_SHARE);
+  const min = minValue - padding;
+  const max = maxValue + padding;
+  const minInterval = Math.max(1, (maxValue - minValue) / MAX_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minInterval));
   const factor = [1, 2, 5].find((candidate) => candidate * magnitude >= minInterval) ?? 10;
-  const interval = factor * magnitude;
-  const min = Math.floor(minValue / interval) * interval;
-  const max = Math.max(min + interval, Math.ceil(maxValue / interval) * interval);
-  return { min, max, interval };
+  return { min, max, ticks: getMultiples(factor * magnitude, min, max) };
 }
 
 /** Returns the instants within timeRange that are round local times. */
 export function getTimeTicksMs({ startMs, endMs }: TimeRange, utcOffsetMinutes: number): number[] {
-  const minMinutes = (endMs - startMs) / MINUTE_MS / MAX_TIME_INTERVAL_COUNT;
+  const minMinutes = (endMs - startMs) / MINUTE_MS / MAX_INTERVAL_COUNT;
   const intervalMinutes = TIME_INTERVALS_MINUTES.find((minutes) => minutes >= minMinutes);
   const intervalMs = (intervalMinutes ?? minMinutes) * MINUTE_MS;
   const offsetMs = utcOffsetMinutes * MINUTE_MS;
-  const firstTickMs = Math.ceil((startMs + offsetMs) / intervalMs) * intervalMs - offsetMs;
-  const ticksMs: number[] = [];
-  for (let tickMs = firstTickMs; tickMs <= endMs; tickMs += intervalMs) {
-    ticksMs.push(tickMs);
-  }
-  return ticksMs;
+  const localTicksMs = getMultiples(intervalMs, startMs + offsetMs, endMs + offsetMs);
+  return localTicksMs.map((localTickMs) => localTickMs - offsetMs);
 }

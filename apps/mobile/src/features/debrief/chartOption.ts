@@ -44,21 +44,21 @@ function getSeriesUnit(seriesName: SeriesName, units: Units): UnitDefinition {
 
 export function createChartModel(input: ChartInput): ChartModel {
   const { track, seriesName, terrain = [], units, colors } = input;
-  const { points, utcOffsetMinutes } = track;
+  const { timesMs, utcOffsetMinutes } = track;
   const { size } = getSeriesUnit(seriesName, units);
   const values = track[seriesName];
   const trackData = selectPeakIndices(values).map((index) => [
-    points[index].timeMs,
+    timesMs[index],
     values[index] / size,
   ]);
   const terrainData = terrain.map(({ timeMs, elevationM }) => [
     timeMs,
     elevationM === null ? null : elevationM / size,
   ]);
-  const valueAxis = createValueAxis(
+  const { min, max, ticks } = createValueAxis(
     [...trackData, ...terrainData].flatMap(([, value]) => value ?? []),
   );
-  const timeRange = getTrackTimeRange(points);
+  const timeRange = getTrackTimeRange(timesMs);
   const textStyle = { color: colors.textSecondary, fontSize: 11 };
   const lineSeries = { type: 'line', showSymbol: false, silent: true, clip: false };
   const option = {
@@ -78,11 +78,18 @@ export function createChartModel(input: ChartInput): ChartModel {
     },
     yAxis: {
       type: 'value',
-      ...valueAxis,
+      min,
+      max,
       axisLine: { show: false },
-      axisTick: { show: false },
+      // The grid lines follow these ticks.
+      axisTick: { show: false, customValues: ticks },
       splitLine: { lineStyle: { color: colors.border } },
-      axisLabel: { ...textStyle, margin: 5, formatter: (value: number) => formatNumber(value) },
+      axisLabel: {
+        ...textStyle,
+        margin: 5,
+        customValues: ticks,
+        formatter: (value: number) => formatNumber(value),
+      },
     },
     series: [
       {
@@ -95,13 +102,16 @@ export function createChartModel(input: ChartInput): ChartModel {
         ...lineSeries,
         data: trackData,
         lineStyle: { color: colors.accent, width: seriesName === 'altitudesM' ? 1.6 : 1 },
-        areaStyle: { color: colors.accent, opacity: 0.12 },
+        areaStyle: {
+          color: colors.accent,
+          opacity: 0.12,
+          origin: seriesName === 'altitudesM' ? 'start' : 'auto',
+        },
       },
     ],
   };
   return {
     option,
-    getValueFraction: (fixIndex) =>
-      (values[fixIndex] / size - valueAxis.min) / (valueAxis.max - valueAxis.min),
+    getValueFraction: (fixIndex) => (values[fixIndex] / size - min) / (max - min),
   };
 }

@@ -6,17 +6,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useAccount } from '../../RuntimeContext';
 import { getTrackTimeRange, selectPeakIndices } from './chartData';
 
-/** A part of a track, including both ends. */
-export interface FixRange {
-  startIndex: number;
-  endIndex: number;
-}
-
 /** A track of at least two fixes, with the cursor that its charts and its map share. */
 export interface ChartTrack extends TrackSeries {
   flightId: string;
   utcOffsetMinutes: number;
   points: TrackPoint[];
+  timesMs: number[];
   /** A store, so that a drag renders only its subscribers and never redraws a chart. */
   cursor: StoreApi<{ fixIndex?: number }>;
 }
@@ -30,14 +25,16 @@ export function createChartTrack(
   { id, utcOffsetMinutes }: Pick<Flight, 'id' | 'utcOffsetMinutes'>,
   points: TrackPoint[],
 ): ChartTrack {
+  const timesMs = points.map(({ timeMs }) => timeMs);
   const cursor = createStore(() => ({}));
-  return { ...getTrackSeries(points), flightId: id, utcOffsetMinutes, points, cursor };
+  return { ...getTrackSeries(points), flightId: id, utcOffsetMinutes, points, timesMs, cursor };
 }
 
 /** Returns the ground under each fix that the altitude chart draws; undefined until loaded. */
 export function useTerrain({
   flightId,
   points,
+  timesMs,
   altitudesM,
 }: ChartTrack): TerrainSample[] | undefined {
   const { api } = useAccount();
@@ -50,7 +47,7 @@ export function useTerrain({
   }
 
   return useQuery({
-    queryKey: ['trackTerrain', flightId, getTrackTimeRange(points)],
+    queryKey: ['trackTerrain', flightId, getTrackTimeRange(timesMs)],
     queryFn: fetchTerrain,
     staleTime: Infinity,
   }).data;

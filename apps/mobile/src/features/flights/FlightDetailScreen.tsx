@@ -32,10 +32,12 @@ export function FlightDetailScreen({ route }: FlightDetailScreenProps): ReactNod
       </>
     );
   }
+  // NewAchievements evaluates once, so corrected times must mount it again.
+  const timesKey = `${flight.startAt} ${flight.endAt}`;
   const notices = (
     <>
       <ErrorNotice error={deletion.error} />
-      {savedFlightIds && <NewAchievements flightIds={savedFlightIds} />}
+      {savedFlightIds && <NewAchievements key={timesKey} flightIds={savedFlightIds} />}
     </>
   );
   return (
