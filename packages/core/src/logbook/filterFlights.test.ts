@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { filterFlights } from './filterFlights';
+import { filterFlights, listSiteNames } from './filterFlights';
 import { createLogbookFlight, getIds } from './testFactories';
 
 const EMPTY_FILTER = { text: '', year: null, siteName: null, wingId: null };
@@ -8,7 +8,7 @@ const WINGS = [{ id: 'wing', make: 'Ozone', model: 'Delta 4' }];
 const FLIGHTS = [
   createLogbookFlight({ id: 'a', siteName: 'Saint-André', equipmentId: 'wing' }),
   createLogbookFlight({ id: 'b', siteName: 'Planfait', notes: 'Eagles over the lake' }),
-  createLogbookFlight({ id: 'c', siteName: 'Planfait', start: '2025-07-01T12:00' }),
+  createLogbookFlight({ id: 'c', siteName: 'PLANFAIT', start: '2025-07-01T12:00' }),
 ];
 
 test.each([
@@ -26,4 +26,12 @@ test.each([
   expect(getIds(filterFlights(FLIGHTS, { ...EMPTY_FILTER, ...criteria }, WINGS))).toEqual(
     expectedIds,
   );
+});
+
+test('lists a site once however it is spelled', () => {
+  expect(listSiteNames(FLIGHTS)).toEqual(['Saint-André', 'Planfait']);
+});
+
+test('lists no site for a flight without one', () => {
+  expect(listSiteNames([createLogbookFlight()])).toEqual([]);
 });

@@ -6,6 +6,7 @@ export interface LogbookFilter {
   /** Every word must be the flight's year, or occur in its site, its notes or its wing's name. */
   text: string;
   year: string | null;
+  /** Matches every spelling that differs only in case, accents or hyphens. */
   siteName: string | null;
   wingId: string | null;
 }
@@ -23,6 +24,22 @@ function getSearchText(flight: LogbookFlight): string {
   return searchText;
 }
 
+/** Returns the spellings that flights use for each site, by normalised name. */
+function groupSiteNames(flights: readonly LogbookFlight[]): Map<string, string[]> {
+  const spellingsByName = new Map<string, string[]>();
+  for (const spelling of new Set(flights.map(({ siteName }) => siteName))) {
+    const name = normalizeSearchText(spelling);
+    spellingsByName.set(name, [...(spellingsByName.get(name) ?? []), spelling]);
+  }
+  spellingsByName.delete('');
+  return spellingsByName;
+}
+
+/** Returns the first spelling of each site's name. */
+export function listSiteNames(flights: readonly LogbookFlight[]): string[] {
+  return Array.from(groupSiteNames(flights).values(), (spellings) => spellings[0]);
+}
+
 export function filterFlights<Flight extends LogbookFlight>(
   flights: readonly Flight[],
   { text, year, siteName, wingId }: LogbookFilter,
@@ -32,6 +49,7 @@ export function filterFlights<Flight extends LogbookFlight>(
   const wingTextById = new Map<string | null, string>(
     wings.map(({ id, make, model }) => [id, normalizeSearchText(`${make} ${model}`)]),
   );
+  const siteSpellings = groupSiteNames(flights).get(normalizeSearchText(siteName ?? '')) ?? [];
   const containsWord = (flight: Flight, word: string): boolean =>
     getSearchText(flight).includes(word) ||
     (wingTextById.get(flight.equipmentId) ?? '').includes(word) ||
@@ -39,7 +57,7 @@ export function filterFlights<Flight extends LogbookFlight>(
   return flights.filter(
     (flight) =>
       (year === null || flight.localDate.startsWith(year)) &&
-      (siteName === null || flight.siteName === siteName) &&
+      (siteName === null || siteSpellings.includes(flight.siteName)) &&
       (wingId === null || flight.equipmentId === wingId) &&
       words.every((word) => containsWord(flight, word)),
   );

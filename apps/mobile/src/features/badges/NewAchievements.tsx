@@ -18,7 +18,7 @@ function renderRow(icon: LucideIcon, noun: string, names: string[]): ReactNode {
       <ListRow
         leading={<BadgeIcon icon={icon} size={44} isEarned />}
         title={names.length === 1 ? `New ${noun}` : `${names.length} new ${noun}s`}
-        subtitle={names.join(' · ')}
+        subtitle={names.join('\n')}
       />
     )
   );

@@ -2,14 +2,13 @@ import type { Flight } from '@flight-logger/contract';
 import { selectPeriodFlights, sumFlights } from '@flight-logger/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 
-import { useAccount } from '../../RuntimeContext';
 import { Card } from '../../ui/Card';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/EmptyState';
 import { useToday } from '../../ui/useToday';
 import { useOwnFlights } from '../flights/queries';
 import { TotalsGrid } from '../stats/TotalsGrid';
+import { FirstPullState } from './FirstPullState';
 import { FlightList } from './FlightList';
 
 function LatestYearTotals({ flights }: { flights: readonly Flight[] }): ReactNode {
@@ -25,22 +24,19 @@ function LatestYearTotals({ flights }: { flights: readonly Flight[] }): ReactNod
 
 export function AllFlights({ onAddFlight }: { onAddFlight(): void }): ReactNode {
   const flights = useOwnFlights();
-  const hasPulled = useStore(useAccount().sync.cursors, ({ cursor }) => cursor !== undefined);
   return (
     <FlightList
       flights={flights}
       header={flights.length > 0 && <LatestYearTotals flights={flights} />}
       empty={
-        hasPulled ? (
+        <FirstPullState>
           <EmptyState
             icon={BookOpen}
             title="Your logbook is empty"
             message="Record a flight, import IGC files or copy in your paper logbook."
             action={{ label: 'Add your flights', onPress: onAddFlight }}
           />
-        ) : (
-          <LoadingState label="Fetching your logbook" />
-        )
+        </FirstPullState>
       }
     />
   );

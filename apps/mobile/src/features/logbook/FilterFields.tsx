@@ -1,4 +1,4 @@
-import { listFlightYears, type LogbookFilter } from '@flight-logger/core';
+import { listFlightYears, listSiteNames, type LogbookFilter } from '@flight-logger/core';
 import { useMemo, type ReactNode } from 'react';
 
 import { useAccount } from '../../RuntimeContext';
@@ -24,10 +24,10 @@ interface FilterFieldsProps {
 export function FilterFields({ filter, onChange }: FilterFieldsProps): ReactNode {
   const flights = useOwnFlights();
   const items = useEntities(useAccount().data.equipment);
-  const siteOptions = useMemo(() => {
-    const siteNames = [...new Set(flights.map(({ siteName }) => siteName))].filter(Boolean);
-    return createOptions(siteNames.sort(new Intl.Collator().compare));
-  }, [flights]);
+  const siteOptions = useMemo(
+    () => createOptions(listSiteNames(flights).sort(new Intl.Collator().compare)),
+    [flights],
+  );
   return (
     <>
       <SearchField

@@ -1,9 +1,9 @@
 import { DISTANCE_UNITS } from '@flight-logger/core';
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
-import { DateTimeField } from '../../ui/DateTimeField';
 import { FieldRow } from '../../ui/FieldRow';
+import { FormDateTimeField } from '../../ui/FormDateTimeField';
 import { FormTextField } from '../../ui/FormTextField';
 import { useFormat } from '../profile/useFormat';
 import type { ManualEntry, ManualEntryValues } from './manualFlight';
@@ -12,30 +12,13 @@ interface ManualEntryFieldsProps {
   control: Control<ManualEntryValues, unknown, ManualEntry>;
 }
 
-function StartField({
-  control,
-  name,
-  label,
-}: ManualEntryFieldsProps & { name: 'date' | 'time'; label: string }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateTimeField
-      label={label}
-      mode={name}
-      value={field.value}
-      onChange={field.onChange}
-      errorMessage={fieldState.error?.message}
-    />
-  );
-}
-
 export function ManualEntryFields({ control }: ManualEntryFieldsProps): ReactNode {
   const { units } = useFormat();
   return (
     <>
       <FieldRow>
-        <StartField control={control} name="date" label="Date" />
-        <StartField control={control} name="time" label="Takeoff time" />
+        <FormDateTimeField control={control} name="date" mode="date" label="Date" />
+        <FormDateTimeField control={control} name="time" mode="time" label="Takeoff time" />
       </FieldRow>
       <FieldRow>
         <FormTextField

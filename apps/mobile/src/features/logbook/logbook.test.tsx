@@ -4,12 +4,15 @@ import { act, screen } from '@testing-library/react-native';
 import {
   createPhone,
   enterText,
+  getServer,
   launchApp,
   openTab,
   pressButton,
+  renderApp,
   waitForTextRemoval,
 } from '../../../../../test/support/app';
 import { createLogbookWriter } from '../../../../../test/support/logbook';
+import { createPilot } from '../../../../../test/support/pilots';
 
 async function openLogbook(addRecords) {
   const { pilot, phone } = await launchApp();
@@ -33,6 +36,18 @@ async function enterManualFlight() {
   await enterText('Airtime minutes', '45');
   await enterText(/^Distance \(km/, '12,5');
 }
+
+test('offers a retry when the first download of the logbook fails', async () => {
+  const pilot = await createPilot(await getServer());
+  const phone = await createPhone();
+  phone.services.network.setOnline(false);
+  phone.runtime.session.signIn(pilot.email, pilot.tokens);
+  renderApp(phone);
+
+  await openTab('Logbook');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
 
 test('heads each month with its totals', async () => {
   await openLogbook(addTwoYears);
@@ -104,6 +119,20 @@ test('a manual flight reaches a second phone', async () => {
 
 test('edits the distance of a manual flight', async () => {
   await openLogbook(addTwoYears);
+  await pressButton(/Semnoz/);
+  await pressButton(/^Edit/);
+
+  await enterText(/^Distance \(km/, '33');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Free distance: 33.0 km')).toBeOnTheScreen();
+});
+
+test('does not ask about an overlap again when the times of a manual flight are unchanged', async () => {
+  await openLogbook(({ addFlight }) => {
+    addFlight('2025-05-02', { siteName: 'Semnoz' });
+    addFlight('2025-05-02');
+  });
   await pressButton(/Semnoz/);
   await pressButton(/^Edit/);
 

@@ -138,12 +138,13 @@ export function addManualFlight(
   services: Pick<RuntimeServices, 'clock' | 'crypto'>,
   data: PilotData,
   fields: ManualEntry & Partial<FlightFields>,
+  id: string = services.crypto.createId(),
 ): Flight {
   const flight: Flight = {
     ...DEFAULT_FLIGHT_DETAILS,
     ...fields,
     ...summarizeUntrackedFlight(fields),
-    id: services.crypto.createId(),
+    id,
     source: 'manual',
     pilotId: data.pilotId,
     createdAt: formatInstant(services.clock.getTimeMs()),

@@ -23,7 +23,7 @@ import {
 interface ManualFlightForm {
   entryForm: UseFormReturn<ManualEntryValues, unknown, ManualEntry>;
   detailsForm: FlightDetailsForm;
-  /** Calls onValid if both forms are valid and the pilot accepts any overlap with another flight. */
+  /** Calls onValid if both forms are valid and the pilot accepts any new overlap. */
   submitForm(onValid: (entry: ManualEntry, details: FlightDetails) => void): Promise<void>;
   disableDiscardGuard(): void;
 }
@@ -54,8 +54,10 @@ export function useManualFlightForm(
   );
 
   async function confirmTimes(entry: ManualEntry): Promise<boolean> {
+    const hasSameTimes =
+      entry.startAt === editedFlight?.startAt && entry.endAt === editedFlight.endAt;
     const otherFlight = findOverlappingFlight(data, entry, editedFlight?.id);
-    if (!otherFlight) {
+    if (hasSameTimes || !otherFlight) {
       return true;
     }
     return confirm({
