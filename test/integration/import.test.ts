@@ -9,6 +9,7 @@ import { importFiles } from '../support/batchImport';
 import { createPhone } from '../support/createPhone';
 import { createFlight } from '../support/flights';
 import { createIgcText, createSegmentedIgcText, createZipFile } from '../support/importFiles';
+import { createLogbookWriter } from '../support/logbook';
 import { createPilot } from '../support/pilots';
 import { createTestServer } from '../support/testServer';
 
@@ -96,7 +97,7 @@ describe('a batch', () => {
     );
   });
 
-  test('links a known wing, and adds one wing for two spellings of another', async () => {
+  test('links a known wing and adds an unknown one', async () => {
     const phone = await createEmptyPhone();
     const { data } = phone.account;
     addEquipment(phone.services, data, { kind: 'wing', make: 'Advance', model: 'Iota' });
@@ -108,6 +109,26 @@ describe('a batch', () => {
       .map(({ equipmentId }) => data.equipment.get(equipmentId).model);
     expect(models).toEqual(['OZONE Delta 4', 'OZONE Delta 4', 'Iota']);
     expect(data.equipment.getAll()).toHaveLength(2);
+  });
+
+  test.each([
+    [['OZONE Enzo 3', 'Enzo 3 CCC'], ['OZONE Enzo 3']],
+    [['DELTA 4', 'Ozone Delta 4 MS'], ['DELTA 4']],
+    [
+      ['Ozone', 'Ozone Zeno'],
+      ['Ozone', 'Ozone Zeno'],
+    ],
+    [['\0\0', ''], []],
+  ])('for the glider names %j, adds the wings %j', async (gliderNames, expectedModels) => {
+    const phone = await createEmptyPhone();
+    const zip = createZipFile({
+      'a.igc': createIgcText('2026-05-01T10:00:00Z', gliderNames[0]),
+      'b.igc': createIgcText('2026-05-02T10:00:00Z', gliderNames[1]),
+    });
+
+    await importFiles(phone, [zip]);
+
+    expect(phone.account.data.equipment.getAll().map(({ model }) => model)).toEqual(expectedModels);
   });
 
   test('continues after bad files and gives each cause', async () => {
@@ -174,6 +195,35 @@ describe('a batch', () => {
       expect(getStatuses(results)).toEqual([expectedStatus]);
     },
   );
+
+  test.each([
+    [4, 'duplicate'],
+    [15, 'duplicate'],
+    [16, 'imported'],
+  ])(
+    'after a track of 10 min, one of %i min with the same start has the status %s',
+    async (durationMinutes, expectedStatus) => {
+      const startAt = '2026-05-02T10:00:00Z';
+      const points = createStraightTrack({
+        startMs: Date.parse(startAt),
+        durationMs: durationMinutes * 60_000,
+        speedKmh: 30,
+      });
+      const zip = createZipFile({ 'a.igc': createIgcText(startAt), 'b.igc': formatIgc(points) });
+
+      const results = await importFiles(await createEmptyPhone(), [zip]);
+
+      expect(getStatuses(results)).toEqual(['imported', expectedStatus]);
+    },
+  );
+
+  test('imports the track of a flight that was entered by hand', async () => {
+    const phone = await createEmptyPhone();
+    createLogbookWriter(phone.services, phone.account.data).addFlight('2026-05-02');
+    const zip = createZipFile({ 'a.igc': createIgcText('2026-05-02T12:00:00Z') });
+
+    expect(getStatuses(await importFiles(phone, [zip]))).toEqual(['imported']);
+  });
 
   test('recognises a flight whose takeoff time has been corrected', async () => {
     const phone = await createEmptyPhone();

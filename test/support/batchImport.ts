@@ -20,7 +20,7 @@ export async function importFiles(
   if (selection?.kind !== 'batch') {
     throw new Error(`Expected a batch, found ${selection?.kind}`);
   }
-  const wingChoices = suggestWingChoices(account.data, selection.batch.tracks);
+  const wingChoices = suggestWingChoices(runtime.services, account.data, selection.batch.tracks);
   return importBatch(runtime, account, selection.batch, {
     visibility: 'private',
     wingChoices,

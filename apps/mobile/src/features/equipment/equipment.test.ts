@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createOfflinePilot } from '../../../../../test/support/logbook';
-import { getLastUsedEquipment, getWingPerformance } from './equipment';
+import { getLastUsedEquipment, getWingPerformance, suggestEquipment } from './equipment';
 
 test('defaults to the equipment of the newest flight that names a wing', () => {
   const { data, addItem, addFlight } = createOfflinePilot();
@@ -39,6 +39,25 @@ test.each([
   const motorId = addItem('motor');
 
   expect(getLastUsedEquipment(data).motorId).toBe(isDefault ? motorId : null);
+});
+
+test('suggests the last-used harness for a file that names the last-used wing', () => {
+  const { data, addItem, addFlight } = createOfflinePilot();
+  const lastUsed = {
+    equipmentId: addItem('wing', { model: 'Delta 4' }),
+    harnessId: addItem('harness'),
+  };
+  addFlight('2026-05-02', lastUsed);
+
+  expect(suggestEquipment(data, 'OZONE Delta 4')).toMatchObject(lastUsed);
+});
+
+test('suggests only the wing for a file that names an earlier wing', () => {
+  const { data, addItem, addFlight } = createOfflinePilot();
+  const equipmentId = addItem('wing', { model: 'Alpha 6' });
+  addFlight('2026-05-02', { equipmentId: addItem('wing'), harnessId: addItem('harness') });
+
+  expect(suggestEquipment(data, 'Advance Alpha 6')).toEqual({ equipmentId });
 });
 
 test("a new wing has the performance of the pilot's class", () => {

@@ -37,6 +37,7 @@ export function addEquipment(
   services: Pick<RuntimeServices, 'crypto'>,
   data: PilotData,
   fields: Pick<EquipmentFields, 'kind' | 'model'> & Partial<EquipmentFields>,
+  id: string = services.crypto.createId(),
 ): Equipment {
   if (data.equipment.getAll().length >= MAX_EQUIPMENT_COUNT) {
     throw new UserFacingError(`You can keep ${MAX_EQUIPMENT_COUNT} items. Delete one first.`);
@@ -47,7 +48,7 @@ export function addEquipment(
       ...getDefaultEquipmentFields(fields.kind, wingClass),
       ...fields,
     }),
-    id: services.crypto.createId(),
+    id,
     ownerId: data.pilotId,
   };
   data.equipment.create(item);
@@ -91,6 +92,19 @@ export function suggestWing(
 ): Equipment | undefined {
   const wings = data.equipment.getAll().filter(({ kind }) => kind === 'wing');
   return matchGliderName(wings, gliderName ?? '');
+}
+
+/** Returns the wing that an IGC file names and, if it is the last-used wing, what is flown with it. */
+export function suggestEquipment(
+  data: PilotData,
+  gliderName: string | undefined,
+): Partial<FlightEquipment> {
+  const wing = suggestWing(data, gliderName);
+  if (!wing) {
+    return {};
+  }
+  const lastUsedEquipment = getLastUsedEquipment(data);
+  return wing.id === lastUsedEquipment.equipmentId ? lastUsedEquipment : { equipmentId: wing.id };
 }
 
 /** Returns a wing's performance, or with no wing that of the pilot's class. */

@@ -8,20 +8,19 @@ import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/formatCount';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Column } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
-import { useContentPadding } from '../../ui/useContentPadding';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
-import { suggestWing } from '../equipment/equipment';
+import { suggestEquipment } from '../equipment/equipment';
 import {
   FlightDetailsFields,
   useFlightDetailsForm,
   type FlightDetails,
 } from '../flights/FlightDetailsFields';
 import { saveFlight } from '../flights/flightDraft';
-import { findDuplicate } from './duplicates';
+import { findDuplicates } from './duplicates';
 import { formatFlightStart } from './formatFlightStart';
+import { FormFooter } from './FormFooter';
 import { NamedWingNotice } from './NamedWingNotice';
 import type { Preview, PreviewFlight } from './preview';
 import { PreviewFlightCard } from './PreviewFlightCard';
@@ -31,7 +30,6 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
   const services = useServices();
   const { data } = useAccount();
   const navigation = useNavigation();
-  const footerPadding = useContentPadding();
   const { flights, header, warnings, bytes, sha256 } = preview;
   const [selectedFlights, setSelectedFlights] = useState(
     flights.filter(({ isLikelyFlight }) => isLikelyFlight),
@@ -40,8 +38,8 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
   const form = useFlightDetailsForm({
     ...DEFAULT_FLIGHT_DETAILS,
     ...firstFlight.site,
+    ...suggestEquipment(data, header.gliderType),
     visibility: data.settings.get().defaultVisibility,
-    equipmentId: suggestWing(data, header.gliderType)?.id ?? null,
   });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
@@ -68,8 +66,8 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
     const otherFlights = data.flights
       .getAll()
       .filter(({ id }) => !flights.some((flight) => flight.id === id));
-    const duplicates = selectedFlights.flatMap(
-      ({ draft }) => findDuplicate(otherFlights, getFlightTimeRange(draft), sha256) ?? [],
+    const duplicates = selectedFlights.flatMap(({ draft }) =>
+      findDuplicates(otherFlights, getFlightTimeRange(draft), sha256).slice(0, 1),
     );
     if (duplicates.length === 0) {
       return true;
@@ -124,7 +122,7 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
         <NamedWingNotice gliderName={header.gliderType} form={form} />
         <FlightDetailsFields form={form} takeoff={getTakeoffPosition(firstFlight.draft)} />
       </Screen>
-      <Column gap="s" style={footerPadding}>
+      <FormFooter>
         <ErrorNotice error={save.error} />
         {selectedFlights.length === 0 && <Caption>Switch on a flight above to save it.</Caption>}
         <Button
@@ -133,7 +131,7 @@ export function PreviewForm({ preview }: { preview: Preview }): ReactNode {
           isPending={save.isPending}
           onPress={save.run}
         />
-      </Column>
+      </FormFooter>
     </>
   );
 }

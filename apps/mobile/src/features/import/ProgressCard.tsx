@@ -1,11 +1,11 @@
 import { formatNumber } from '@flight-logger/core';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Caption, Text } from '../../ui/Text';
+import { useKeepAwake } from '../../ui/useKeepAwake';
 import type { Progress } from './progress';
 
 interface ProgressCardProps {
@@ -16,7 +16,7 @@ interface ProgressCardProps {
 
 export function ProgressCard({ title, progress, onCancel }: ProgressCardProps): ReactNode {
   // A locked phone suspends the app, and the work with it.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepAwake();
   const { doneCount = 0, totalCount = 1 } = progress ?? {};
   return (
     <Card>

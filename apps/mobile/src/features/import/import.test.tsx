@@ -166,6 +166,33 @@ describe('a ZIP', () => {
     expect(await screen.findByText(/This file is empty/)).toBeOnTheScreen();
   });
 
+  test('gives two glider names the same new wing if the pilot chooses it for both', async () => {
+    const { phone } = await launchApp();
+    const zip = createZipFile({
+      'a.igc': createIgcText('2026-05-01T10:00:00Z', 'Ozone Delta 4'),
+      'b.igc': createIgcText('2026-05-02T10:00:00Z', 'D4'),
+    });
+    await pickImportFiles(phone, zip);
+
+    await pressButton(/^D4 \(1 file\)/);
+    fireEvent.press((await screen.findAllByText('New wing: Ozone Delta 4')).at(-1));
+    await pressButton('Import all');
+
+    await screen.findByText('Import finished');
+    const { flights, equipment } = phone.account.data;
+    const models = flights.getAll().map(({ equipmentId }) => equipment.get(equipmentId).model);
+    expect(models).toEqual(['Ozone Delta 4', 'Ozone Delta 4']);
+  });
+
+  test('keeps the screen on while it is being read', async () => {
+    const { phone } = await launchApp();
+
+    await pickImportFiles(phone, { ...ZIP_FILE, readRange: () => new Promise(() => {}) });
+
+    await screen.findByText('Reading…');
+    expect(phone.services.keepAwake.isEnabled).toBe(true);
+  });
+
   test('announces a badge once', async () => {
     const { phone } = await launchApp();
     await pickImportFiles(phone, ZIP_FILE);

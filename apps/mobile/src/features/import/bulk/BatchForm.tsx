@@ -10,6 +10,7 @@ import { Screen } from '../../../ui/Screen';
 import { Caption, Text } from '../../../ui/Text';
 import { useConfirm } from '../../../ui/useConfirm';
 import { VisibilityField } from '../../flights/VisibilityField';
+import { FormFooter } from '../FormFooter';
 import { ProgressCard } from '../ProgressCard';
 import { useProgressAction } from '../useProgressAction';
 import type { Batch } from './batch';
@@ -52,7 +53,7 @@ export function BatchForm({ batch }: { batch: Batch }): ReactNode {
   const confirm = useConfirm();
   const [visibility, setVisibility] = useState(account.data.settings.get().defaultVisibility);
   const [wingChoices, setWingChoices] = useState(() =>
-    suggestWingChoices(account.data, batch.tracks),
+    suggestWingChoices(runtime.services, account.data, batch.tracks),
   );
   const [summary, setSummary] = useState<BatchSummaryProps>();
 
@@ -85,26 +86,30 @@ export function BatchForm({ batch }: { batch: Batch }): ReactNode {
     );
   }
   return (
-    <Screen>
-      <ErrorNotice error={importAll.error} />
-      <BatchContents batch={batch} />
-      {batch.failures.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`${formatCount(batch.failures.length, 'other file')} cannot be read. The summary will say why.`}
-        />
-      )}
-      {!batch.backup && (
-        <>
-          <VisibilityField
-            label="Visibility of all flights"
-            value={visibility}
-            onChange={setVisibility}
+    <>
+      <Screen>
+        <BatchContents batch={batch} />
+        {batch.failures.length > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(batch.failures.length, 'other file')} cannot be read. The summary will say why.`}
           />
-          <WingChoiceFields choices={wingChoices} onChange={setWingChoices} />
-        </>
-      )}
-      <Button label={batch.backup ? 'Restore' : 'Import all'} onPress={importAll.run} />
-    </Screen>
+        )}
+        {!batch.backup && (
+          <>
+            <VisibilityField
+              label="Visibility of all flights"
+              value={visibility}
+              onChange={setVisibility}
+            />
+            <WingChoiceFields choices={wingChoices} onChange={setWingChoices} />
+          </>
+        )}
+      </Screen>
+      <FormFooter>
+        <ErrorNotice error={importAll.error} />
+        <Button label={batch.backup ? 'Restore' : 'Import all'} onPress={importAll.run} />
+      </FormFooter>
+    </>
   );
 }

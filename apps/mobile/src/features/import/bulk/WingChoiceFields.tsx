@@ -5,12 +5,20 @@ import { useEntities } from '../../../sync/hooks';
 import { formatCount } from '../../../ui/formatCount';
 import { PickerField } from '../../../ui/PickerField';
 import { Section } from '../../../ui/Section';
+import type { Option } from '../../../ui/SegmentedControl';
 import { getEquipmentOptions } from '../../equipment/FlightEquipmentFields';
-import { NEW_WING, type WingChoice } from './wingChoices';
+import { selectNewWingChoices, type WingChoice } from './wingChoices';
 
 interface WingChoiceFieldsProps {
   choices: WingChoice[];
   onChange(choices: WingChoice[]): void;
+}
+
+/** Includes the wings that other names add, because instruments spell one wing in many ways. */
+function getNewWingOptions(choices: WingChoice[], choice: WingChoice): Option<string | null>[] {
+  return [...new Set([choice, ...selectNewWingChoices(choices)])]
+    .filter(({ gliderName }) => gliderName !== '')
+    .map(({ gliderName, newWingId }) => ({ value: newWingId, label: `New wing: ${gliderName}` }));
 }
 
 export function WingChoiceFields({ choices, onChange }: WingChoiceFieldsProps): ReactNode {
@@ -26,7 +34,7 @@ export function WingChoiceFields({ choices, onChange }: WingChoiceFieldsProps): 
           label={`${choice.gliderName || 'No name'} (${formatCount(choice.fileCount, 'file')})`}
           options={[
             ...wingOptions,
-            ...(choice.gliderName ? [{ value: NEW_WING, label: 'Add as a new wing' }] : []),
+            ...getNewWingOptions(choices, choice),
             { value: null, label: 'No wing' },
           ]}
           value={choice.wingId}

@@ -1,3 +1,4 @@
+import { equipmentFieldsSchema } from '@flight-logger/contract';
 import { findGliderType, normalizeSearchText, validateIgcSize } from '@flight-logger/core';
 
 import type { DiagnosticLog } from '../../../diagnostics/diagnosticLog';
@@ -79,7 +80,8 @@ async function expandZipFiles(
 
 async function readGliderName(file: ExternalFile): Promise<string> {
   validateIgcSize(file.sizeBytes);
-  return findGliderType(new TextDecoder().decode(await file.readRange(0, HEADER_BYTES))) ?? '';
+  const headerText = new TextDecoder().decode(await file.readRange(0, HEADER_BYTES));
+  return equipmentFieldsSchema.shape.model.catch('').parse(findGliderType(headerText));
 }
 
 /** Lists the tracks among files and inside ZIPs, reading only their headers. Returns undefined if aborted. */

@@ -9,7 +9,8 @@ import {
   yieldToEventLoop,
   type FlightDraft,
 } from '../../flights/flightDraft';
-import { findDuplicate } from '../duplicates';
+import { addManualFlight } from '../../logbook/manualFlight';
+import { findDuplicates, isMoreComplete } from '../duplicates';
 import { formatFlightStart } from '../formatFlightStart';
 import { ImportError } from '../importError';
 import { suggestSite } from '../preview';
@@ -18,7 +19,7 @@ import { detectSegments, readTrackFile, type TrackFile } from '../trackFile';
 import type { BackupFlight } from './backup';
 import type { Batch, BatchTrack } from './batch';
 import { createFailure, createSuccess, type ImportResult } from './importResult';
-import { prepareRestore, restoreManualFlight } from './restore';
+import { prepareRestore } from './restore';
 import { resolveWingId, type WingChoice } from './wingChoices';
 
 /** Applies to every flight that a backup does not describe. */
@@ -134,7 +135,9 @@ class BatchImport {
       : flights.getAll();
     const duplicate =
       (backupFlight && flights.get(backupFlight.id)) ??
-      findDuplicate(candidates, timeRange, trackSha256);
+      findDuplicates(candidates, timeRange, trackSha256).find(
+        (flight) => !isMoreComplete(timeRange, trackSha256, flight),
+      );
     if (duplicate) {
       const message = `Same as your flight of ${formatFlightStart(duplicate)}.`;
       this.results.push({ status: 'duplicate', name, message });
@@ -147,11 +150,11 @@ class BatchImport {
     track: TrackFile,
     draft: FlightDraft,
   ): Promise<Partial<FlightFields>> {
-    const wingChoice = this.choices.wingChoices.find((choice) => choice.gliderName === gliderName);
+    const { visibility, wingChoices } = this.choices;
     return {
       ...(await suggestSite(this.account, track, draft)),
-      visibility: this.choices.visibility,
-      equipmentId: resolveWingId(this.runtime.services, this.account.data, wingChoice),
+      visibility,
+      equipmentId: resolveWingId(this.runtime.services, this.account.data, wingChoices, gliderName),
     };
   }
 
@@ -165,7 +168,7 @@ class BatchImport {
         continue;
       }
       if (trackSha256 === null) {
-        restoreManualFlight(this.runtime.services, this.account.data, flight);
+        addManualFlight(this.runtime.services, this.account.data, flight, flight.id);
         this.results.push(createSuccess(name, flight));
       } else {
         const error = new ImportError('missing_track', "No file matches the flight's trackSha256");

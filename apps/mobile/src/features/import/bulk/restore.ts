@@ -1,4 +1,4 @@
-import { createTask, formatInstant, summarizeUntrackedFlight } from '@flight-logger/core';
+import { createTask } from '@flight-logger/core';
 
 import type { RuntimeServices } from '../../../services';
 import type { Collection } from '../../../sync/collection';
@@ -93,19 +93,4 @@ export async function prepareRestore(
     });
   }
   return flights;
-}
-
-export function restoreManualFlight(
-  services: RuntimeServices,
-  data: PilotData,
-  flight: BackupFlight,
-): void {
-  data.flights.create({
-    ...flight,
-    ...summarizeUntrackedFlight(flight),
-    pilotId: data.pilotId,
-    createdAt: formatInstant(services.clock.getTimeMs()),
-    trackFileKey: null,
-    analysisVersion: null,
-  });
 }
