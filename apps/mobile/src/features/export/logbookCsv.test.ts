@@ -33,6 +33,15 @@ test('writes local times, kilometres, equipment names and negative numbers', () 
   });
 });
 
+test('marks the shorter of two overlapping flights as not counted', () => {
+  const shorterFlight = { ...FLIGHT, endAt: '2026-05-02T19:00:00.000Z', durationMs: 3_600_000 };
+
+  const csv = formatLogbookCsv([shorterFlight, FLIGHT], [], new Map());
+
+  const { data: rows } = Papa.parse(csv, { header: true });
+  expect(rows.map((row) => row['Counts in totals'])).toEqual(['no', 'yes']);
+});
+
 test.each([
   ['=1+1', "'=1+1"],
   ['+2 m/s', "'+2 m/s"],

@@ -1,5 +1,5 @@
 import type { Equipment, Flight } from '@flight-logger/contract';
-import { formatLocalTime, MINUTE_MS } from '@flight-logger/core';
+import { formatLocalTime, MINUTE_MS, selectCountedFlights } from '@flight-logger/core';
 import Papa from 'papaparse';
 
 import { getEquipmentName } from '../equipment/equipment';
@@ -28,6 +28,7 @@ export function formatLogbookCsv(
   const nameById = new Map<string | null, string>(
     equipment.map((item) => [item.id, getEquipmentName(item)]),
   );
+  const countedFlights = new Set(selectCountedFlights(flights, 'totals'));
   const columns: Record<string, (flight: Flight) => Cell> = {
     Date: (flight) => flight.localDate,
     Takeoff: (flight) => formatLocalTime(Date.parse(flight.startAt), flight.utcOffsetMinutes),
@@ -52,6 +53,7 @@ export function formatLogbookCsv(
     'Max sink (m/s)': (flight) => flight.maxSinkMs,
     'Takeoff latitude': (flight) => flight.takeoffLat,
     'Takeoff longitude': (flight) => flight.takeoffLon,
+    'Counts in totals': (flight) => (countedFlights.has(flight) ? 'yes' : 'no'),
     Source: (flight) => flight.source,
     Visibility: (flight) => flight.visibility,
     'Track file': (flight) => trackPathBySha256.get(flight.trackSha256),
