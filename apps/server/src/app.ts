@@ -7,14 +7,14 @@ import type { ServerContext } from './context';
 import { Authenticator } from './features/accounts/authenticator';
 import { createErrorHandler, createNotFoundError } from './http/errors';
 import type { RouteHandler } from './http/handler';
-import { createRequestLogger, createVersionCheck } from './http/middleware';
+import { createRequestRecorder, createVersionCheck } from './http/middleware';
 import { createRouter } from './http/router';
 
 export function createApp(context: ServerContext, handlers: RouteHandler[]): Express {
   const { config, logger } = context;
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
-  app.use(createRequestLogger(logger));
+  app.use(createRequestRecorder(context));
   // The 3D view loads tiles from a file:// page. No cookie is used, so any origin is safe.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors());

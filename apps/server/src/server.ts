@@ -6,12 +6,13 @@ import { MINUTE_MS } from '@flight-logger/core';
 
 import { createApp } from './app';
 import type { ServerContext, ServerDependencies } from './context';
-import { createDatabase, createPool } from './db/database';
+import { createPool, createPooledDatabase } from './db/database';
 import { EventListener } from './db/events';
 import { createFeatures } from './features';
 import { PositionPipeline } from './features/live/positionPipeline';
+import { createMetrics } from './features/operations/metrics';
 import { RateLimiter } from './http/rateLimiter';
-import { startJobRunner } from './jobs/runner';
+import { JobRunner } from './jobs/runner';
 import { ChannelHub } from './socket/channelHub';
 import { startSocketServer } from './socket/socketServer';
 import { TrackStorage } from './storage/trackStorage';
@@ -37,7 +38,8 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { config, logger } = dependencies;
   const pool = createPool(config.DATABASE_URL, logger);
-  const database = createDatabase(pool);
+  const database = createPooledDatabase(pool);
+  const trackStorage = new TrackStorage(config.DATA_DIRECTORY);
   const context: ServerContext = {
     ...dependencies,
     database,
@@ -45,14 +47,16 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
     events: new EventListener(config.DATABASE_URL, logger),
     channels: new ChannelHub(),
     rateLimiter: new RateLimiter(pool, config.TOKEN_SECRET),
-    trackStorage: new TrackStorage(config.DATA_DIRECTORY),
+    trackStorage,
+    metrics: createMetrics(database, trackStorage, logger),
   };
   await context.events.start();
 
   const features = createFeatures(context);
   const routeHandlers = features.flatMap((feature) => feature.routes);
   const jobHandlers = features.flatMap((feature) => feature.jobs ?? []);
-  const jobRunner = await startJobRunner(jobHandlers, pool, logger);
+  const jobRunner = new JobRunner(jobHandlers, pool, logger);
+  await jobRunner.start();
   const app = createApp(context, routeHandlers);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);
   await once(httpServer.listen(config.PORT, config.LISTEN_ADDRESS), 'listening');

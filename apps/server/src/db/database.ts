@@ -25,8 +25,28 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.Client): Database {
+export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Database {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+/**
+ * Drizzle 0.45 does not release a pooled connection whose BEGIN fails, so each database restart
+ * would shrink the pool until it was empty. These transactions acquire and release their own.
+ */
+export function createPooledDatabase(pool: pg.Pool): Database {
+  const databaseByClient = new WeakMap<pg.PoolClient, Database>();
+  const database = createDatabase(pool);
+  database.transaction = async (runTransaction, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDatabase = databaseByClient.get(client) ?? createDatabase(client);
+      databaseByClient.set(client, clientDatabase);
+      return await clientDatabase.transaction(runTransaction, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 function describeConnectionError(error: unknown): string {

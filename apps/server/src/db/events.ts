@@ -28,6 +28,7 @@ export async function publishEvent<Payload>(
 
 /** Receives the events of all processes on one LISTEN connection, and keeps it open. */
 export class EventListener {
+  isListening = false;
   private readonly subscriptions: { name: string; handle: (payload: unknown) => unknown }[] = [];
   private readonly reconnectHandlers: (() => unknown)[] = [];
   private client?: pg.Client;
@@ -61,6 +62,7 @@ export class EventListener {
     client.on('end', () => this.scheduleReconnect());
     client.on('notification', ({ payload }) => void this.dispatchMessage(payload ?? ''));
     await client.query(`listen ${NOTIFY_CHANNEL}`);
+    this.isListening = true;
   }
 
   async stop(): Promise<void> {
@@ -80,6 +82,7 @@ export class EventListener {
   }
 
   private scheduleReconnect(): void {
+    this.isListening = false;
     clearTimeout(this.reconnectTimer);
     if (!this.isStopped) {
       this.reconnectTimer = setTimeout(() => void this.reconnect(), RECONNECT_DELAY_MS);

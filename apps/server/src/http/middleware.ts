@@ -1,8 +1,9 @@
 import { APP_VERSION_HEADER } from '@flight-logger/contract';
+import { SECOND_MS } from '@flight-logger/core';
 import { compareVersions, validateStrict } from 'compare-versions';
 import type { RequestHandler } from 'express';
-import type { Logger } from 'pino';
 
+import type { ServerContext } from '../context';
 import { HttpError } from './errors';
 
 /** Trackers, browsers and map views send no version, and pass. */
@@ -19,17 +20,14 @@ export function createVersionCheck(minVersion: string): RequestHandler {
   };
 }
 
-/** Logs the route's pattern and never its URL, which can hold a token or a position. */
-export function createRequestLogger(logger: Logger): RequestHandler {
+/** Logs and measures by the route's pattern, never its URL, which can hold a token or a position. */
+export function createRequestRecorder({ logger, metrics }: ServerContext): RequestHandler {
   return (request, response, next) => {
-    const startMs = performance.now();
+    const stopTimer = metrics.requestDuration.startTimer();
     response.on('finish', () => {
-      logger.info({
-        method: request.method,
-        route: request.route?.path,
-        status: response.statusCode,
-        durationMs: Math.round(performance.now() - startMs),
-      });
+      const route: string = request.route?.path ?? 'unmatched';
+      const labels = { method: request.method, route, status: response.statusCode };
+      logger.info({ ...labels, durationMs: Math.round(stopTimer(labels) * SECOND_MS) });
     });
     next();
   };

@@ -3,6 +3,7 @@ import { MAX_IGC_SIZE_BYTES } from '@flight-logger/core';
 import express, { type RequestHandler, type Router } from 'express';
 
 import type { Authenticator } from '../features/accounts/authenticator';
+import { getBearerToken } from './bearerToken';
 import type { RouteHandler } from './handler';
 
 const parseJson = express.json({ limit: MAX_JSON_BODY_BYTES });
@@ -16,7 +17,7 @@ const BODY_PARSERS = {
 function createAccessCheck(route: Route, authenticator: Authenticator): RequestHandler {
   return async (request, response, next) => {
     if (route.access !== 'public') {
-      const accessToken = request.get('Authorization')?.replace(/^Bearer /i, '') ?? '';
+      const accessToken = getBearerToken(request) ?? '';
       response.locals.caller =
         route.access === 'session'
           ? await authenticator.verifySession(accessToken)

@@ -11,6 +11,7 @@ import type { Logger } from 'pino';
 import type { JobHandler } from './job';
 
 const CONCURRENT_JOB_COUNT = 8;
+const RESTART_DELAY_MS = 1000;
 
 function createTask({ job, run: runJob }: JobHandler, logger: Logger): Task {
   return async (payload) => {
@@ -24,11 +25,7 @@ function createTask({ job, run: runJob }: JobHandler, logger: Logger): Task {
   };
 }
 
-export function startJobRunner(
-  handlers: JobHandler[],
-  pool: pg.Pool,
-  logger: Logger,
-): Promise<Runner> {
+function runQueue(handlers: JobHandler[], pool: pg.Pool, logger: Logger): Promise<Runner> {
   const cronItems = handlers.flatMap(({ job }) => {
     const options = { priority: job.priority, maxAttempts: job.maxAttemptCount, jobKey: job.name };
     return job.schedule ? [{ task: job.name, match: job.schedule, options }] : [];
@@ -42,5 +39,48 @@ export function startJobRunner(
       handlers.map((handler) => [handler.job.name, createTask(handler, logger)]),
     ),
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, a failure to store a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Runs the queue, and starts it again when it shuts itself down after losing the database. */
+export class JobRunner {
+  private runner?: Runner;
+  private restartTimer?: ReturnType<typeof setTimeout>;
+  private restartInProgress?: Promise<void>;
+  private isStopped = false;
+
+  constructor(
+    private readonly handlers: JobHandler[],
+    private readonly pool: pg.Pool,
+    private readonly logger: Logger,
+  ) {}
+
+  async start(): Promise<void> {
+    this.runner = await runQueue(this.handlers, this.pool, this.logger);
+    this.runner.events.once('stop', () => this.scheduleRestart());
+  }
+
+  /** Waits for the jobs in progress. */
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearTimeout(this.restartTimer);
+    await this.restartInProgress;
+    await this.runner?.stop();
+  }
+
+  private scheduleRestart(): void {
+    this.runner = undefined;
+    if (!this.isStopped) {
+      this.restartTimer = setTimeout(() => this.restart(), RESTART_DELAY_MS);
+    }
+  }
+
+  private restart(): void {
+    this.restartInProgress = this.start().catch((error) => {
+      this.logger.warn({ error }, 'Job runner restart failed');
+      this.scheduleRestart();
+    });
+  }
 }

@@ -24,7 +24,11 @@ export function startSocketServer(httpServer: Server, context: ServerContext): (
   socketServer.on('connection', (socket) => {
     const connection = new Connection(socket, context, authenticator);
     connections.add(connection);
-    socket.on('close', () => connections.delete(connection));
+    context.metrics.openSockets.inc();
+    socket.on('close', () => {
+      connections.delete(connection);
+      context.metrics.openSockets.dec();
+    });
   });
 
   const heartbeatTimer = setInterval(
