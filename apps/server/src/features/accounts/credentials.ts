@@ -4,6 +4,7 @@ import { formatInstant } from '@flight-logger/core';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/job';
+import { createAccountId } from './accountId';
 import { consumeCode } from './codes';
 import { sendCodeJob } from './jobs';
 import { CODE_ATTEMPTS_PER_ACCOUNT, CODE_MAILS_PER_ACCOUNT, SIGN_INS_PER_ACCOUNT } from './limits';
@@ -22,10 +23,11 @@ export async function signUp(
   { email, password }: Credentials,
 ): Promise<void> {
   await context.rateLimiter.consume(CODE_MAILS_PER_ACCOUNT, email);
+  const id = await createAccountId(context, email);
   const passwordHash = await hashPassword(password);
   const createdAt = formatInstant(context.clock.getTimeMs());
   await context.database.transaction(async (transaction) => {
-    await upsertUnverifiedAccount(transaction, { email, passwordHash, createdAt });
+    await upsertUnverifiedAccount(transaction, { id, email, passwordHash, createdAt });
     await enqueueJob(transaction, sendCodeJob, { email, purpose: 'verify_email' });
   });
 }

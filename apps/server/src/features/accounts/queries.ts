@@ -20,16 +20,14 @@ export async function findAccount(
 /** Creates or replaces an unverified account. A verified one is left unchanged. */
 export async function upsertUnverifiedAccount(
   database: Database,
-  values: { email: string; passwordHash: string; createdAt: string },
+  values: { id: string; email: string; passwordHash: string; createdAt: string },
 ): Promise<void> {
+  // A conflict target names one index, and two simultaneous sign-ups collide on id and on email.
+  await database.insert(accounts).values(values).onConflictDoNothing();
   await database
-    .insert(accounts)
-    .values(values)
-    .onConflictDoUpdate({
-      target: accounts.email,
-      set: values,
-      setWhere: not(accounts.isVerified),
-    });
+    .update(accounts)
+    .set({ passwordHash: values.passwordHash, createdAt: values.createdAt })
+    .where(and(eq(accounts.email, values.email), not(accounts.isVerified)));
 }
 
 /** Gives an account to whoever has proved that they read its mail, and signs out everyone else. */

@@ -1,6 +1,7 @@
 import { routes, type Route } from '@flight-logger/contract';
 
 import type { ServerContext, ServerFeature } from '../../context';
+import { getClientAddress } from '../../http/clientAddress';
 import { handlePublicRoute, type RouteHandler } from '../../http/handler';
 import { requestPasswordReset, signIn, signInWithCode, signUp } from './credentials';
 import { createAccountJobs } from './jobs';
@@ -14,7 +15,7 @@ export function createAccountsFeature(context: ServerContext): ServerFeature {
     handle: (body: Body) => Promise<Result>,
   ): RouteHandler {
     return handlePublicRoute(route, async ({ body, request }) => {
-      await context.rateLimiter.consume(ATTEMPTS_PER_ADDRESS, request.ip ?? '');
+      await context.rateLimiter.consume(ATTEMPTS_PER_ADDRESS, getClientAddress(request));
       return handle(body);
     });
   }

@@ -10,6 +10,7 @@ import { lockPilotData, recordChange } from '../sync/revisions';
 import { findOwnFlight } from './queries';
 import { flights } from './tables';
 import { assignTakeoffSite } from './takeoffSite';
+import { findTrackFile } from './trackFiles';
 
 /** Increase this when the core computes a summary differently; a job then recomputes all flights. */
 export const ANALYSIS_VERSION = 1;
@@ -38,12 +39,11 @@ export async function storeSummary(
 
 export async function analyzeStoredFlight(context: ServerContext, key: EntityKey): Promise<void> {
   const flight = await findOwnFlight(context.database, key);
-  if (!flight?.trackFileKey) {
+  const bytes = flight && (await findTrackFile(context, flight));
+  if (!flight || !bytes) {
     return;
   }
-  const summary = await context.flightAnalyzer.summarizeTrack({
-    bytes: await context.trackStorage.readFile(flight.trackFileKey),
-    timeRange: getFlightTimeRange(flight),
-  });
+  const timeRange = getFlightTimeRange(flight);
+  const summary = await context.flightAnalyzer.summarizeTrack({ bytes, timeRange });
   await context.database.transaction((transaction) => storeSummary(transaction, flight, summary));
 }

@@ -9,7 +9,7 @@ import { buildFlight, createDefaultTrack, createFlight } from '../../../../../te
 import { createFriendship } from '../../../../../test/support/friendships';
 import { createPilot, patchRecord } from '../../../../../test/support/pilots';
 import { createTestServer } from '../../../../../test/support/testServer';
-import { analyzeOutdatedFlightsJob } from './jobs';
+import { analyzeOutdatedFlightsJob } from './jobDefinitions';
 import { flights } from './tables';
 
 const server = await createTestServer();

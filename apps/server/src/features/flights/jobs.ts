@@ -1,41 +1,37 @@
-import { lt } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, isNotNull, lt } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
-import { enqueueJob, handleJob, type JobHandler } from '../../jobs/job';
+import { handleJob, type JobHandler } from '../../jobs/job';
 import { getTrackFileKey } from '../../storage/trackStorage';
-import type { EntityKey } from '../sync/repository';
 import { ANALYSIS_VERSION, analyzeStoredFlight } from './analysis';
+import {
+  analyzeFlightJob,
+  analyzeOutdatedFlightsJob,
+  checkTrackFilesJob,
+  deleteTrackFileJob,
+  enqueueAnalysis,
+  reconcileTrackFileJob,
+} from './jobDefinitions';
 import { flights } from './tables';
-
-const flightKeySchema = z.object({ pilotId: z.string(), id: z.string() });
-
-// A release can queue every flight for analysis, so mail and push go first.
-const analyzeFlightJob = { name: 'analyze_flight', payloadSchema: flightKeySchema, priority: 10 };
-
-export const deleteTrackFileJob = { name: 'delete_track_file', payloadSchema: flightKeySchema };
-
-export const analyzeOutdatedFlightsJob = {
-  name: 'analyze_outdated_flights',
-  payloadSchema: z.object({}),
-  schedule: '*/10 * * * *',
-};
+import { checkTrackFileExistence, listTrackReferences, reconcileTrackFile } from './trackFiles';
 
 const OUTDATED_FLIGHT_BATCH_SIZE = 1000;
-
-export function enqueueAnalysis(database: Database, { pilotId, id }: EntityKey): Promise<void> {
-  return enqueueJob(database, analyzeFlightJob, { pilotId, id }, { key: `analyze_flight:${id}` });
-}
 
 async function enqueueOutdatedFlights(database: Database): Promise<void> {
   const keys = await database
     .select({ pilotId: flights.pilotId, id: flights.id })
     .from(flights)
-    .where(lt(flights.analysisVersion, ANALYSIS_VERSION))
+    .where(and(lt(flights.analysisVersion, ANALYSIS_VERSION), isNotNull(flights.trackFileKey)))
     .limit(OUTDATED_FLIGHT_BATCH_SIZE);
   for (const key of keys) {
     await enqueueAnalysis(database, key);
+  }
+}
+
+async function checkTrackFiles(context: ServerContext): Promise<void> {
+  for await (const flight of listTrackReferences(context.database)) {
+    await checkTrackFileExistence(context, flight);
   }
 }
 
@@ -43,6 +39,8 @@ export function createFlightJobs(context: ServerContext): JobHandler[] {
   return [
     handleJob(analyzeFlightJob, (key) => analyzeStoredFlight(context, key)),
     handleJob(analyzeOutdatedFlightsJob, () => enqueueOutdatedFlights(context.database)),
+    handleJob(checkTrackFilesJob, () => checkTrackFiles(context)),
+    handleJob(reconcileTrackFileJob, (key) => reconcileTrackFile(context, key)),
     handleJob(deleteTrackFileJob, ({ pilotId, id }) =>
       context.trackStorage.deleteFile(getTrackFileKey(pilotId, id)),
     ),

@@ -5,7 +5,8 @@ import { eq, inArray } from 'drizzle-orm';
 import { enqueueJob } from '../../jobs/job';
 import { updateScoresForFlight } from '../competitions/scores';
 import type { CollectionRepository } from '../sync/repository';
-import { deleteTrackFileJob, enqueueAnalysis } from './jobs';
+import { deleteTrackerFixesOfFlight } from '../trackers/fixDeletion';
+import { deleteTrackFileJob, enqueueAnalysis } from './jobDefinitions';
 import { flights } from './tables';
 
 const SUMMARY_INPUTS = ['startAt', 'endAt', 'utcOffsetMinutes', 'manualDistanceM'] as const;
@@ -46,6 +47,7 @@ export const flightRepository: CollectionRepository<Flight, FlightFields> = {
   async delete(transaction, key) {
     const [deleted] = await transaction.delete(flights).where(eq(flights.id, key.id)).returning();
     await updateScoresForFlight(transaction, deleted);
+    await deleteTrackerFixesOfFlight(transaction, deleted);
     await enqueueJob(transaction, deleteTrackFileJob, key);
   },
 };

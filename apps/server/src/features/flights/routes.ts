@@ -1,4 +1,4 @@
-import { IGC_CONTENT_TYPE, routes, type Flight } from '@flight-logger/contract';
+import { IGC_CONTENT_TYPE, routes, type Flight, type FlightFields } from '@flight-logger/contract';
 import { getFlightTimeRange } from '@flight-logger/core';
 
 import type { ServerContext, ServerFeature } from '../../context';
@@ -8,21 +8,31 @@ import { handleDelete, handlePatch, handlePut } from '../sync/writeHandlers';
 import { createFlightJobs } from './jobs';
 import { findOwnFlight, getVisibleFlight, listVisibleFlights } from './queries';
 import { flightRepository } from './repository';
+import { checkTrackFileExistence, findTrackFile } from './trackFiles';
 import { storeFlightFile } from './upload';
 
 export function createFlightsFeature(context: ServerContext): ServerFeature {
-  const { database, trackStorage, flightAnalyzer } = context;
+  const { database, flightAnalyzer } = context;
 
-  function readTrackFile(flight: Flight | undefined): Promise<Buffer> {
-    if (!flight?.trackFileKey) {
+  async function readTrackFile(flight: Flight | undefined): Promise<Buffer> {
+    const bytes = flight && (await findTrackFile(context, flight));
+    if (!bytes) {
       throw createNotFoundError('Track');
     }
-    return trackStorage.readFile(flight.trackFileKey);
+    return bytes;
   }
 
   return {
     routes: [
-      handlePut(context, routes.putFlight, flightRepository),
+      handlePut(context, routes.putFlight, {
+        ...flightRepository,
+        // After a database restore, the volume may hold a file that the sending phone does not.
+        async insert(transaction, key, fields: FlightFields) {
+          await flightRepository.insert(transaction, key, fields);
+          const stores = { database: transaction, trackStorage: context.trackStorage };
+          await checkTrackFileExistence(stores, { ...key, trackFileKey: null });
+        },
+      }),
       handlePatch(context, routes.patchFlight, flightRepository),
       handleDelete(context, routes.deleteFlight, flightRepository),
 

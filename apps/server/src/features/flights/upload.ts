@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { entityTypes } from '@flight-logger/contract';
 import { getFlightTimeRange } from '@flight-logger/core';
 import { eq } from 'drizzle-orm';
@@ -10,14 +8,12 @@ import { enqueueJob } from '../../jobs/job';
 import { getTrackFileKey } from '../../storage/trackStorage';
 import type { EntityKey } from '../sync/repository';
 import { lockPilotData, recordChange } from '../sync/revisions';
+import { deleteCoveredTrackerFlights } from '../trackers/coveredFlights';
 import { storeSummary } from './analysis';
-import { deleteTrackFileJob, enqueueAnalysis } from './jobs';
+import { deleteTrackFileJob, enqueueAnalysis } from './jobDefinitions';
 import { findOwnFlight } from './queries';
+import { getSha256 } from './sha256';
 import { flights } from './tables';
-
-export function getSha256(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 /** Stores and analyses a flight's file. The file is on disk before the flight refers to it. */
 export async function storeFlightFile(
@@ -45,6 +41,7 @@ export async function storeFlightFile(
       return;
     }
     await transaction.update(flights).set({ trackFileKey }).where(eq(flights.id, key.id));
+    await deleteCoveredTrackerFlights(transaction, flight);
     if (!(await storeSummary(transaction, flight, summary))) {
       await recordChange(transaction, entityTypes.flights, key);
       await enqueueAnalysis(transaction, key);
