@@ -88,6 +88,22 @@ export class Collection<Value extends Entity = Entity> {
     this.mergeChange(local && { ...local, pending, serverUpdatedAt: change.updatedAt }, change);
   }
 
+  /** Does nothing if the record has changed since sentRecord, which may have fixed the cause. */
+  markRejected(id: string, sentRecord: LocalRecord<Value>, rejectionCode: string): void {
+    if (this.records.get(id) === sentRecord) {
+      this.records.set(id, { ...sentRecord, rejectionCode });
+    }
+  }
+
+  /** Drops the edits of a pending patch. The response to the empty patch brings the server's values. */
+  discardEdits(id: string): void {
+    const record = this.records.get(id);
+    if (record?.pending?.method === 'patch') {
+      const pending: PendingWrite = { method: 'patch', updatedAt: {} };
+      this.records.set(id, { ...record, pending, rejectionCode: undefined });
+    }
+  }
+
   /** Puts every record in the outbox, for a server that has lost part of its history. */
   resendAll(): void {
     for (const [id, { entity, serverUpdatedAt, pending }] of this.records.getAll()) {
@@ -116,11 +132,11 @@ export class Collection<Value extends Entity = Entity> {
 
   private stampFields(fieldNames: string[], previous: FieldTimes): FieldTimes {
     const nowMs = this.clock.getTimeMs();
-    const now = formatInstant(nowMs);
     const updatedAt = { ...previous };
     for (const fieldName of fieldNames.filter((name) => this.writableFieldNames.includes(name))) {
-      // subtractWrite tells two edits of a field apart by their times.
-      updatedAt[fieldName] = previous[fieldName] === now ? formatInstant(nowMs + 1) : now;
+      // The outbox and the server tell two edits of a field apart by their times.
+      const earliestMs = previous[fieldName] ? Date.parse(previous[fieldName]) + 1 : nowMs;
+      updatedAt[fieldName] = formatInstant(Math.max(nowMs, earliestMs));
     }
     return updatedAt;
   }

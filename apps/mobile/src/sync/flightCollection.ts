@@ -16,6 +16,7 @@ export function isAwaitingUpload(flight: Flight): boolean {
 
 /** Flights, with their track files. A file is absent until it is first opened on this phone. */
 export class FlightCollection extends Collection<Flight> {
+  /** The flights whose file this phone has and the server lacks, in sending order. */
   readonly awaitingUploadIds: Set<string>;
   readonly timeline: FlightTimeline<Flight>;
 
@@ -28,13 +29,13 @@ export class FlightCollection extends Collection<Flight> {
     this.timeline = new FlightTimeline(this.getAll());
     this.awaitingUploadIds = new Set(
       this.getAll()
-        .filter(isAwaitingUpload)
+        .filter((flight) => this.hasFileToUpload(flight))
         .map(({ id }) => id),
     );
     this.records.subscribe((id) => {
       const flight = this.get(id);
       this.timeline.setFlight(id, flight);
-      setMembership(this.awaitingUploadIds, id, flight !== undefined && isAwaitingUpload(flight));
+      setMembership(this.awaitingUploadIds, id, this.hasFileToUpload(flight));
       if (!flight) {
         services.fileStore.deleteFile(this.getTrackPath(id));
       }
@@ -59,5 +60,9 @@ export class FlightCollection extends Collection<Flight> {
       return merged;
     }
     return { ...merged, ...pickFields(local, SUMMARY_FIELD_NAMES) };
+  }
+
+  private hasFileToUpload(flight: Flight | undefined): boolean {
+    return flight !== undefined && isAwaitingUpload(flight) && this.hasTrackFile(flight.id);
   }
 }

@@ -79,5 +79,6 @@ export function mergeServerRecord<Value extends Entity>(
     serverUpdatedAt[fieldName] = local.serverUpdatedAt[fieldName];
   }
   const entity = { ...server.entity, ...pickFields(local.entity, editedFieldNames) };
-  return { ...local, entity, serverUpdatedAt };
+  // The new state may have removed the cause of a rejection, so the write or the file is sent again.
+  return { entity, serverUpdatedAt, pending: local.pending };
 }

@@ -10,6 +10,7 @@ import { formatInstant } from '@flight-logger/core';
 
 import { PlanCollection } from '../features/plans/planCollection';
 import type { RuntimeServices } from '../services';
+import type { Clock } from '../services/clock';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { createScopedStore } from '../storage/scopedStore';
 import { Collection } from './collection';
@@ -22,6 +23,7 @@ export class PilotData {
   readonly directory: string;
   /** This pilot's part of the key-value store. Features keep state that does not sync here too. */
   readonly storage: KeyValueStore;
+  readonly clock: Clock;
   readonly profile: Singleton<Profile>;
   readonly settings: Singleton<Settings>;
   readonly flights: FlightCollection;
@@ -33,6 +35,7 @@ export class PilotData {
     services: RuntimeServices,
   ) {
     const { clock } = services;
+    this.clock = clock;
     this.directory = `pilots/${pilotId}`;
     this.storage = createScopedStore(services.keyValueStore, this.directory);
     this.profile = new Singleton(entityTypes.profiles, this.storage, clock, {

@@ -58,7 +58,10 @@ export class TrackTransfer {
     if ((await getSha256(this.services, bytes)) !== this.flights.get(flightId)?.trackSha256) {
       throw new NetworkError("The downloaded file does not match the flight's trackSha256");
     }
-    fileStore.writeBytes(path, bytes);
+    // After stop(), the account's files may have been erased.
+    if (!this.uploadTask.isStopped) {
+      fileStore.writeBytes(path, bytes);
+    }
     return bytes;
   }
 
@@ -73,31 +76,56 @@ export class TrackTransfer {
     return (
       awaitingUploadIds.has(flightId) &&
       !records.pendingIds.has(flightId) &&
-      !records.rejectedIds.has(flightId) &&
-      this.flights.hasTrackFile(flightId)
+      !records.rejectedIds.has(flightId)
     );
   }
 
+  private getUploadableIds(): string[] {
+    return [...this.flights.awaitingUploadIds].filter((id) => this.canUpload(id));
+  }
+
   private async uploadFiles(): Promise<void> {
-    const flightIds = [...this.flights.awaitingUploadIds].filter((id) => this.canUpload(id));
-    if (flightIds.length === 0) {
+    if (this.getUploadableIds().length === 0) {
       return;
     }
+    // A file may have arrived in an earlier run that did not receive its confirmation.
+    await this.pullConfirmations();
     const errors: unknown[] = [];
-    for (const flightId of flightIds) {
+    for (const flightId of this.getUploadableIds()) {
       if (this.uploadTask.isStopped || errors.length === MAX_FAILURES_PER_RUN) {
         break;
       }
-      await this.uploadFile(flightId).catch((error) => errors.push(error));
+      await this.uploadFile(flightId).catch((error) => {
+        errors.push(error);
+        this.moveToEndOfQueue(flightId);
+      });
     }
-    // The pull brings the server's confirmation, which takes the flights off the waiting list.
-    await this.syncTask.run();
+    await this.pullConfirmations();
     if (errors.length > 0) {
       throw errors[0];
     }
   }
 
+  /** A pull brings the trackFileKey that takes a flight out of the queue. */
+  private async pullConfirmations(): Promise<void> {
+    await this.syncTask.run();
+    const { error } = this.syncTask.status.getState();
+    if (error instanceof NetworkError) {
+      throw error;
+    }
+  }
+
+  private moveToEndOfQueue(flightId: string): void {
+    if (this.flights.awaitingUploadIds.delete(flightId)) {
+      this.flights.awaitingUploadIds.add(flightId);
+    }
+  }
+
   private async uploadFile(flightId: string): Promise<void> {
+    const record = this.flights.records.get(flightId);
+    if (!record || !this.canUpload(flightId)) {
+      return;
+    }
     const body = await this.services.fileStore.readBytes(this.flights.getTrackPath(flightId));
     const timeoutMs = MINUTE_MS + body.length / MIN_UPLOAD_BYTES_PER_MS;
     try {
@@ -107,12 +135,11 @@ export class TrackTransfer {
         timeoutMs,
       });
     } catch (error) {
-      const record = this.flights.records.get(flightId);
       // The next pull explains not_found: the flight was deleted, or the server was restored.
-      if (!record || hasErrorCode(error, 'not_found') || !isRejection(error)) {
+      if (this.uploadTask.isStopped || !isRejection(error) || error.code === 'not_found') {
         throw error;
       }
-      this.flights.records.set(flightId, { ...record, rejectionCode: error.code });
+      this.flights.markRejected(flightId, record, error.code);
     }
   }
 }

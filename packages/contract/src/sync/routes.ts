@@ -25,6 +25,8 @@ export interface EntityWrite {
   updatedAt: FieldTimes;
   /** The server's time for the last value of each field that the client had received. */
   serverUpdatedAt?: FieldTimes;
+  /** Increases with each write of a session. With it, a repeated or overtaken write has no effect. */
+  sequenceNumber?: number;
 }
 
 const syncChangeSchema = z.object({
@@ -58,6 +60,7 @@ function createWriteSchema(fields: z.ZodObject): z.ZodType<EntityWrite> {
     fields,
     updatedAt: fieldTimesSchema,
     serverUpdatedAt: fieldTimesSchema.optional(),
+    sequenceNumber: z.int().optional(),
   });
 }
 

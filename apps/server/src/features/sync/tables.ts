@@ -1,5 +1,6 @@
 import type { FieldTimes } from '@flight-logger/contract';
 import {
+  bigint,
   boolean,
   index,
   integer,
@@ -10,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { sessions } from '../accounts/tables';
 import { profiles } from '../profile/tables';
 
 /**
@@ -48,3 +50,19 @@ export const syncRecords = pgTable(
 );
 
 export type SyncRecord = typeof syncRecords.$inferSelect;
+
+/** The last write to an entity that each session has sent. Its edit times are on both clocks. */
+export const syncReceipts = pgTable(
+  'sync_receipts',
+  {
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    entityType: text().notNull(),
+    id: uuid().notNull(),
+    sequenceNumber: bigint({ mode: 'number' }).notNull(),
+    clientUpdatedAt: jsonb().$type<FieldTimes>().notNull(),
+    serverUpdatedAt: jsonb().$type<FieldTimes>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.sessionId, table.entityType, table.id] })],
+);

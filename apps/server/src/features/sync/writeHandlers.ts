@@ -10,19 +10,14 @@ import type { Database } from '../../db/database';
 import { getClientTimeMs } from '../../http/clientTime';
 import { handleRoute, type Caller, type RouteHandler, type RouteInput } from '../../http/handler';
 import { loadChanges } from './changes';
-import { convertToServerTime, type TimedFields } from './conflicts';
+import type { TimedFields } from './conflicts';
+import { receiveWrite } from './receipts';
 import type { CollectionRepository, EntityKey, EntityRepository } from './repository';
-import { getCursor, resolveCursor } from './revisions';
+import { getCursor, lockPilotData, resolveCursor } from './revisions';
 import type { SyncRecord } from './tables';
 import { deleteEntity, patchEntity, putEntity } from './writes';
 
 type WriteInput<Body> = RouteInput<Entity, { latestCursor?: string }, Body> & Caller;
-
-function getTimedFields(context: ServerContext, input: WriteInput<EntityWrite>): TimedFields {
-  const serverTimeMs = context.clock.getTimeMs();
-  const clientTimeMs = getClientTimeMs(input.request, serverTimeMs);
-  return convertToServerTime(input.body, { serverTimeMs, clientTimeMs });
-}
 
 function runWrite(
   context: ServerContext,
@@ -38,17 +33,36 @@ function runWrite(
   });
 }
 
+function runFieldWrite(
+  context: ServerContext,
+  repository: EntityRepository,
+  input: WriteInput<EntityWrite>,
+  writeFields: (transaction: Database, key: EntityKey, write: TimedFields) => Promise<SyncRecord>,
+): Promise<WriteResult> {
+  const serverTimeMs = context.clock.getTimeMs();
+  const times = { serverTimeMs, clientTimeMs: getClientTimeMs(input.request, serverTimeMs) };
+  return runWrite(context, repository, input, async (transaction, key) => {
+    const receiptKey = {
+      sessionId: input.sessionId,
+      entityType: repository.entityType.name,
+      id: key.id,
+    };
+    await lockPilotData(transaction, key.pilotId);
+    const write = await receiveWrite(transaction, receiptKey, input.body, times);
+    return writeFields(transaction, key, write);
+  });
+}
+
 export function handlePut(
   context: ServerContext,
   route: WriteRoutes['put'],
   repository: CollectionRepository,
 ): RouteHandler {
-  return handleRoute(route, (input) => {
-    const write = getTimedFields(context, input);
-    return runWrite(context, repository, input, (transaction, key) =>
+  return handleRoute(route, (input) =>
+    runFieldWrite(context, repository, input, (transaction, key, write) =>
       putEntity(transaction, repository, key, write),
-    );
-  });
+    ),
+  );
 }
 
 export function handlePatch(
@@ -56,12 +70,11 @@ export function handlePatch(
   route: WriteRoutes['patch'],
   repository: EntityRepository,
 ): RouteHandler {
-  return handleRoute(route, (input) => {
-    const write = getTimedFields(context, input);
-    return runWrite(context, repository, input, (transaction, key) =>
+  return handleRoute(route, (input) =>
+    runFieldWrite(context, repository, input, (transaction, key, write) =>
       patchEntity(transaction, repository, key, write),
-    );
-  });
+    ),
+  );
 }
 
 export function handleDelete(
