@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { clearInterval, setInterval } from 'node:timers';
 
 import {
   FLYING_POSITION_INTERVAL_MS,
