@@ -27,6 +27,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Lets the push of an SOS through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
       // The location and audio plugins add their own modes.
@@ -61,6 +63,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // The path of the Firebase project's file. Without it, Android receives no push.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     permissions: [
       // The location task schedules persisted jobs, which crashes without this permission.
       'android.permission.RECEIVE_BOOT_COMPLETED',

@@ -57,9 +57,17 @@ export class FakeVarioAudio implements VarioAudio {
 }
 
 export class FakeKeepAwake implements KeepAwake {
-  isEnabled = false;
+  private readonly enabledTags = new Set<string>();
 
-  async setEnabled(isEnabled: boolean): Promise<void> {
-    this.isEnabled = isEnabled;
+  get isEnabled(): boolean {
+    return this.enabledTags.size > 0;
+  }
+
+  async setEnabled(isEnabled: boolean, tag: string): Promise<void> {
+    if (isEnabled) {
+      this.enabledTags.add(tag);
+    } else {
+      this.enabledTags.delete(tag);
+    }
   }
 }

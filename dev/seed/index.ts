@@ -1,11 +1,14 @@
 import type { ServerContext } from '../../apps/server/src/context';
 import { findAccount } from '../../apps/server/src/features/accounts/queries';
+import { seedAirspace } from './airspace';
 import { seedCompetitions } from './competitions';
 import { seedEquipment } from './equipment';
 import { seedSeason } from './flights';
 import { seedFriendships } from './friendships';
+import { seedLiveSharing } from './live';
 import { DEMO_EMAIL, seedPilot } from './pilots';
 import { seedSites } from './sites';
+import { seedTrackers } from './trackers';
 import { seedPlans } from './plans';
 
 export interface DemoPilots {
@@ -27,11 +30,14 @@ async function seedPilots(context: ServerContext): Promise<DemoPilots> {
 async function seedFeatures(context: ServerContext): Promise<void> {
   const pilots = await seedPilots(context);
   await seedSites(context, pilots.demoId, pilots.otherIds);
+  await seedAirspace(context);
   await seedFriendships(context, pilots);
+  await seedLiveSharing(context, pilots);
   await seedCompetitions(context, pilots);
   await seedSeason(context, pilots.demoId, { seed: 1, flightCount: 28 });
   await seedPlans(context, pilots.demoId, pilots.otherIds);
   await seedEquipment(context, pilots.demoId);
+  await seedTrackers(context, pilots.demoId);
   for (const [pilotIndex, pilotId] of pilots.otherIds.entries()) {
     await seedSeason(context, pilotId, { seed: pilotIndex + 2, flightCount: 2 });
   }

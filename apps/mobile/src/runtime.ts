@@ -4,6 +4,7 @@ import { FlightAirspace } from './features/airspace/flightAirspace';
 import { BluetoothVario } from './features/bluetoothVario/bluetoothVario';
 import { AccountDeletion } from './features/deletion/accountDeletion';
 import { LiveSessions } from './features/live/liveSessions';
+import { OfflineAreas } from './features/offlineAreas/offlineAreas';
 import { FlightRecorder } from './features/recording/flightRecorder';
 import { LocationUpdates } from './features/recording/locationUpdates';
 import { TaskNavigation } from './features/taskNavigation/taskNavigation';
@@ -31,10 +32,12 @@ export class AppRuntime extends BaseRuntime {
     this.terrain,
   );
   readonly taskNavigation: TaskNavigation = new TaskNavigation(this, this.recorder);
+  readonly offlineAreas: OfflineAreas = new OfflineAreas(this);
 
   override stop(): void {
     this.accountDeletion.stop();
     this.flightAirspace.stop();
+    this.offlineAreas.stop();
     this.bluetoothVario.stop();
     this.live.stop();
     this.recorder.stop();

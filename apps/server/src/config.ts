@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { mapSettingsSchema } from './features/maps/settings';
+import { trackerSettingsSchema } from './features/trackers/settings';
 
 const configSchema = z.object({
   DATABASE_URL: z.string(),
@@ -21,6 +22,7 @@ const configSchema = z.object({
     .default('0.1.0'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...mapSettingsSchema.shape,
+  ...trackerSettingsSchema.shape,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -20,6 +20,7 @@ export * from './route';
 export * from './routes';
 export * from './scalars';
 export * from './sites';
+export * from './trackers';
 export * from './socket';
 export * from './sync';
 export * from './terrain';

@@ -15,6 +15,7 @@ import { pushRoutes } from './push';
 import { safetyRoutes } from './safety';
 import { forecastRoutes } from './forecast';
 import { siteRoutes } from './sites';
+import { trackerRoutes } from './trackers';
 import { createWriteRoutes, entityTypes, syncRoutes } from './sync';
 import { terrainRoutes } from './terrain';
 
@@ -43,6 +44,7 @@ export const routes = {
   ...pushRoutes,
   ...safetyRoutes,
   ...siteRoutes,
+  ...trackerRoutes,
   ...forecastRoutes,
   ...syncRoutes,
   putProfile: profileWriteRoutes.put,

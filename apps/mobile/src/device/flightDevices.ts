@@ -9,7 +9,6 @@ import type { Barometer, Battery, KeepAwake } from '../services/flightDevices';
 // Android sends the first sample after this interval, which gives about 10 Hz. iOS ignores it.
 const MIN_SAMPLE_INTERVAL_MS = 75;
 const PA_PER_HPA = 100;
-const KEEP_AWAKE_TAG = 'flight-computer';
 
 export const barometer: Barometer = {
   subscribe(listener) {
@@ -33,6 +32,6 @@ export const battery: Battery = {
 };
 
 export const keepAwake: KeepAwake = {
-  setEnabled: (isEnabled) =>
-    isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  setEnabled: (isEnabled, tag) =>
+    isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
 };

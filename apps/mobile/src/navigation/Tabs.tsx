@@ -16,6 +16,7 @@ import { LogbookScreen } from '../features/logbook/LogbookScreen';
 import { PilotsScreen } from '../features/pilots/PilotsScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { RecordingBar } from '../features/recording/RecordingBar';
+import { SosBars } from '../features/safety/SosBars';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { DARK_THEME, LIGHT_THEME } from '../ui/theme';
 
@@ -36,6 +37,7 @@ export const Tabs = createBottomTabNavigator({
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
   tabBar: (props) => (
     <>
+      <SosBars />
       <RecordingBar />
       <BottomTabBar {...props} />
     </>

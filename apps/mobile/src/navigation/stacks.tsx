@@ -15,13 +15,17 @@ import { flightScreens } from '../features/flights/screens';
 import { exportScreens } from '../features/export/screens';
 import { importScreens } from '../features/import/screens';
 import { planScreens } from '../features/plans/screens';
+import { liveScreens } from '../features/live/screens';
 import { logbookScreens } from '../features/logbook/screens';
 import { profileScreens } from '../features/profile/screens';
 import { siteScreens } from '../features/sites/screens';
+import { airspaceScreens } from '../features/airspace/screens';
+import { offlineAreaScreens } from '../features/offlineAreas/screens';
 import { recordingScreens } from '../features/recording/screens';
 import { replayScreens } from '../features/replay/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { syncScreens } from '../features/sync/screens';
+import { trackerScreens } from '../features/trackers/screens';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Tabs } from './Tabs';
 
@@ -51,15 +55,19 @@ const SignedInStack = createNativeStackNavigator({
     ...planScreens,
     ...profileScreens,
     ...pilotScreens,
+    ...liveScreens,
     ...competitionScreens,
     ...deletionScreens,
     ...siteScreens,
+    ...airspaceScreens,
+    ...offlineAreaScreens,
     ...equipmentScreens,
     ...bluetoothVarioScreens,
     ...logbookScreens,
     ...settingsScreens,
     ...replayScreens,
     ...syncScreens,
+    ...trackerScreens,
   },
 });
 

@@ -29,5 +29,6 @@ export interface VarioAudio {
 }
 
 export interface KeepAwake {
-  setEnabled(isEnabled: boolean): Promise<void>;
+  /** The screen stays on while any tag is enabled. */
+  setEnabled(isEnabled: boolean, tag: string): Promise<void>;
 }

@@ -50,7 +50,7 @@ export function ListRow({
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
   isOn: boolean;
   onChange(isOn: boolean): void;
 }

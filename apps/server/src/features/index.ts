@@ -1,5 +1,6 @@
 import type { ServerContext, ServerFeature } from '../context';
 import { createAccountsFeature } from './accounts/routes';
+import { createAirspaceFeature } from './airspace/routes';
 import { createCompetitionsFeature } from './competitions/routes';
 import { createDeletionFeature } from './deletion/routes';
 import { createPilotsFeature } from './pilots/routes';
@@ -22,12 +23,15 @@ import { createSitesFeature } from './sites/routes';
 import { createProfileFeature } from './profile/routes';
 import { profileRepository, settingsRepository } from './profile/repository';
 import { createSyncFeature } from './sync/routes';
+import { createTrackersFeature } from './trackers/routes';
+import { createTerrainFeature } from './terrain/routes';
 
 export function createFeatures(context: ServerContext): ServerFeature[] {
   return [
     // Routes are matched in this order, and positions are most of the requests.
     createLiveFeature(context),
     createSafetyFeature(context),
+    createTrackersFeature(context),
     createPushFeature(context),
     createFollowLinksFeature(context),
     createAccountsFeature(context),
@@ -38,6 +42,8 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createFlightsFeature(context),
     createEquipmentFeature(context),
     createMapsFeature(context),
+    createAirspaceFeature(context),
+    createTerrainFeature(context),
     createOperationsFeature(context),
     createPlansFeature(context),
     createReplayFeature(context),

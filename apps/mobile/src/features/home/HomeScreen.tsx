@@ -4,11 +4,14 @@ import { useAccount } from '../../RuntimeContext';
 import { Screen, TabScreen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { ImportButton } from '../import/ImportButton';
+import { FlyingNow } from '../live/FlyingNow';
 import { NextPlan } from '../plans/NextPlan';
 import { PlanButton } from '../plans/PlanButton';
 import { useIncomingFile } from '../import/useIncomingFile';
 import { RecordButton } from '../recording/RecordButton';
 import { UnsavedRecordings } from '../recording/UnsavedRecordings';
+import { HomeAlerts } from '../safety/HomeAlerts';
+import { SosButton } from '../safety/SosButton';
 import { SyncNotice } from '../sync/SyncNotice';
 import { LastFlights } from './LastFlights';
 import { ProfilePrompt } from './ProfilePrompt';
@@ -17,8 +20,9 @@ export function HomeScreen(): ReactNode {
   const account = useAccount();
   useIncomingFile();
   return (
-    <TabScreen title="Home">
+    <TabScreen title="Home" actions={<SosButton />}>
       <Screen onRefresh={() => account.sync.task.run()}>
+        <HomeAlerts />
         <SyncNotice />
         <UnsavedRecordings />
         <RecordButton />
@@ -27,6 +31,7 @@ export function HomeScreen(): ReactNode {
           <PlanButton />
         </Row>
         <ProfilePrompt />
+        <FlyingNow />
         <NextPlan />
         <LastFlights />
       </Screen>

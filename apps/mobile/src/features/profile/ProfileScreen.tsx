@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Download from 'lucide-react-native/icons/download';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Layers from 'lucide-react-native/icons/layers';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Satellite from 'lucide-react-native/icons/satellite';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -38,6 +41,9 @@ export function ProfileScreen(): ReactNode {
         <OverdueReserveNotice />
         <RowGroup>
           <ListRow icon={Backpack} title="Equipment" onPress={() => navigate('Equipment')} />
+          <ListRow icon={Layers} title="Airspace" onPress={() => navigate('Airspace')} />
+          <ListRow icon={Download} title="Offline areas" onPress={() => navigate('OfflineAreas')} />
+          <ListRow icon={Satellite} title="Trackers" onPress={() => navigate('Trackers')} />
           <ListRow
             icon={Bluetooth}
             title="Bluetooth vario"

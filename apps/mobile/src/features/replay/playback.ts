@@ -18,7 +18,7 @@ export function isPlaying(playback: Playback, timeMs: number): boolean {
 }
 
 /** Returns the index of the last fix at or before timeMs, or 0 if there is none. */
-function findFixIndex(timesMs: number[], timeMs: number): number {
+export function findFixIndex(timesMs: readonly number[], timeMs: number): number {
   let lowIndex = 0;
   let highIndex = timesMs.length - 1;
   while (lowIndex < highIndex) {

@@ -1,7 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 
 import { routes } from '@flight-logger/contract';
 import { MINUTE_MS } from '@flight-logger/core';
@@ -10,16 +8,14 @@ import type { Response } from 'express';
 import type { ServerContext, ServerFeature } from '../../context';
 import { createNotFoundError, HttpError } from '../../http/errors';
 import { handlePublicRoute, handleRoute } from '../../http/handler';
+import { DATA_CACHE_CONTROL, sendCompressedData } from './sendData';
 import { createMapStyle, readAttributions } from './style';
 import type { TileArchive, TileIndex } from './tileArchive';
 
 const ELEVATION_LIMIT = { name: 'elevations', maxCount: 120, windowMs: MINUTE_MS };
-const DATA_CACHE_CONTROL = 'public, max-age=604800';
 const ABSENT_DATA_CACHE_CONTROL = 'public, max-age=3600';
 // The style repeats the request's host, so a shared cache must not give it to other clients.
 const STYLE_CACHE_CONTROL = 'private, max-age=3600';
-
-const compressGzip = promisify(gzip);
 
 /** An absent tile is a 404, which makes the map use its parent. A 204 would flatten the terrain. */
 async function readTile(
@@ -61,16 +57,7 @@ export function createMapsFeature({ maps, rateLimiter }: ServerContext): ServerF
 
       handlePublicRoute(routes.getBasemapTile, async ({ params, request, response }) => {
         const { bytes, fileExtension } = await readTile(maps.basemap, params);
-        response
-          .type(fileExtension)
-          .vary('Accept-Encoding')
-          .set('Cache-Control', DATA_CACHE_CONTROL);
-        // The compression middleware does not know that this media type is compressible.
-        if (request.acceptsEncodings('gzip')) {
-          response.set('Content-Encoding', 'gzip').send(await compressGzip(bytes));
-        } else {
-          response.send(bytes);
-        }
+        await sendCompressedData(request, response.type(fileExtension), bytes);
       }),
 
       handlePublicRoute(routes.getTerrainTile, async ({ params, response }) => {
