@@ -193,3 +193,12 @@ describe('filters and data', () => {
     });
   });
 });
+
+test('does not repeat a warning when the same airspace is loaded again', () => {
+  const monitor = createMonitor();
+  monitor.addFix(createInsideFix(0));
+
+  monitor.setIndex(new AirspaceIndex([createRectangle()]));
+
+  expect(monitor.addFix(createInsideFix(1)).warnings).toMatchObject([{ isAnnouncementDue: false }]);
+});

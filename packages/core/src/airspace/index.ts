@@ -13,6 +13,7 @@ export * from './trackEntries';
 export {
   compareAirspaceFloors,
   isSurfaceLimit,
+  requiresTerrain,
   VERTICAL_MARGINS_M,
   type TerrainLookup,
   type VerticalPosition,

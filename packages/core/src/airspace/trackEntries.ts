@@ -25,8 +25,15 @@ export interface AirspaceEntry extends TimeRange {
   certainRange?: TimeRange;
 }
 
+interface TrackCheckOptions {
+  getTerrainM?: TerrainLookup;
+  /** Awaited at intervals, so that a long track does not freeze the screen. */
+  yieldControl?: () => Promise<void>;
+}
+
 // Most batches are far from any boundary, so that one polygon test serves all of their fixes.
 const BATCH_FIX_COUNT = 64;
+const FIX_COUNT_PER_YIELD = 16 * BATCH_FIX_COUNT;
 // Circling over a boundary is one entry, not one per circle.
 const MAX_ENTRY_GAP_MS = MINUTE_MS;
 // Across a longer gap in the recording, the path is unknown.
@@ -72,11 +79,11 @@ function removeUnreliablePressure(points: TrackPoint[]): TrackPoint[] {
 }
 
 /** Returns the entries of a filtered track into airspace that can have been active, in time order. */
-export function findTrackEntries(
+export async function findTrackEntries(
   index: AirspaceIndex,
   points: TrackPoint[],
-  getTerrainM?: TerrainLookup,
-): AirspaceEntry[] {
+  { getTerrainM, yieldControl }: TrackCheckOptions = {},
+): Promise<AirspaceEntry[]> {
   const entries: AirspaceEntry[] = [];
   const latestEntries = new Map<Airspace, AirspaceEntry>();
 
@@ -130,6 +137,9 @@ export function findTrackEntries(
 
   const track = densifyTrack(removeUnreliablePressure(points));
   for (let startIndex = 0; startIndex < track.length; startIndex += BATCH_FIX_COUNT) {
+    if (startIndex % FIX_COUNT_PER_YIELD === 0) {
+      await yieldControl?.();
+    }
     const fixes = track.slice(startIndex, startIndex + BATCH_FIX_COUNT);
     const bounds = getEnclosingBounds(fixes, HORIZONTAL_MARGIN_M);
     for (const airspace of index.findInBounds(bounds)) {

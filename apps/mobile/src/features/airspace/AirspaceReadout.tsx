@@ -1,13 +1,19 @@
-import { NEAREST_AIRSPACE_RANGE_M, type AirspaceStatus } from '@flight-logger/core';
+import {
+  DEFAULT_WARNING_CATEGORIES,
+  NEAREST_AIRSPACE_RANGE_M,
+  type AirspaceStatus,
+} from '@flight-logger/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useRuntime } from '../../RuntimeContext';
 import { Row } from '../../ui/Stack';
 import { INSTRUMENT_COLORS, SPACING, type ColorName } from '../../ui/theme';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { useFormat, type Format } from '../profile/useFormat';
 import { formatProximity } from './proximityLabels';
-import { useAirspaceStatus } from './useAirspaceStatus';
+import { getUnmutedWarnings, useAirspaceStatus } from './useAirspaceStatus';
 
 const PREFIX_BY_CONTAINMENT = {
   outside: '',
@@ -40,11 +46,20 @@ function getReadout(status: AirspaceStatus | undefined, format: Format): Readout
   };
 }
 
-/** The nearest airspace, and what the check leaves out. */
+/** The nearest airspace, and what the check leaves out. It gives its room to a warning. */
 export function AirspaceReadout(): ReactNode {
   const status = useAirspaceStatus();
+  const { warningCategories } = useStore(useRuntime().airspace.preferences);
   const { text, color, name = 'Airspace' } = getReadout(status, useFormat());
-  const caveat = status?.hasTerrainData === false ? 'No terrain or NOTAM data' : 'No NOTAM data';
+  if (getUnmutedWarnings(status).length > 0) {
+    return null;
+  }
+  const isFiltered = DEFAULT_WARNING_CATEGORIES.some(
+    (category) => !warningCategories.includes(category),
+  );
+  const missingData =
+    status?.hasTerrainData === false ? 'No terrain or NOTAM data' : 'No NOTAM data';
+  const caveat = isFiltered ? `Filtered · ${missingData}` : missingData;
   return (
     <View accessible aria-label={`${name}: ${text}. ${caveat}`} style={styles.readout}>
       <Row gap="s">
@@ -65,7 +80,7 @@ export function AirspaceReadout(): ReactNode {
 const styles = StyleSheet.create({
   readout: {
     paddingHorizontal: SPACING.m,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderTopWidth: 1,
     borderColor: INSTRUMENT_COLORS.border,
     backgroundColor: INSTRUMENT_COLORS.surface,

@@ -13,7 +13,7 @@ import { Touchable } from '../../ui/Touchable';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { useFormat } from '../profile/useFormat';
 import { formatProximity, WARNING_TITLES } from './proximityLabels';
-import { useAirspaceStatus } from './useAirspaceStatus';
+import { getUnmutedWarnings, useAirspaceStatus } from './useAirspaceStatus';
 
 const MUTE_MINUTES = AIRSPACE_MUTE_DURATION_MS / MINUTE_MS;
 const COLOR_BY_LEVEL: Record<AirspaceWarningLevel, string> = {
@@ -26,10 +26,8 @@ const COLOR_BY_LEVEL: Record<AirspaceWarningLevel, string> = {
 export function AirspaceWarningBanner(): ReactNode {
   const { flightAirspace } = useRuntime();
   const { units } = useFormat();
-  const warnings = useAirspaceStatus()?.warnings.filter(
-    ({ mutedUntilMs }) => mutedUntilMs === undefined,
-  );
-  if (!warnings?.length) {
+  const warnings = getUnmutedWarnings(useAirspaceStatus());
+  if (warnings.length === 0) {
     return null;
   }
   const [warning, ...otherWarnings] = warnings;
@@ -66,7 +64,7 @@ export function AirspaceWarningBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: SPACING.xs, paddingLeft: SPACING.m },
+  banner: { padding: 2, paddingLeft: SPACING.m },
   message: { flex: 1 },
   button: {
     width: 88,

@@ -15,9 +15,15 @@ import { AirspaceRegion } from './airspaceRegion';
 
 /** They belong to the phone and do not sync. */
 interface AirspacePreferences {
-  /** Drawn on maps and warned of in flight. */
-  categories: readonly AirspaceCategory[];
+  /** Separate from warningCategories, so that tidying a map cannot turn a warning off. */
+  mapCategories: readonly AirspaceCategory[];
+  warningCategories: readonly AirspaceCategory[];
   isSpeechEnabled: boolean;
+}
+
+export interface AirspaceReader {
+  /** Indexes what is stored for the cells, without using the network. */
+  createRegion: (cells: readonly SiteCell[]) => AirspaceRegion;
 }
 
 /** All the airspace on this phone: the server's and the pilot's own files. */
@@ -25,8 +31,8 @@ export class AirspaceLibrary {
   readonly cells: AirspaceCells;
   readonly imports: AirspaceImports;
   readonly preferences: PersistentStore<AirspacePreferences>;
-  /** Changes whenever createRegion may give a different result. */
-  readonly changes = createStore(() => ({ revision: 0 }));
+  /** Holds a new reader after each change to the data, which invalidates regions made earlier. */
+  readonly store = createStore(() => this.createReader());
 
   constructor(runtime: BaseRuntime) {
     this.cells = new AirspaceCells(runtime);
@@ -34,17 +40,22 @@ export class AirspaceLibrary {
     this.preferences = createPersistentStore<AirspacePreferences>(
       runtime.services.keyValueStore,
       'airspacePreferences',
-      { categories: DEFAULT_WARNING_CATEGORIES, isSpeechEnabled: true },
+      {
+        mapCategories: DEFAULT_WARNING_CATEGORIES,
+        warningCategories: DEFAULT_WARNING_CATEGORIES,
+        isSpeechEnabled: true,
+      },
     );
-    const publishChange = (): void =>
-      this.changes.setState(({ revision }) => ({ revision: revision + 1 }));
+    const publishChange = (): void => this.store.setState(this.createReader());
     this.cells.records.changes.subscribe(publishChange);
     this.imports.store.subscribe(publishChange);
   }
 
-  /** Indexes what is stored for the cells, without using the network. */
-  createRegion(cells: readonly SiteCell[]): AirspaceRegion {
-    return new AirspaceRegion(cells.map((cell) => ({ cell, datasets: this.getDatasets(cell) })));
+  private createReader(): AirspaceReader {
+    return {
+      createRegion: (cells) =>
+        new AirspaceRegion(cells.map((cell) => ({ cell, datasets: this.getDatasets(cell) }))),
+    };
   }
 
   private getDatasets(cell: SiteCell): AirspaceDataset[] {

@@ -14,7 +14,7 @@ import type { FlightRecorder } from '../recording/flightRecorder';
 import type { Recording } from '../recording/recording';
 import { runIsolated } from '../recording/runIsolated';
 import type { TerrainStore } from '../terrain/terrainStore';
-import type { AirspaceLibrary } from './airspaceLibrary';
+import type { AirspaceLibrary, AirspaceReader } from './airspaceLibrary';
 import { AirspaceRegion } from './airspaceRegion';
 import { formatAnnouncement } from './proximityLabels';
 import { getSurroundings, SurroundingsDownload, type Surroundings } from './surroundings';
@@ -33,11 +33,11 @@ const EMPTY_REGION = new AirspaceRegion([]);
 export class FlightAirspace {
   readonly store: StoreApi<FlightAirspaceState> = createStore(() => ({ region: EMPTY_REGION }));
   private readonly subscriptions: (() => void)[];
-  private readonly announcedIds = new Set<string>();
+  private readonly announcedKeys = new Set<string>();
   private monitor: AirspaceMonitor;
   private download?: SurroundingsDownload;
   private tileId?: number;
-  private regionRevision?: number;
+  private regionReader?: AirspaceReader;
 
   constructor(
     private readonly runtime: BaseRuntime,
@@ -92,14 +92,14 @@ export class FlightAirspace {
     this.download?.abort();
     this.download = undefined;
     this.monitor = this.createMonitor();
-    this.announcedIds.clear();
+    this.announcedKeys.clear();
     this.store.setState({ region: EMPTY_REGION }, true);
   }
 
   private addPoint(point: TrackPoint, recording: Recording): void {
     const download = this.updateDownload(point);
     const region = this.updateRegion(download.surroundings);
-    this.monitor.setCategories(this.library.preferences.getState().categories);
+    this.monitor.setCategories(this.library.preferences.getState().warningCategories);
     const status = this.monitor.addFix(point);
     // Airspace of a neighbouring cell says nothing about one that was never downloaded.
     const hasAirspaceData = status.hasAirspaceData && !region.isInEmptyCell(point);
@@ -119,31 +119,32 @@ export class FlightAirspace {
       this.download?.abort();
       this.download = new SurroundingsDownload(surroundings, runtime, library, terrain);
       this.tileId = getTerrainTileId(tile);
-      this.regionRevision = undefined;
+      this.regionReader = undefined;
       void terrain.loadTiles(surroundings.tiles);
     }
     return this.download;
   }
 
   private updateRegion({ cells }: Surroundings): AirspaceRegion {
-    const { revision } = this.library.changes.getState();
-    if (revision === this.regionRevision) {
+    const reader = this.library.store.getState();
+    if (reader === this.regionReader) {
       return this.store.getState().region;
     }
-    const region = this.library.createRegion(cells);
+    const region = reader.createRegion(cells);
     this.monitor.setIndex(region.index);
-    this.regionRevision = revision;
+    this.regionReader = reader;
     return region;
   }
 
   private announceWarning(warning: AirspaceWarning, recording: Recording): void {
     const { log, services } = this.runtime;
     const isFlying = recording.store.getState().flight.status === 'flying';
+    const key = `${warning.airspace.id} ${warning.level}`;
     // A pilot who waits at a takeoff beside an airspace hears of it once.
-    if (!isFlying && this.announcedIds.has(warning.airspace.id)) {
+    if (!isFlying && this.announcedKeys.has(key)) {
       return;
     }
-    this.announcedIds.add(warning.airspace.id);
+    this.announcedKeys.add(key);
     if (this.library.preferences.getState().isSpeechEnabled) {
       const units = getUnits(this.runtime.getPilotData(recording.pilotId).settings.get());
       void runIsolated(log, 'Speak warning', () =>

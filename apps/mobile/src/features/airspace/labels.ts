@@ -2,12 +2,19 @@ import type { AirspaceSource } from '@flight-logger/contract';
 import {
   formatAirspaceLimit,
   getAirspaceCategory,
+  formatLocalTime,
+  getLocalDate,
   type Airspace,
+  type AirspaceActivation,
   type AirspaceCategory,
   type Units,
 } from '@flight-logger/core';
 
 import { formatDate } from '../../ui/dates';
+import { formatCount } from '../../ui/formatCount';
+import type { LoadedRegion } from './useAirspaceRegion';
+
+const MAX_LISTED_ACTIVATION_COUNT = 3;
 
 export const NOTAM_CAVEAT = 'NOTAMs are not included.';
 
@@ -42,4 +49,53 @@ export function formatAirspaceLimits({ floor, ceiling }: Airspace, units?: Units
 
 export function formatAirspaceSource({ name, date }: AirspaceSource): string {
   return `${name}, ${formatDate(date, 'date')}`;
+}
+
+export const COVERAGE_PROBLEMS: Record<LoadedRegion['coverage'], string | undefined> = {
+  tooLarge: 'Area too large for airspace',
+  loading: 'Loading airspace…',
+  missing: 'Airspace here is not fully downloaded',
+  none: 'No airspace data here',
+  partial: 'No airspace data for part of this area',
+  full: undefined,
+};
+
+function formatUtcTime(timeMs: number): string {
+  return `${formatDate(getLocalDate(timeMs, 0), 'date')} ${formatLocalTime(timeMs, 0)} UTC`;
+}
+
+function formatActivation({ startMs, endMs }: AirspaceActivation): string {
+  const start = startMs === undefined ? '' : ` from ${formatUtcTime(startMs)}`;
+  const end = endMs === undefined ? '' : ` until ${formatUtcTime(endMs)}`;
+  return `Active${start}${end}`;
+}
+
+/** Returns the next published activations, or no line if the airspace is always active. */
+export function formatActivations({ activations }: Airspace, nowMs: number): string[] {
+  if (activations === undefined) {
+    return [];
+  }
+  if (activations.length === 0) {
+    return ['Activated by announcement. Treated as always active.'];
+  }
+  const lines = activations
+    .filter(({ endMs = Infinity }) => endMs >= nowMs)
+    .sort((first, second) => (first.startMs ?? 0) - (second.startMs ?? 0))
+    .map(formatActivation);
+  if (lines.length === 0) {
+    return ['Its published times are over, so it gives no warning. Check for new ones.'];
+  }
+  const omittedCount = lines.length - MAX_LISTED_ACTIVATION_COUNT;
+  return omittedCount > 0
+    ? [
+        ...lines.slice(0, MAX_LISTED_ACTIVATION_COUNT),
+        `And ${formatCount(omittedCount, 'later period')}`,
+      ]
+    : lines;
+}
+
+export function formatDataCaveat(sources: readonly AirspaceSource[]): string {
+  return sources.length > 0
+    ? `Data: ${sources.map(formatAirspaceSource).join('; ')}. ${NOTAM_CAVEAT}`
+    : NOTAM_CAVEAT;
 }

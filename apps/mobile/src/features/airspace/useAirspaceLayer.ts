@@ -1,8 +1,11 @@
-import { compareAirspaceFloors, getAirspaceCategory, type Airspace } from '@flight-logger/core';
+import {
+  compareAirspaceFloors,
+  getAirspaceCategory,
+  type Airspace,
+  type AirspaceCategory,
+} from '@flight-logger/core';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../RuntimeContext';
 import type { MapPress, MapSource } from '../../services/mapView';
 import type { Colors } from '../../ui/theme';
 import type { AirspaceRegion } from './airspaceRegion';
@@ -14,9 +17,11 @@ interface AirspaceLayer {
   findPressedAirspaces(press: MapPress): Airspace[];
 }
 
-/** Draws the airspaces of the categories that the pilot has chosen. */
-export function useAirspaceLayer(region: AirspaceRegion, colors: Colors): AirspaceLayer {
-  const { categories } = useStore(useRuntime().airspace.preferences);
+export function useAirspaceLayer(
+  region: AirspaceRegion,
+  categories: readonly AirspaceCategory[],
+  colors: Colors,
+): AirspaceLayer {
   const airspaces = useMemo(
     () => region.airspaces.filter((airspace) => categories.includes(getAirspaceCategory(airspace))),
     [region, categories],

@@ -10,8 +10,9 @@ import { Touchable } from '../../ui/Touchable';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { useTimeout } from '../flightComputer/useTimeout';
 import { useFormat } from '../profile/useFormat';
-import { formatAirspaceKind, formatAirspaceLimits, formatAirspaceSource } from './labels';
+import { formatAirspaceKind, formatAirspaceLimits, formatDataCaveat } from './labels';
 import { useAirspaceLayer } from './useAirspaceLayer';
+import { useRelevantCategories } from './useRelevantCategories';
 
 const DETAILS_DURATION_MS = 10 * SECOND_MS;
 
@@ -25,7 +26,8 @@ interface FlightAirspaceMap {
 export function useFlightAirspaceMap(): FlightAirspaceMap {
   const { units } = useFormat();
   const region = useStore(useRuntime().flightAirspace.store, (state) => state.region);
-  const { source, findPressedAirspaces } = useAirspaceLayer(region, INSTRUMENT_COLORS);
+  const categories = useRelevantCategories();
+  const { source, findPressedAirspaces } = useAirspaceLayer(region, categories, INSTRUMENT_COLORS);
   const [airspaces, setAirspaces] = useState<Airspace[]>([]);
   const closeTimeout = useTimeout(() => setAirspaces([]), DETAILS_DURATION_MS);
 
@@ -51,7 +53,7 @@ export function useFlightAirspaceMap(): FlightAirspaceMap {
           </View>
         ))}
         <InstrumentText variant="caption" color="textSecondary">
-          Data: {region.sources.map(formatAirspaceSource).join('; ')}
+          {formatDataCaveat(region.sources)}
         </InstrumentText>
       </Touchable>
     </ScrollView>

@@ -18,7 +18,7 @@ export interface ClimbSegment {
   fixIndices: number[];
 }
 
-function getClimbColor(climbMps: number): string {
+export function getClimbColor(climbMps: number): string {
   let bandIndex = CLIMB_BANDS.length - 1;
   while (climbMps < CLIMB_BANDS[bandIndex].minClimbMps) {
     bandIndex--;

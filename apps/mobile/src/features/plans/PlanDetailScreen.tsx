@@ -1,5 +1,5 @@
 import type { Plan } from '@flight-logger/contract';
-import { createTask } from '@flight-logger/core';
+import { createTask, optimiseTask } from '@flight-logger/core';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
@@ -17,6 +17,7 @@ import { Row } from '../../ui/Stack';
 import { useAction } from '../../ui/useAction';
 import { useConfirm } from '../../ui/useConfirm';
 import { useToday } from '../../ui/useToday';
+import { AreaOffer } from '../offlineAreas/AreaOffer';
 import { LoadPlanButtons } from '../taskNavigation/LoadPlanButtons';
 import { formatPlanDate } from './planDates';
 import { PublishSwitch } from './PublishSwitch';
@@ -24,14 +25,22 @@ import { ShareTaskSheet } from './ShareTaskSheet';
 import { TaskOverview } from './TaskOverview';
 import { LABEL_BY_TASK_TYPE } from './labels';
 
-function PlanDetail({ plan }: { plan: Plan }): ReactNode {
+type PlanDetailParams = {
+  planId: string;
+  /** Set directly after a save, to offer the offline area first. */
+  isJustSaved?: boolean;
+};
+
+function PlanDetail({ plan, isJustSaved }: { plan: Plan; isJustSaved?: boolean }): ReactNode {
   const { plans } = useAccount().data;
   const navigation = useNavigation();
   const confirm = useConfirm();
   const today = useToday();
   const task = useMemo(() => createTask(plan), [plan]);
+  const { touchPoints } = useMemo(() => optimiseTask(task), [task]);
   const [isSharing, setIsSharing] = useState(false);
   const dateLabel = plan.date ? formatPlanDate(plan.date, today) : 'No date';
+  const areaOffer = <AreaOffer name={plan.name} positions={touchPoints} />;
 
   const setPublished = useAction((published: boolean) => plans.update(plan.id, { published }));
   const deletePlan = useAction(async () => {
@@ -66,7 +75,13 @@ function PlanDetail({ plan }: { plan: Plan }): ReactNode {
           </Row>
         )}
       />
-      <TaskOverview task={task} date={plan.date} footer={<LoadPlanButtons planId={plan.id} />}>
+      <TaskOverview
+        task={task}
+        date={plan.date}
+        header={isJustSaved && areaOffer}
+        footer={<LoadPlanButtons planId={plan.id} />}
+      >
+        {!isJustSaved && areaOffer}
         <PublishSwitch isOn={plan.published} onChange={setPublished.run} />
         <ErrorNotice error={setPublished.error ?? deletePlan.error} />
         <Button label="Delete plan" variant="danger" onPress={deletePlan.run} />
@@ -78,7 +93,7 @@ function PlanDetail({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-export function PlanDetailScreen({ route }: StaticScreenProps<{ planId: string }>): ReactNode {
+export function PlanDetailScreen({ route }: StaticScreenProps<PlanDetailParams>): ReactNode {
   const plan = useEntity(useAccount().data.plans, route.params.planId);
   if (!plan) {
     return (
@@ -88,5 +103,5 @@ export function PlanDetailScreen({ route }: StaticScreenProps<{ planId: string }
       </>
     );
   }
-  return <PlanDetail plan={plan} />;
+  return <PlanDetail plan={plan} isJustSaved={route.params.isJustSaved} />;
 }

@@ -24,7 +24,7 @@ function RouteDetail({ sharedRoute }: { sharedRoute: SharedRoute }): ReactNode {
 
   const copyRoute = useAction(() => {
     const planId = plans.createPlan({ name, date: null, published: false }, task);
-    navigation.dispatch(StackActions.replace('PlanDetail', { planId }));
+    navigation.dispatch(StackActions.replace('PlanDetail', { planId, isJustSaved: true }));
   });
 
   return (

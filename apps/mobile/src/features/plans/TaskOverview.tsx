@@ -18,6 +18,8 @@ interface TaskOverviewProps {
   task: Task;
   /** The day whose UTC offset applies to the race times. The default is today. */
   date?: string | null;
+  /** Scrolls above the turnpoints. */
+  header?: ReactNode;
   /** Scrolls below the turnpoints. */
   children?: ReactNode;
   /** Stays at the bottom of the screen. */
@@ -25,7 +27,13 @@ interface TaskOverviewProps {
 }
 
 /** The body of a plan's or a route's screen. */
-export function TaskOverview({ task, date, children, footer }: TaskOverviewProps): ReactNode {
+export function TaskOverview({
+  task,
+  date,
+  header,
+  children,
+  footer,
+}: TaskOverviewProps): ReactNode {
   const today = useToday();
   const route = useMemo(() => optimiseTask(task), [task]);
   return (
@@ -34,6 +42,7 @@ export function TaskOverview({ task, date, children, footer }: TaskOverviewProps
       <TaskPanel>
         <ScrollView>
           <Column>
+            {header}
             <RowGroup>
               {getCourseTurnpoints(task).map((turnpoint, index) => (
                 <TurnpointRow

@@ -54,7 +54,7 @@ export function usePlanDraft(source: PlanDraftSource = {}): PlanDraft {
   }
 
   function savePlan(details: PlanDetails): void {
-    const params = { planId: storePlan(details) };
+    const params = { planId: storePlan(details), isJustSaved: true };
     disableDiscardGuard();
     navigation.dispatch(
       planId

@@ -3,6 +3,8 @@ import Scan from 'lucide-react-native/icons/scan';
 import Triangle from 'lucide-react-native/icons/triangle';
 import { useState, type ReactNode } from 'react';
 
+import { AirspaceBar } from '../airspace/AirspaceBar';
+import { useAirspaceMap } from '../airspace/useAirspaceMap';
 import { BaseMap } from '../maps/BaseMap';
 import { ClimbLegend } from '../maps/ClimbLegend';
 import { MapButton, MapControls } from '../maps/MapControls';
@@ -14,39 +16,48 @@ function FlightMap({ flight, points }: LoadedTrack): ReactNode {
   const [isRouteVisible, setIsRouteVisible] = useState(true);
   const [isFitted, setIsFitted] = useState(true);
   const { bounds, trackSource, routeSource } = useFlightSources(flight, points);
+  const airspace = useAirspaceMap(bounds);
 
   return (
-    <BaseMap
-      accessibilityLabel="Full-screen map of the flight"
-      camera={isFitted ? { bounds } : undefined}
-      sources={isRouteVisible ? [routeSource, trackSource] : [trackSource]}
-      markers={[
-        {
-          id: 'takeoff',
-          position: points[0],
-          element: <MapPin accessibilityLabel="Takeoff" label="T" color="success" />,
-        },
-        {
-          id: 'landing',
-          position: points[points.length - 1],
-          element: <MapPin accessibilityLabel="Landing" label="L" color="text" />,
-        },
-      ]}
-      onGestureStart={() => setIsFitted(false)}
-    >
-      <ClimbLegend />
-      <MapControls>
-        {flight.xcRoute && (
-          <MapButton
-            label="Route"
-            icon={Triangle}
-            isSelected={isRouteVisible}
-            onPress={() => setIsRouteVisible(!isRouteVisible)}
-          />
-        )}
-        {!isFitted && <MapButton label="Show all" icon={Scan} onPress={() => setIsFitted(true)} />}
-      </MapControls>
-    </BaseMap>
+    <>
+      <BaseMap
+        accessibilityLabel="Full-screen map of the flight"
+        camera={isFitted ? { bounds } : undefined}
+        sources={[airspace.source, ...(isRouteVisible ? [routeSource] : []), trackSource]}
+        markers={[
+          {
+            id: 'takeoff',
+            position: points[0],
+            element: <MapPin accessibilityLabel="Takeoff" label="T" color="success" />,
+          },
+          {
+            id: 'landing',
+            position: points[points.length - 1],
+            element: <MapPin accessibilityLabel="Landing" label="L" color="text" />,
+          },
+        ]}
+        onPress={airspace.onPress}
+        onRegionChange={airspace.onRegionChange}
+        onGestureStart={() => setIsFitted(false)}
+      >
+        <ClimbLegend />
+        <MapControls>
+          {flight.xcRoute && (
+            <MapButton
+              label="Route"
+              icon={Triangle}
+              isSelected={isRouteVisible}
+              onPress={() => setIsRouteVisible(!isRouteVisible)}
+            />
+          )}
+          {!isFitted && (
+            <MapButton label="Show all" icon={Scan} onPress={() => setIsFitted(true)} />
+          )}
+        </MapControls>
+      </BaseMap>
+      <AirspaceBar view={airspace.view} />
+      {airspace.detailsSheet}
+    </>
   );
 }
 

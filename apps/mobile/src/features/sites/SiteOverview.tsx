@@ -14,6 +14,7 @@ import { SPACING } from '../../ui/theme';
 import { ForecastSection } from '../forecast/ForecastSection';
 import { BaseMap } from '../maps/BaseMap';
 import { MapPin } from '../maps/MapPin';
+import { AreaOffer } from '../offlineAreas/AreaOffer';
 import { addTurnpoint, EMPTY_TASK } from '../plans/taskEdits';
 import { PendingSiteCard } from './PendingSiteCard';
 import { WindRose } from './WindRose';
@@ -73,6 +74,7 @@ export function SiteOverview({ site, detail, ownFlightCount }: SiteOverviewProps
           navigation.navigate('Planner', { task: addTurnpoint(EMPTY_TASK, turnpoint) })
         }
       />
+      <AreaOffer name={site.name} positions={[position]} />
       {site.attribution !== '' && <Caption>{site.attribution}</Caption>}
     </>
   );

@@ -22,8 +22,8 @@ interface LoadedTile {
   reading?: Promise<void>;
 }
 
-function getTilePath({ row, column }: TerrainTile): string {
-  return `${DIRECTORY}/${row}_${column}.bin`;
+function getTilePath(tile: TerrainTile): string {
+  return `${DIRECTORY}/${getTerrainTileId(tile)}`;
 }
 
 /** The ground altitudes on this phone. They are public data, shared by all of its accounts. */
@@ -78,14 +78,12 @@ export class TerrainStore {
   }
 
   /** Tiles in memory stay usable, so a running flight keeps the terrain around it. */
-  deleteTilesExcept(keptTiles: readonly TerrainTile[]): void {
+  deleteTiles(isUnused: (tileId: number) => boolean): void {
     const { fileStore } = this.runtime.services;
-    const keptPaths = new Set(keptTiles.map(getTilePath));
     fileStore
       .listFiles(DIRECTORY)
-      .map((fileName) => `${DIRECTORY}/${fileName}`)
-      .filter((path) => !keptPaths.has(path))
-      .forEach((path) => fileStore.deleteFile(path));
+      .filter((fileName) => isUnused(Number(fileName)))
+      .forEach((fileName) => fileStore.deleteFile(`${DIRECTORY}/${fileName}`));
   }
 
   private getLoadedTile(tile: TerrainTile): LoadedTile {

@@ -1,0 +1,5 @@
+import { AirspaceScreen } from './AirspaceScreen';
+
+export const airspaceScreens = {
+  Airspace: { screen: AirspaceScreen, options: { title: 'Airspace' } },
+};
