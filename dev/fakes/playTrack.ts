@@ -1,6 +1,7 @@
 import { getGeoidHeightM, getStandardPressurePa, type TrackPoint } from '@flight-logger/core';
 
 import type { RawFix } from '../../apps/mobile/src/services/location';
+import type { FakeBluetooth } from './fakeBluetooth';
 import type { FakeClock } from './fakeClock';
 import type { FakeBarometer } from './fakeFlightDevices';
 import type { FakeLocationSource } from './fakeLocationSource';
@@ -9,6 +10,7 @@ const ACCURACY_M = 4;
 
 export interface FakeSensors {
   barometer: FakeBarometer;
+  bluetooth?: FakeBluetooth;
   clock: FakeClock;
   location: FakeLocationSource;
 }
@@ -19,7 +21,7 @@ export function createRawFix({ timeMs, lat, lon, gpsAltM }: TrackPoint): RawFix 
   return { timeMs, lat, lon, ellipsoidAltM, accuracyM: ACCURACY_M };
 }
 
-/** Sends each point to the barometer and the location task without delay, moving the clock along. */
+/** Sends each point to the pressure sensors and the location task at once, moving the clock along. */
 export async function playTrack(sensors: FakeSensors, points: TrackPoint[]): Promise<void> {
   for (const point of points) {
     sensors.clock.setTime(point.timeMs);
@@ -27,6 +29,7 @@ export async function playTrack(sensors: FakeSensors, points: TrackPoint[]): Pro
       const pressurePa = getStandardPressurePa(point.baroAltM);
       sensors.barometer.emitSample({ sensorTimeMs: point.timeMs, pressurePa });
     }
+    sensors.bluetooth?.emitAltitude(point.baroAltM ?? point.gpsAltM);
     await sensors.location.emitFixes([createRawFix(point)]);
   }
 }

@@ -35,6 +35,16 @@ const SWITCHES: DeviceSwitch[] = [
     isOn: ({ battery }) => battery.isOptimised,
     setOn: ({ battery }, isOn) => (battery.isOptimised = isOn),
   },
+  {
+    label: 'Bluetooth',
+    isOn: ({ bluetooth }) => bluetooth.status.getState().state === 'on',
+    setOn: ({ bluetooth }, isOn) => bluetooth.setState(isOn ? 'on' : 'off'),
+  },
+  {
+    label: 'Simulated vario (pair it in Profile)',
+    isOn: ({ bluetooth }) => bluetooth.isVarioOn,
+    setOn: ({ bluetooth }, isOn) => bluetooth.setVarioOn(isOn),
+  },
 ];
 
 function setAccess({ location }: FakeServices, optionIndex: number): void {

@@ -1,6 +1,6 @@
 import type { LatLon } from '../geo';
 import { Altimeter, type AltimeterReading } from './altimeter';
-import type { VarioSentence } from './bluetooth/varioSentence';
+import { getSentenceAltitudeM, type VarioSentence } from './bluetooth/varioSentence';
 import { CirclingDetector } from './circlingDetector';
 import { GlideRatioEstimator } from './glideRatio';
 import { GroundVelocityEstimator } from './groundVelocity';
@@ -57,11 +57,8 @@ export class FlightInstruments {
     this.altimeter.addSample('barometer', { timeMs, altitudeM: getPressureAltitudeM(pressurePa) });
   }
 
-  /** Uses the sentence's pressure, or else its pressure altitude, which has fewer digits. */
   addVarioSentence(timeMs: number, sentence: VarioSentence): void {
-    const { pressurePa, pressureAltitudeM } = sentence;
-    const altitudeM =
-      pressurePa === undefined ? pressureAltitudeM : getPressureAltitudeM(pressurePa);
+    const altitudeM = getSentenceAltitudeM(sentence);
     if (altitudeM !== undefined) {
       this.altimeter.addSample('bluetooth', { timeMs, altitudeM });
     }

@@ -2,7 +2,7 @@ export type { AltimeterReading } from './altimeter';
 export type { AltitudeSource } from './altitudeChannel';
 export { decodeVarioLine, type VarioLineResult } from './bluetooth/decodeVarioLine';
 export { VarioLineBuffer } from './bluetooth/lineBuffer';
-export type { VarioSentence } from './bluetooth/varioSentence';
+export { getSentenceAltitudeM, type VarioSentence } from './bluetooth/varioSentence';
 export * from './finalGlide';
 export * from './flightInstruments';
 export { getPressureAltitudeM, getStandardPressurePa } from './pressureAltitude';

@@ -18,6 +18,8 @@ export interface ThermalSample extends AltitudeSample, LatLon {
 }
 
 export interface ThermalReading {
+  /** When circling started. */
+  startMs: number;
   /** Oldest first. Each sample is where the air that it measured has drifted to. */
   trail: ThermalSample[];
   core: LatLon;
@@ -53,9 +55,11 @@ function estimateCore(trail: readonly ThermalSample[], newest: ThermalSample): L
 export class ThermalAssistant {
   private readonly history = new SampleWindow<ThermalSample>(TRAIL_DURATION_MS);
   private entrySample: ThermalSample | undefined;
+  private cachedReading: ThermalReading | undefined;
 
   addSample(sample: ThermalSample, circlingRange: TimeRange | undefined): void {
     this.history.addSample(sample);
+    this.cachedReading = undefined;
     if (!circlingRange) {
       this.entrySample = undefined;
       return;
@@ -63,22 +67,27 @@ export class ThermalAssistant {
     this.entrySample ??= this.history.samples.find(({ timeMs }) => timeMs >= circlingRange.startMs);
   }
 
-  /** Returns undefined on glide. */
+  /** Returns undefined on glide, and the same object until the next sample. */
   getReading(nowMs: number, wind: Wind | undefined): ThermalReading | undefined {
     const { entrySample } = this;
     const { newest, samples } = this.history;
     if (!entrySample || !newest || newest === entrySample || isSampleStale(newest.timeMs, nowMs)) {
       return undefined;
     }
+    if (this.cachedReading) {
+      return this.cachedReading;
+    }
     const trail = samples.map((sample) =>
       wind ? shiftDownwind(sample, wind, newest.timeMs) : sample,
     );
     const gainM = newest.altitudeM - entrySample.altitudeM;
-    return {
+    this.cachedReading = {
+      startMs: entrySample.timeMs,
       trail,
       core: estimateCore(trail, newest),
       gainM,
       averageClimbMps: (gainM * SECOND_MS) / (newest.timeMs - entrySample.timeMs),
     };
+    return this.cachedReading;
   }
 }

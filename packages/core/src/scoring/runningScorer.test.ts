@@ -123,3 +123,10 @@ test('ends within 1 % of the exact score', () => {
 
   expect(Math.abs(1 - ratio)).toBeLessThan(0.01);
 });
+
+test('scores the past fixes of a resumed flight at once', () => {
+  const score = new RunningScorer(XCONTEST_RULES, createTriangleTrack(10)).getScore();
+
+  expect(score.routeType).toBe('closed_fai_triangle');
+  expect(score.distanceM / 1000).toBeCloseTo(30, 0);
+});

@@ -16,6 +16,8 @@ const RELATIVE_TOLERANCE = 0.003;
 const MAX_TRIANGLE_WORK = 1500;
 // A query runs within one step, so this bounds the time that one fix can take.
 const MAX_VISITS_PER_CLOSING_QUERY = 1500;
+// A fix every 20 s of an 11-hour flight, which bounds the time that resuming takes.
+const MAX_PAST_FIX_COUNT = 2000;
 
 export interface RunningScore extends RouteScore {
   freeDistanceM: number;
@@ -35,8 +37,15 @@ export class RunningScorer {
   private freeRoute: Fix[] = [];
   private triangleTracker: TriangleTracker | undefined;
 
-  constructor(private readonly rules: ScoringRules) {
+  /** pastFixes resume a flight that is under way. They are sampled and searched at once. */
+  constructor(
+    private readonly rules: ScoringRules,
+    pastFixes: readonly LatLon[] = [],
+  ) {
     this.best = scoreFreeFlight(0, rules);
+    if (pastFixes.length > 0) {
+      this.addPastFixes(pastFixes);
+    }
   }
 
   /** Takes the fixes from takeoff onwards, with position spikes already removed. */
@@ -52,6 +61,16 @@ export class RunningScorer {
     const { routeType, distanceM, score } = this.best;
     const triangle = this.triangleTracker?.getProgress();
     return { routeType, distanceM, score, freeDistanceM: this.freeDistanceM, triangle };
+  }
+
+  private addPastFixes(points: readonly LatLon[]): void {
+    const stride = Math.ceil(points.length / MAX_PAST_FIX_COUNT);
+    for (let index = 0; index < points.length; index += stride) {
+      this.track.addPoint(points[index]);
+    }
+    // Runs every step of one search.
+    Array.from(this.searchTrack());
+    this.addFix(points[points.length - 1]);
   }
 
   private getToleranceM(): number {
@@ -83,26 +102,30 @@ export class RunningScorer {
 
   private *searchRepeatedly(): Steps {
     for (;;) {
-      const points = [...this.track.points];
-      const root = yield* buildRangeTree(points);
-      const { positions } = root;
+      yield* this.searchTrack();
+    }
+  }
 
-      const freeDistanceOptimizer = new FreeDistanceOptimizer(this.getToleranceM());
-      yield* freeDistanceOptimizer.searchTree(root);
-      const { turnpointIndices } = freeDistanceOptimizer.getBest();
-      this.considerFreeRoute(turnpointIndices.map((index) => getFix(positions, index)));
+  private *searchTrack(): Steps {
+    const points = [...this.track.points];
+    const root = yield* buildRangeTree(points);
+    const { positions } = root;
 
-      const closingFinder = new ClosingFinder(root, MAX_VISITS_PER_CLOSING_QUERY);
-      this.considerScore(yield* this.searchTriangle(root, closingFinder, this.best.score));
+    const freeDistanceOptimizer = new FreeDistanceOptimizer(this.getToleranceM());
+    yield* freeDistanceOptimizer.searchTree(root);
+    const { turnpointIndices } = freeDistanceOptimizer.getBest();
+    this.considerFreeRoute(turnpointIndices.map((index) => getFix(positions, index)));
 
-      const trackedScore = this.triangleTracker?.getPotentialScore() ?? 0;
-      const openTriangle = yield* this.searchTriangle(root, PERFECT_CLOSING_SOURCE, trackedScore);
-      if (openTriangle) {
-        const cornerIndices = openTriangle.turnpointIndices;
-        const { closing } = closingFinder.findClosing(cornerIndices[0], cornerIndices[2], 0);
-        const triangle = { points, positions, cornerIndices, closingM: closing.distanceM };
-        this.triangleTracker = new TriangleTracker(this.rules.triangles, triangle);
-      }
+    const closingFinder = new ClosingFinder(root, MAX_VISITS_PER_CLOSING_QUERY);
+    this.considerScore(yield* this.searchTriangle(root, closingFinder, this.best.score));
+
+    const trackedScore = this.triangleTracker?.getPotentialScore() ?? 0;
+    const openTriangle = yield* this.searchTriangle(root, PERFECT_CLOSING_SOURCE, trackedScore);
+    if (openTriangle) {
+      const cornerIndices = openTriangle.turnpointIndices;
+      const { closing } = closingFinder.findClosing(cornerIndices[0], cornerIndices[2], 0);
+      const triangle = { points, positions, cornerIndices, closingM: closing.distanceM };
+      this.triangleTracker = new TriangleTracker(this.rules.triangles, triangle);
     }
   }
 

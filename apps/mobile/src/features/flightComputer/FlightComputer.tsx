@@ -1,6 +1,6 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -8,10 +8,15 @@ import { useRuntime } from '../../RuntimeContext';
 import { ErrorBoundary } from '../../ui/ErrorBoundary';
 import { ErrorNotice } from '../../ui/Notice';
 import { INSTRUMENT_COLORS } from '../../ui/theme';
+import { useKeepAwake } from '../../ui/useKeepAwake';
+import { AirspaceReadout } from '../airspace/AirspaceReadout';
+import { AirspaceWarningBanner } from '../airspace/AirspaceWarningBanner';
 import type { Recording } from '../recording/recording';
-import { runIsolated } from '../recording/runIsolated';
+import { LandingPrompt } from '../safety/LandingCard';
+import { SosBars } from '../safety/SosBars';
 import { Controls } from './Controls';
 import { InstrumentPanel } from './InstrumentPanel';
+import { InstrumentText } from './InstrumentText';
 import { PreflightNotices } from './PreflightNotices';
 import { ProblemBanners } from './ProblemBanners';
 import { StatusRow } from './StatusRow';
@@ -24,15 +29,36 @@ interface DisplayProps {
   isLocked: boolean;
 }
 
+/** The SOS bars and the airspace warning stay outside the touch lock. */
 function Display({ recording, isLandscape, isLocked }: DisplayProps): ReactNode {
   const readings = useFlightReadings(recording);
   usePreloadSites(readings.lastPoint);
   return (
     <>
-      <StatusRow readings={readings} isLocked={isLocked} />
-      <ProblemBanners readings={readings} />
-      <InstrumentPanel readings={readings} isLandscape={isLandscape} isLocked={isLocked} />
-      {readings.flight.status === 'ground' && <PreflightNotices />}
+      <View style={isLocked && styles.locked}>
+        <StatusRow readings={readings} isLocked={isLocked} />
+        <ProblemBanners readings={readings} />
+      </View>
+      <ErrorBoundary>
+        <SosBars />
+        <AirspaceWarningBanner />
+      </ErrorBoundary>
+      <View style={[styles.display, isLocked && styles.locked]}>
+        <InstrumentPanel readings={readings} isLandscape={isLandscape} isLocked={isLocked} />
+        <ErrorBoundary>
+          <AirspaceReadout />
+        </ErrorBoundary>
+        {readings.flight.status === 'ground' ? (
+          <>
+            <InstrumentText variant="caption" color="textSecondary" style={styles.hint}>
+              Hold a tile to change what it shows.
+            </InstrumentText>
+            <PreflightNotices />
+          </>
+        ) : (
+          <LandingPrompt />
+        )}
+      </View>
     </>
   );
 }
@@ -44,21 +70,18 @@ interface FlightComputerProps {
 }
 
 export function FlightComputer({ recording, stopError, onStop }: FlightComputerProps): ReactNode {
-  const { log, services } = useRuntime();
+  const { services } = useRuntime();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const isFocused = useIsFocused();
   const [isLocked, setIsLocked] = useState(false);
   usePreventRemove(isLocked, () => services.system.playHaptic('warning'));
-  useEffect(() => {
-    void runIsolated(log, 'Keep awake', () => services.keepAwake.setEnabled(true));
-    return () => void runIsolated(log, 'Allow sleep', () => services.keepAwake.setEnabled(false));
-  }, [log, services]);
+  useKeepAwake();
 
   return (
     <SafeAreaView style={[styles.screen, isLandscape && styles.landscape]}>
       {isFocused && <StatusBar style="dark" />}
-      <View style={[styles.display, isLocked && styles.locked]}>
+      <View style={styles.display}>
         <ErrorBoundary>
           <Display recording={recording} isLandscape={isLandscape} isLocked={isLocked} />
         </ErrorBoundary>
@@ -78,5 +101,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: INSTRUMENT_COLORS.surface },
   landscape: { flexDirection: 'row' },
   display: { flex: 1, overflow: 'hidden' },
+  hint: { textAlign: 'center' },
   locked: { pointerEvents: 'none' },
 });

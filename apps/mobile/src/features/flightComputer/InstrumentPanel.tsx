@@ -1,19 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../RuntimeContext';
 import { ErrorBoundary } from '../../ui/ErrorBoundary';
-import { TaskButton } from '../taskNavigation/TaskButton';
+import { INSTRUMENT_COLORS } from '../../ui/theme';
+import { TaskSheet } from '../taskNavigation/TaskSheet';
 import { TaskTiles } from '../taskNavigation/TaskTiles';
-import { useTaskSources } from '../taskNavigation/useTaskSources';
 import { FlightMap } from './FlightMap';
 import type { FlightReadings } from './flightReadings';
 import { InstrumentRow } from './InstrumentRow';
-import { DEFAULT_TILE_LAYOUT } from './tileDefinitions';
+import { BORDER_WIDTH, MIN_ROW_HEIGHT } from './Tile';
 
 const MAIN_ROW_WEIGHT = 1.35;
-const PORTRAIT_MAP_WEIGHT = 5;
 
 interface InstrumentPanelProps {
   readings: FlightReadings;
@@ -21,47 +20,53 @@ interface InstrumentPanelProps {
   isLocked: boolean;
 }
 
-/** The tiles, with the map between their rows in portrait and beside them in landscape. */
+/** The tiles, with the page between their rows in portrait and beside them in landscape. */
 export function InstrumentPanel({
   readings,
   isLandscape,
   isLocked,
 }: InstrumentPanelProps): ReactNode {
   const { page } = useStore(useRuntime().recorder.preferences);
-  const taskSources = useTaskSources();
-  const { main, upper, lower } = DEFAULT_TILE_LAYOUT;
-  const mainRows = page === 'digits' && !isLandscape ? main.map((tileId) => [tileId]) : [main];
-  const map = page === 'map' && (
-    <View style={{ flex: isLandscape ? 1 : PORTRAIT_MAP_WEIGHT }}>
-      <ErrorBoundary>
-        <FlightMap readings={readings} isLocked={isLocked} sources={taskSources}>
-          {!isLocked && <TaskButton />}
-        </FlightMap>
-      </ErrorBoundary>
+  const [isTaskSheetOpen, setIsTaskSheetOpen] = useState(false);
+  const openTaskSheet = (): void => setIsTaskSheetOpen(true);
+  const pageView = (
+    <View style={isLandscape ? styles.sidePage : styles[page]}>
+      {page === 'map' ? (
+        <ErrorBoundary>
+          <FlightMap readings={readings} isLocked={isLocked} onTaskPress={openTaskSheet} />
+        </ErrorBoundary>
+      ) : (
+        <>
+          <InstrumentRow rowId="digitsUpper" readings={readings} />
+          <InstrumentRow rowId="digitsLower" readings={readings} />
+        </>
+      )}
     </View>
   );
   return (
     <View style={styles.panel}>
       <View style={styles.rows}>
-        {mainRows.map((tileIds, rowIndex) => (
-          <InstrumentRow
-            key={rowIndex}
-            tileIds={tileIds}
-            readings={readings}
-            weight={MAIN_ROW_WEIGHT}
-          />
-        ))}
-        <InstrumentRow tileIds={upper} readings={readings} />
-        {!isLandscape && map}
-        <TaskTiles readings={readings} />
-        <InstrumentRow tileIds={lower} readings={readings} />
+        <InstrumentRow rowId="main" readings={readings} weight={MAIN_ROW_WEIGHT} />
+        <InstrumentRow rowId="upper" readings={readings} />
+        {!isLandscape && pageView}
+        {readings.loadedTask ? (
+          <TaskTiles loadedTask={readings.loadedTask} readings={readings} onHold={openTaskSheet} />
+        ) : (
+          <InstrumentRow rowId="freeFlight" readings={readings} />
+        )}
+        <InstrumentRow rowId="lower" readings={readings} />
       </View>
-      {isLandscape && map}
+      {isLandscape && pageView}
+      {isTaskSheetOpen && <TaskSheet onClose={() => setIsTaskSheetOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flex: 1, flexDirection: 'row' },
-  rows: { flex: 1 },
+  rows: { flex: 1.3 },
+  // The map has no minimum, so it gives way to the digits when banners take the space.
+  map: { flex: 4 },
+  digits: { flex: 2, minHeight: 2 * (MIN_ROW_HEIGHT - BORDER_WIDTH) },
+  sidePage: { flex: 1, borderLeftWidth: BORDER_WIDTH, borderColor: INSTRUMENT_COLORS.border },
 });

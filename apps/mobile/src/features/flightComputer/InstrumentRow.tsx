@@ -1,32 +1,56 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+import { useRuntime } from '../../RuntimeContext';
 import { useFormat } from '../profile/useFormat';
+import { BearingArrow } from './BearingArrow';
 import type { FlightReadings } from './flightReadings';
 import { Tile, TileRow } from './Tile';
-import { TILE_DEFINITIONS, type TileDefinition, type TileId } from './tileDefinitions';
+import { TileSheet } from './TileSheet';
+import { getRowSlots, TILE_DEFINITIONS, type RowId, type Slot } from './tiles';
 
-interface InstrumentRowProps {
-  tileIds: TileId[];
-  readings: FlightReadings;
-  weight?: number;
+function SlotTile({ slot, readings }: { slot: Slot; readings: FlightReadings }): ReactNode {
+  const format = useFormat();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const definition = TILE_DEFINITIONS[slot.tileId];
+  const bearingDeg = definition.getBearingDeg?.(readings);
+  const headingDeg = readings.motion?.headingDeg;
+  const hasArrow = bearingDeg !== undefined && headingDeg !== undefined;
+  return (
+    <>
+      <Tile
+        label={definition.label}
+        quantity={definition.getQuantity(readings, format)}
+        note={definition.getNote?.(readings)}
+        tone={definition.getTone?.(readings)}
+        icon={hasArrow && <BearingArrow angleDeg={bearingDeg - headingDeg} />}
+        holdAction={{ label: 'Change tile', onPress: () => setIsSheetOpen(true) }}
+      />
+      {isSheetOpen && <TileSheet slot={slot} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }
 
-export function InstrumentRow({ tileIds, readings, weight }: InstrumentRowProps): ReactNode {
-  const format = useFormat();
+interface SlotTilesProps {
+  rowId: RowId;
+  readings: FlightReadings;
+}
+
+/** The tiles that the pilot has chosen for a row. An arrow's up is the direction of flight. */
+export function SlotTiles({ rowId, readings }: SlotTilesProps): ReactNode {
+  const { tileIdBySlot } = useStore(useRuntime().recorder.preferences);
+  return getRowSlots(rowId, tileIdBySlot).map((slot) => (
+    <SlotTile key={slot.id} slot={slot} readings={readings} />
+  ));
+}
+
+export function InstrumentRow({
+  weight,
+  ...props
+}: SlotTilesProps & { weight?: number }): ReactNode {
   return (
     <TileRow weight={weight}>
-      {tileIds.map((tileId, tileIndex) => {
-        const definition: TileDefinition = TILE_DEFINITIONS[tileId];
-        return (
-          <Tile
-            key={tileIndex}
-            label={definition.label}
-            quantity={definition.getQuantity(readings, format)}
-            note={definition.getNote?.(readings)}
-            tone={definition.getTone?.(readings)}
-          />
-        );
-      })}
+      <SlotTiles {...props} />
     </TileRow>
   );
 }

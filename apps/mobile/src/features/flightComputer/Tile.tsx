@@ -1,11 +1,21 @@
 import type { FormattedQuantity } from '@flight-logger/core';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
+import type { Action } from '../../ui/Notice';
 import { INSTRUMENT_COLORS, SPACING, type Tone } from '../../ui/theme';
 import { InstrumentText } from './InstrumentText';
 
-const BORDER_WIDTH = 1.5;
+export const BORDER_WIDTH = 1.5;
+export const MIN_ROW_HEIGHT = 44;
+const HOLD_DURATION_MS = 800;
+const SMALL_SCREEN_WIDTH = 375;
 const MIN_FONT_SIZE = 13;
 // Widths as a share of the font size, with a margin for the widest system font.
 const DIGIT_WIDTH = 0.68;
@@ -30,26 +40,44 @@ interface TileProps {
   tone?: Tone;
   /** Drawn to the left of the value. */
   icon?: ReactNode;
+  /** Its share of the row's width. */
+  weight?: number;
+  /** A tap does nothing, because sleeves and risers brush the screen. */
+  holdAction: Action;
 }
 
 /** One value, in the largest digits that fit. */
-export function Tile({ label, quantity, note, tone, icon }: TileProps): ReactNode {
+export function Tile({
+  label,
+  quantity,
+  note,
+  tone,
+  icon,
+  weight = 1,
+  holdAction,
+}: TileProps): ReactNode {
   const [size, setSize] = useState<Size>({ width: 100, height: 32 });
   // At a glance, a thousands separator looks like a decimal point.
   const value = quantity.value.replaceAll(',', '');
   const fontSize = getFontSize(value, size);
+  const { width, height } = useWindowDimensions();
+  const headerStyle = { fontSize: Math.min(width, height) < SMALL_SCREEN_WIDTH ? 11 : 13 };
   const color = tone ? 'onFill' : 'text';
   return (
-    <View
+    <Pressable
       accessible
+      accessibilityActions={[{ name: 'longpress', label: holdAction.label }]}
+      onAccessibilityAction={() => holdAction.onPress()}
+      delayLongPress={HOLD_DURATION_MS}
+      onLongPress={() => holdAction.onPress()}
       aria-label={`${label}: ${quantity.text}`}
-      style={[styles.tile, { backgroundColor: INSTRUMENT_COLORS[tone ?? 'surface'] }]}
+      style={[styles.tile, { flex: weight, backgroundColor: INSTRUMENT_COLORS[tone ?? 'surface'] }]}
     >
       <View style={styles.header}>
-        <InstrumentText color={color} numberOfLines={1} style={styles.label}>
+        <InstrumentText color={color} numberOfLines={1} style={[styles.label, headerStyle]}>
           {note ? `${label} · ${note}` : label}
         </InstrumentText>
-        <InstrumentText color={color} style={styles.unit}>
+        <InstrumentText color={color} style={[styles.unit, headerStyle]}>
           {quantity.unit}
         </InstrumentText>
       </View>
@@ -66,7 +94,7 @@ export function Tile({ label, quantity, note, tone, icon }: TileProps): ReactNod
           </InstrumentText>
         </View>
       </View>
-    </View>
+    </Pressable>
   );
 }
 
@@ -78,23 +106,26 @@ export function TileRow({
   weight?: number;
   children: ReactNode;
 }): ReactNode {
-  return <View style={[styles.row, { flex: weight }]}>{children}</View>;
+  return (
+    <View style={[styles.row, { flex: weight, minHeight: weight * MIN_ROW_HEIGHT }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    minHeight: 54,
     gap: BORDER_WIDTH,
     paddingVertical: BORDER_WIDTH,
     // Adjacent rows share one border.
     marginTop: -BORDER_WIDTH,
     backgroundColor: INSTRUMENT_COLORS.border,
   },
-  tile: { flex: 1, paddingHorizontal: 6, paddingTop: SPACING.xs, overflow: 'hidden' },
+  tile: { paddingHorizontal: SPACING.xs, paddingTop: 2, overflow: 'hidden' },
   header: { flexDirection: 'row', gap: 2 },
-  label: { flex: 1, fontSize: 13 },
-  unit: { fontSize: 13, fontWeight: '400' },
+  label: { flex: 1 },
+  unit: { fontWeight: '400' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   valueBox: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   // Out of the flow, so that the font size cannot change the box that it is computed from, and

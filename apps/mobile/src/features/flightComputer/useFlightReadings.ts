@@ -10,8 +10,8 @@ const REFRESH_INTERVAL_MS = 500;
 
 /** Renders at a fixed rate whatever the sensors' rates, and not at all in the background. */
 export function useFlightReadings(recording: Recording): FlightReadings {
-  const { location, services } = useRuntime();
-  const { isForeground } = useStore(services.appState);
+  const runtime = useRuntime();
+  const { isForeground } = useStore(runtime.services.appState);
   const [, setRefreshCount] = useState(0);
   useEffect(() => {
     if (!isForeground) {
@@ -21,5 +21,5 @@ export function useFlightReadings(recording: Recording): FlightReadings {
     return () => clearInterval(timer);
   }, [isForeground]);
   // Read while rendering, where an ErrorBoundary contains an error. In a timer it would be fatal.
-  return getFlightReadings(recording, location.getTimeMs());
+  return getFlightReadings(runtime, recording);
 }

@@ -19,6 +19,7 @@ import {
   type FlightDetails,
 } from '../flights/FlightDetailsFields';
 import { PreviewFlightCard } from '../import/PreviewFlightCard';
+import { LandingPrompt } from '../safety/LandingCard';
 import { applySaveChoices } from './applySaveChoices';
 import type { RecordedSegment } from './recordedFlights';
 
@@ -72,6 +73,7 @@ export function SaveFlightScreen({
 
   return (
     <Screen>
+      <LandingPrompt />
       {!segments.some(({ isLikelyFlight }) => isLikelyFlight) && (
         <Notice tone="warning" message="No takeoff was detected. You can still keep the track." />
       )}

@@ -17,7 +17,7 @@ async function readFileText({ services, recording }) {
 }
 
 function getReadings({ recording, runtime }) {
-  return getFlightReadings(recording, runtime.location.getTimeMs());
+  return getFlightReadings(runtime, recording);
 }
 
 function throwError() {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type TrackPoint } from '@flight-logger/core';
+import { MINUTE_MS, type TrackPoint, type VarioSentence } from '@flight-logger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../../account';
@@ -38,6 +38,7 @@ export class FlightRecorder {
   readonly preferences: PreferenceStore;
   readonly files: RecordingFiles;
   private readonly listeners = new Set<PointListener>();
+  private vario?: VarioConnection;
   private disconnectDevices?: () => void;
   private restoration?: Promise<void>;
   private checkpointMs = -Infinity;
@@ -120,6 +121,11 @@ export class FlightRecorder {
     }
   }
 
+  /** Takes a sentence from a Bluetooth vario. It is ignored unless a recording is running. */
+  addVarioSentence(sentence: VarioSentence): void {
+    this.vario?.addSentence(sentence);
+  }
+
   /** Detaches this runtime and leaves the recording to the next one, as a killed app does. */
   stop(): void {
     this.disconnectDevices?.();
@@ -155,7 +161,9 @@ export class FlightRecorder {
     const recording = new Recording(id, pilotId, file, runtime.log);
     const vario = new VarioConnection(runtime, location, this.preferences, recording);
     const stopLandingReminder = startLandingReminder(runtime, recording);
+    this.vario = vario;
     this.disconnectDevices = () => {
+      this.vario = undefined;
       stopLandingReminder();
       void runIsolated(runtime.log, 'Disconnect vario', () => vario.disconnect());
     };

@@ -6,6 +6,10 @@ interface FlightPreferences {
   soundMode: 'off' | 'climb' | 'climbAndSink';
   page: 'map' | 'digits';
   mapZoom: number;
+  /** The tiles that the pilot has changed. */
+  tileIdBySlot: Record<string, string>;
+  /** The wing chosen for the final glide. The choice ends with its recording. */
+  selectedWing?: { recordingId: string; wingId: string };
 }
 
 export type PreferenceStore = PersistentStore<FlightPreferences>;
@@ -15,5 +19,6 @@ export function createPreferenceStore(storage: KeyValueStore): PreferenceStore {
     soundMode: 'off',
     page: 'map',
     mapZoom: 14,
+    tileIdBySlot: {},
   });
 }

@@ -2,18 +2,23 @@ import {
   FlightDetector,
   FlightInstruments,
   getPressureAltitudeM,
+  getSentenceAltitudeM,
   roundToIgcPrecision,
   SECOND_MS,
   TrackFilter,
+  type AltitudeSource,
   type FlightState,
   type LatLon,
   type TrackPoint,
+  type VarioSentence,
 } from '@flight-logger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DiagnosticLog } from '../../diagnostics/diagnosticLog';
 import type { GpsFix } from './fixValidator';
+import { FlightScorer } from './flightScorer';
 import type { RecordingFile } from './recordingFile';
+import { runIsolated } from './runIsolated';
 
 // Five minutes: the last thermal, at a drawing cost that does not grow with the flight.
 const TRAIL_FIX_COUNT = 300;
@@ -44,9 +49,10 @@ export class Recording {
     hasWriteError: false,
   }));
   readonly instruments = new FlightInstruments();
+  readonly scorer = new FlightScorer();
   private readonly filter = new TrackFilter();
   private readonly detector = new FlightDetector();
-  private pressure?: { timeMs: number; altitudeM: number };
+  private pressure?: { source: AltitudeSource; timeMs: number; altitudeM: number };
   private lastWrittenMs?: number;
   private lastPoint?: TrackPoint;
   private trail: TrailPoint[] = [];
@@ -66,12 +72,21 @@ export class Recording {
     const acceptedPoints = points.flatMap((point) => this.analyzePoint(point));
     acceptedPoints.slice(-TRAIL_FIX_COUNT).forEach((point) => this.updateInstruments(point));
     this.publishState();
+    this.scorer.restoreState(acceptedPoints, this.detector.state);
   }
 
   addPressure(timeMs: number, pressurePa: number): void {
     if (Number.isFinite(pressurePa) && pressurePa > 0) {
-      this.pressure = { timeMs, altitudeM: getPressureAltitudeM(pressurePa) };
+      this.setFilePressure('barometer', timeMs, getPressureAltitudeM(pressurePa));
       this.instruments.addBarometerPressure(timeMs, pressurePa);
+    }
+  }
+
+  addVarioSentence(timeMs: number, sentence: VarioSentence): void {
+    const altitudeM = getSentenceAltitudeM(sentence);
+    if (altitudeM !== undefined) {
+      this.setFilePressure('bluetooth', timeMs, altitudeM);
+      this.instruments.addVarioSentence(timeMs, sentence);
     }
   }
 
@@ -90,8 +105,18 @@ export class Recording {
       const isAltitudeSpike = acceptedPoint.gpsAltM !== point.gpsAltM;
       this.updateInstruments(isAltitudeSpike ? { ...fix, gpsAltM: undefined } : fix);
     }
+    void runIsolated(this.log, 'Update score', () =>
+      acceptedPoints.forEach((newPoint) => this.scorer.addPoint(newPoint, this.detector.state)),
+    );
     this.publishState();
     return acceptedPoints;
+  }
+
+  /** The file keeps to its first sensor: two differ by tens of metres, which would read as a climb. */
+  private setFilePressure(source: AltitudeSource, timeMs: number, altitudeM: number): void {
+    if (!this.pressure || this.pressure.source === source) {
+      this.pressure = { source, timeMs, altitudeM };
+    }
   }
 
   private createPoint({ timeMs, lat, lon, gpsAltM }: GpsFix): TrackPoint {

@@ -1,4 +1,9 @@
-import { DEFAULT_SINK_ALARM_MPS, VarioToneModel, type VarioTone } from '@flight-logger/core';
+import {
+  DEFAULT_SINK_ALARM_MPS,
+  VarioToneModel,
+  type VarioSentence,
+  type VarioTone,
+} from '@flight-logger/core';
 
 import type { BaseRuntime } from '../../baseRuntime';
 import type { PressureSample } from '../../services/flightDevices';
@@ -8,7 +13,7 @@ import type { PreferenceStore } from './preferences';
 import type { Recording } from './recording';
 import { runIsolated } from './runIsolated';
 
-/** Connects a recording to the barometer and the speaker. Samples drive it, so it needs no timer. */
+/** Connects a recording to the pressure sensors and the speaker. It needs no timer. */
 export class VarioConnection {
   private readonly sensorClock = new ClockMapping();
   private readonly toneModel = new VarioToneModel();
@@ -34,6 +39,13 @@ export class VarioConnection {
   async disconnect(): Promise<void> {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     await this.runtime.services.varioAudio.releaseOutput();
+  }
+
+  addSentence(sentence: VarioSentence): void {
+    void runIsolated(this.runtime.log, 'Add vario sentence', () =>
+      this.recording.addVarioSentence(this.location.getTimeMs(), sentence),
+    );
+    this.updateTone();
   }
 
   private addSample({ sensorTimeMs, pressurePa }: PressureSample): void {

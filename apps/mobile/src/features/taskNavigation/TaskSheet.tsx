@@ -6,7 +6,10 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useAutoClose } from '../flightComputer/useAutoClose';
 import { PlanList } from '../plans/PlanList';
+import { useRecording } from '../recording/useRecording';
+import { FinalGlideWing } from './FinalGlideWing';
 import { useLoadedTask, usePilotNavigation } from './hooks';
 import { getTurnpointLabel } from './taskReadings';
 
@@ -14,6 +17,8 @@ import { getTurnpointLabel } from './taskReadings';
 export function TaskSheet({ onClose }: { onClose(): void }): ReactNode {
   const pilotNavigation = usePilotNavigation();
   const loadedTask = useLoadedTask();
+  const recording = useRecording();
+  useAutoClose(onClose);
 
   function runAndClose(action: () => void): void {
     action();
@@ -53,6 +58,7 @@ export function TaskSheet({ onClose }: { onClose(): void }): ReactNode {
           variant="plain"
           onPress={() => runAndClose(() => pilotNavigation.unloadPlan())}
         />
+        {recording && <FinalGlideWing recording={recording} />}
       </Screen>
     </Sheet>
   );

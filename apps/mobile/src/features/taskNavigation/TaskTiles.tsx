@@ -4,39 +4,36 @@ import {
   getCompassPoint,
   type FormattedQuantity,
 } from '@flight-logger/core';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { INSTRUMENT_COLORS } from '../../ui/theme';
+import { BearingArrow } from '../flightComputer/BearingArrow';
 import type { FlightReadings } from '../flightComputer/flightReadings';
+import { SlotTiles } from '../flightComputer/InstrumentRow';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { Tile, TileRow } from '../flightComputer/Tile';
 import { useFormat, type Format } from '../profile/useFormat';
-import { useLoadedTask } from './hooks';
+import type { LoadedTask } from './pilotNavigation';
 import { getTimeUntilGateMs, getTurnpointLabel } from './taskReadings';
 
 // Close to an edge, a tenth of a kilometre is too coarse to turn by.
 const SHORT_DISTANCE_M = 1000;
+const TURNPOINT_TILE_WEIGHT = 1.7;
 
 function formatEdgeDistance(distanceM: number | undefined, format: Format): FormattedQuantity {
   const isShort = distanceM !== undefined && distanceM < SHORT_DISTANCE_M;
   return isShort ? format.altitude(distanceM) : format.distance(distanceM);
 }
 
-/** Up is the direction of flight. At a standstill it is north, and the compass point is named. */
-function BearingArrow({
-  bearingDeg,
-  headingDeg,
-}: {
+interface TurnpointArrowProps {
   bearingDeg: number;
   headingDeg?: number;
-}): ReactNode {
+}
+
+/** Up is the direction of flight. At a standstill it is north, and the compass point is named. */
+function TurnpointArrow({ bearingDeg, headingDeg }: TurnpointArrowProps): ReactNode {
   return (
     <>
-      <View style={{ transform: [{ rotate: `${Math.round(bearingDeg - (headingDeg ?? 0))}deg` }] }}>
-        <ArrowUp size={32} strokeWidth={3.5} color={INSTRUMENT_COLORS.task} />
-      </View>
+      <BearingArrow angleDeg={bearingDeg - (headingDeg ?? 0)} size={30} color="task" />
       {headingDeg === undefined && (
         <InstrumentText color="task">{getCompassPoint(bearingDeg)}</InstrumentText>
       )}
@@ -44,56 +41,55 @@ function BearingArrow({
   );
 }
 
-/** The flight computer's task row, and a countdown row until the start gate. */
-export function TaskTiles({ readings }: { readings: FlightReadings }): ReactNode {
+interface TaskTilesProps {
+  loadedTask: LoadedTask;
+  readings: FlightReadings;
+  onHold(): void;
+}
+
+/** The next turnpoint, beside a countdown until the start gate and the pilot's tiles after it. */
+export function TaskTiles({ loadedTask, readings, onHold }: TaskTilesProps): ReactNode {
   const format = useFormat();
-  const loadedTask = useLoadedTask();
-  if (!loadedTask) {
-    return null;
-  }
+  const { guidance, motion, nowMs } = readings;
+  const holdAction = { label: 'Task', onPress: onHold };
   const turnpointLabel = getTurnpointLabel(loadedTask.task, loadedTask.progress.nextIndex);
   if (turnpointLabel === undefined) {
     return (
       <TileRow>
-        <Tile label="Task" quantity={createQuantity('Complete', '')} tone="success" />
+        <Tile
+          label="Task"
+          quantity={createQuantity('Complete', '')}
+          tone="success"
+          holdAction={holdAction}
+        />
+        <SlotTiles rowId="freeFlight" readings={readings} />
       </TileRow>
     );
   }
-  const guidance = readings.position && loadedTask.guidance;
-  const timeUntilGateMs = getTimeUntilGateMs(loadedTask, readings.nowMs);
+  const timeUntilGateMs = getTimeUntilGateMs(loadedTask, nowMs);
   return (
-    <>
-      <TileRow>
-        <View style={styles.wideTile}>
-          <Tile
-            label={`${guidance?.isInsideCylinder ? 'Exit' : 'Next'}: ${turnpointLabel}`}
-            quantity={formatEdgeDistance(guidance?.distanceToEdgeM, format)}
-            icon={
-              guidance && (
-                <BearingArrow
-                  bearingDeg={guidance.bearingDeg}
-                  headingDeg={readings.motion?.headingDeg}
-                />
-              )
-            }
-          />
-        </View>
-        <Tile label="Remaining" quantity={format.distance(guidance?.remainingDistanceM)} />
-      </TileRow>
-      {timeUntilGateMs !== undefined && (
-        <TileRow>
-          <Tile
-            label={
-              loadedTask.guidance?.isStartOpen ? 'Start is open · next gate in' : 'Start opens in'
-            }
-            quantity={createQuantity(formatElapsedTime(timeUntilGateMs), '')}
-          />
-        </TileRow>
+    <TileRow>
+      <Tile
+        label={`${guidance?.isInsideCylinder ? 'Exit' : 'Next'}: ${turnpointLabel}`}
+        quantity={formatEdgeDistance(guidance?.distanceToEdgeM, format)}
+        icon={
+          guidance && (
+            <TurnpointArrow bearingDeg={guidance.bearingDeg} headingDeg={motion?.headingDeg} />
+          )
+        }
+        weight={TURNPOINT_TILE_WEIGHT}
+        holdAction={holdAction}
+      />
+      {timeUntilGateMs === undefined ? (
+        <SlotTiles rowId="task" readings={readings} />
+      ) : (
+        <Tile
+          label={loadedTask.guidance?.isStartOpen ? 'Start open · next gate' : 'Start opens in'}
+          quantity={createQuantity(formatElapsedTime(timeUntilGateMs), '')}
+          weight={TURNPOINT_TILE_WEIGHT}
+          holdAction={holdAction}
+        />
       )}
-    </>
+    </TileRow>
   );
 }
-
-const styles = StyleSheet.create({
-  wideTile: { flex: 1.8 },
-});

@@ -1,3 +1,5 @@
+import { getPressureAltitudeM } from '../pressureAltitude';
+
 /** The values in one line from a vario. A value that it does not report is undefined. */
 export interface VarioSentence {
   pressurePa?: number;
@@ -15,4 +17,10 @@ export interface VarioSentence {
   gpsAltM?: number;
   groundSpeedMps?: number;
   headingDeg?: number;
+}
+
+/** Uses the sentence's pressure, or else its pressure altitude, which has fewer digits. */
+export function getSentenceAltitudeM(sentence: VarioSentence): number | undefined {
+  const { pressurePa, pressureAltitudeM } = sentence;
+  return pressurePa === undefined ? pressureAltitudeM : getPressureAltitudeM(pressurePa);
 }

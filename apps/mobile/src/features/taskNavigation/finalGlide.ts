@@ -1,0 +1,36 @@
+import {
+  computeFinalGlide,
+  getCourseTurnpoints,
+  type FinalGlide,
+  type FinalGlideInput,
+} from '@flight-logger/core';
+
+import type { AppRuntime } from '../../runtime';
+import { getLastUsedEquipment, getWingPerformance } from '../equipment/equipment';
+import type { Recording } from '../recording/recording';
+import type { LoadedTask } from './pilotNavigation';
+
+/** Returns the wing chosen for recording, or else the one that its pilot flew last. */
+export function getFinalGlideWingId(runtime: AppRuntime, recording: Recording): string | null {
+  const { selectedWing } = runtime.recorder.preferences.getState();
+  return selectedWing?.recordingId === recording.id
+    ? selectedWing.wingId
+    : getLastUsedEquipment(runtime.getPilotData(recording.pilotId)).equipmentId;
+}
+
+/** Returns undefined if there is no route ahead, or if the goal's elevation is unknown. */
+export function getTaskFinalGlide(
+  runtime: AppRuntime,
+  recording: Recording,
+  { task, guidance }: LoadedTask,
+  aircraft: Pick<FinalGlideInput, 'position' | 'altitudeM' | 'wind'>,
+): FinalGlide | undefined {
+  const goal = getCourseTurnpoints(task).at(-1);
+  const goalAltitudeM = goal && (goal.altitudeM ?? runtime.terrain.getElevationM(goal));
+  if (!guidance || goalAltitudeM === undefined) {
+    return undefined;
+  }
+  const data = runtime.getPilotData(recording.pilotId);
+  const wing = getWingPerformance(data, getFinalGlideWingId(runtime, recording));
+  return computeFinalGlide({ ...aircraft, route: guidance.touchPoints, goalAltitudeM, wing });
+}
