@@ -9,8 +9,8 @@ import {
 } from '@flight-logger/contract';
 
 import { requireSuccess, type HttpClient, type HttpResponse } from './httpClient';
-import { getPastInstant } from './live';
-import type { TestPilot } from './pilots';
+import { getPastInstant, setLiveShare } from './live';
+import { createPilot, type ServerUnderTest, type TestPilot } from './pilots';
 
 /** The default is a device with a token that posts to /trackers/ingest. */
 export async function createTracker(
@@ -19,6 +19,16 @@ export async function createTracker(
 ): Promise<PairedTracker> {
   const response = await pilot.client.post('/trackers', { deviceId: randomUUID(), ...pairing });
   return requireSuccess(response) as PairedTracker;
+}
+
+/** Creates a pilot who shares with friends and has one tracker. */
+export async function createTrackedPilot(
+  server: ServerUnderTest,
+  pairing?: Partial<TrackerPairing>,
+): Promise<{ pilot: TestPilot; tracker: PairedTracker }> {
+  const pilot = await createPilot(server);
+  await setLiveShare(pilot, 'friends');
+  return { pilot, tracker: await createTracker(pilot, pairing) };
 }
 
 export async function fetchFirstTracker(pilot: TestPilot): Promise<Tracker | undefined> {

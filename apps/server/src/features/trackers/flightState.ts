@@ -8,6 +8,7 @@ import {
   LandingDetector,
   MAX_PLAUSIBLE_SPEED_KMH,
   MINUTE_MS,
+  sliceTrack,
   type TimeRange,
   type TrackPoint,
 } from '@flight-logger/core';
@@ -24,6 +25,8 @@ const STOP_MAX_DISTANCE_M = 100;
 const STOP_MAX_ALTITUDE_CHANGE_M = 30;
 // GPS altitude and terrain data together can be this wrong on a mountainside.
 const MAX_GROUND_HEIGHT_M = 100;
+const EVIDENCE_MIN_HEIGHT_M = 2 * MAX_GROUND_HEIGHT_M;
+const EVIDENCE_MIN_FIX_COUNT = 2;
 
 type Fix = Pick<StoredFix, 't' | 'lat' | 'lon' | 'altM' | 'heightAboveGroundM'>;
 
@@ -81,6 +84,12 @@ function sliceSinceLastStop(fixes: Fix[]): Fix[] {
   return fixes;
 }
 
+/** Sparse fixes show no circles, and average climbs and glides into gentle slopes. */
+function hasHeightEvidence(fixes: Fix[], range: TimeRange): boolean {
+  const highFixes = fixes.filter((fix) => (fix.heightAboveGroundM ?? 0) > EVIDENCE_MIN_HEIGHT_M);
+  return sliceTrack(convertToTrackPoints(highFixes), range).length >= EVIDENCE_MIN_FIX_COUNT;
+}
+
 /** Returns the last takeoff-to-landing segment of fixes, if it has flight evidence. */
 export function findLastFlight(fixes: Fix[]): (TimeRange & { hasLanded: boolean }) | undefined {
   const movingFixes = sliceSinceLastStop(fixes);
@@ -92,12 +101,14 @@ export function findLastFlight(fixes: Fix[]): (TimeRange & { hasLanded: boolean 
   const detector = new FlightDetector();
   points.forEach((point) => detector.addPoint(point));
   const { state } = detector;
-  if (state.status === 'ground' || !detector.hasFlightEvidence) {
+  if (state.status === 'ground') {
     return undefined;
   }
   const hasLanded = state.status === 'landed';
   const lastPoint = hasLanded ? state.landing : points[points.length - 1];
-  return { startMs: state.takeoff.timeMs, endMs: lastPoint.timeMs, hasLanded };
+  const range = { startMs: state.takeoff.timeMs, endMs: lastPoint.timeMs };
+  const hasEvidence = detector.hasFlightEvidence || hasHeightEvidence(movingFixes, range);
+  return hasEvidence ? { ...range, hasLanded } : undefined;
 }
 
 function hasStopped(fixes: Fix[]): boolean {

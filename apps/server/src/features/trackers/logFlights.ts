@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatInstant } from '@flight-logger/core';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
@@ -15,6 +15,7 @@ import { putEntity } from '../sync/writes';
 import { buildFlight, splitCompletedTracks } from './completedTracks';
 import { isCoveredBy, listOverlappingFlights } from './coveredFlights';
 import { TRACK_TIMEOUT_MS } from './flightState';
+import { updateTracker } from './queries';
 import { trackerFixes, trackers, type StoredFix } from './tables';
 
 /** Returns the trackers that have flown, and have since landed or fallen silent. */
@@ -28,7 +29,7 @@ export async function listLandedTrackerIds(database: Database, nowMs: number): P
     .from(trackerFixes)
     .innerJoin(trackers, eq(trackers.id, trackerFixes.trackerId))
     // The OGN's terms forbid passing its data on after 24 h, so it never becomes a flight.
-    .where(sql`${trackers.type} <> 'ogn'`)
+    .where(ne(trackers.type, 'ogn'))
     .groupBy(trackers.id)
     .having(
       sql`${firstFlyingAt} < ${lastLandedAt} or (${firstFlyingAt} is not null and ${isSilent})`,
@@ -42,6 +43,7 @@ function logTrack({ database, trackStorage }: ServerContext, track: StoredFix[])
   const flight = buildFlight(track);
   return database.transaction(async (transaction) => {
     await lockPilotData(transaction, pilotId);
+    await updateTracker(transaction, trackerId, { lastTrackEndAt: lastFixAt });
     const deletion = await transaction
       .delete(trackerFixes)
       .where(and(eq(trackerFixes.trackerId, trackerId), lte(trackerFixes.t, lastFixAt)));

@@ -58,7 +58,7 @@ async function listRecentFixes(database: Database, trackerId: string): Promise<S
  */
 export async function recordFix(
   transaction: Database,
-  { id: trackerId, ownerId: pilotId }: TrackerRow,
+  { id: trackerId, ownerId: pilotId, lastTrackEndAt }: TrackerRow,
   fix: IncomingFix,
 ): Promise<PositionReport | undefined> {
   async function insertFix(state: StoredFix['state']): Promise<void> {
@@ -67,7 +67,7 @@ export async function recordFix(
   }
 
   const isSharing = await lockSharingSetting(transaction, pilotId);
-  if (!isSharing) {
+  if (!isSharing || (lastTrackEndAt && fix.t <= lastTrackEndAt)) {
     return undefined;
   }
   const recentFixes = await listRecentFixes(transaction, trackerId);

@@ -28,6 +28,8 @@ export const trackers = pgTable(
     pairedAt: instant().notNull(),
     lastSeenAt: instant(),
     errorCode: text().$type<TrackerErrorCode>(),
+    /** The end of the last completed track. Earlier fixes are ignored if they are sent again. */
+    lastTrackEndAt: instant(),
 
     status: text().$type<TrackerStatus>().notNull().default('normal'),
     /** The time of the newest message that stated a status, or of the pairing. */
