@@ -10,8 +10,9 @@ import { followLinks } from '../followLinks/tables';
 import { livePositions, trailPoints } from '../live/tables';
 import { friendships } from '../pilots/tables';
 import { profiles } from '../profile/tables';
-import { landingReports, liftOffers, sosEvents } from '../safety/tables';
+import { landingReports, liftOffers, sosEvents, sosViews } from '../safety/tables';
 import { siteConfirmations, sites } from '../sites/tables';
+import { trackerFixes, trackers } from '../trackers/tables';
 
 type Rows = ServerRecords[string];
 
@@ -46,6 +47,14 @@ function listAddedSites(database: Database, pilotId: string): Promise<Rows> {
     .where(eq(sites.createdBy, pilotId));
 }
 
+function listTrackers(database: Database, pilotId: string): Promise<Rows> {
+  const { id, type, deviceId, pairedAt, lastSeenAt } = trackers;
+  return database
+    .select({ id, type, deviceId, pairedAt, lastSeenAt })
+    .from(trackers)
+    .where(eq(trackers.ownerId, pilotId));
+}
+
 /** Returns a pilot's data that sync does not carry. A table that holds a credential names its columns. */
 export async function getServerRecords(
   database: Database,
@@ -71,7 +80,10 @@ export async function getServerRecords(
     livePositions: await listRows(livePositions.pilotId),
     trailPoints: await listRows(trailPoints.pilotId),
     sosEvents: await listRows(sosEvents.pilotId),
+    sosViews: await listRows(sosViews.viewerId),
     landingReports: await listRows(landingReports.pilotId),
     liftOffers: await listRows(liftOffers.driverId),
+    trackers: await listTrackers(database, pilotId),
+    trackerFixes: await listRows(trackerFixes.pilotId),
   };
 }
