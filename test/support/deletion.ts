@@ -20,6 +20,7 @@ import { createPlan } from './plans';
 import { registerPushTokens } from './push';
 import { createSite } from './sites';
 import type { TestServer } from './testServer';
+import { createTracker, sendTrackerFix } from './trackers';
 
 interface PopulatedAccount {
   pilot: TestPilot;
@@ -77,16 +78,30 @@ export async function createPopulatedAccount(server: TestServer): Promise<Popula
   await patchRecord(pilot, `/profiles/${pilot.id}`, profile);
   const flight = await createFlight(pilot, { visibility: 'public' });
   const planId = await createPlan(pilot, { published: true });
+  const wingId = randomUUID();
   const fields = { ...getDefaultEquipmentFields('wing'), model: 'Alpha' };
-  requireSuccess(await pilot.client.put(`/equipment/${randomUUID()}`, { fields, updatedAt: {} }));
+  requireSuccess(
+    await pilot.client.put(`/equipment/${wingId}`, { fields, updatedAt: {}, sequenceNumber: 1 }),
+  );
   requireSuccess(await server.client.post('/auth/request-password-reset', { email: pilot.email }));
   await addLiveData(pilot, friend);
   await addSites(pilot, friend);
   await addCompetition(pilot, friend, flight.id);
+  const tracker = await createTracker(pilot);
+  requireSuccess(await sendTrackerFix(server, tracker));
   await addWaitingJobs(server, pilot);
   await server.waitForJobs();
   return {
     pilot,
-    identifiers: [pilot.id, pilot.email, ...Object.values(profile), flight.id, planId],
+    identifiers: [
+      pilot.id,
+      pilot.email,
+      ...Object.values(profile),
+      flight.id,
+      planId,
+      wingId,
+      tracker.id,
+      tracker.deviceId,
+    ],
   };
 }

@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/Button';
 import { TabScreen } from '../../ui/Screen';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { CompetitionsView } from '../competitions/CompetitionsView';
+import { LiveView } from '../live/LiveView';
 import { FriendsView } from './FriendsView';
 
 type PilotsSection = 'live' | 'friends' | 'competitions';
@@ -48,6 +49,7 @@ export function PilotsScreen({ route }: PilotsScreenProps): ReactNode {
         />
       }
     >
+      {section === 'live' && <LiveView />}
       {section === 'friends' && <FriendsView />}
       {section === 'competitions' && <CompetitionsView />}
     </TabScreen>

@@ -13,10 +13,14 @@ import { deletionRequests } from './tables';
 
 /** A new table belongs either here or in createPopulatedAccount. */
 const EXEMPTION_REASON_BY_TABLE = {
+  'public.airspace_sources': 'Imported by the operator',
+  'public.airspaces': 'Imported by the operator',
   'public.deletion_requests': 'Gets its row from the deletion itself',
   'public.forecasts': 'Keyed by the position of a site',
+  'public.ogn_devices': 'Copies a public device list',
   'public.rate_limits': 'Holds keyed hashes that expire',
   'public.site_clusters': 'Holds sums over sites',
+  'public.tracker_providers': 'Holds one request time for each provider',
   'graphile_worker._private_job_queues': 'Holds queue names',
   'graphile_worker._private_known_crontabs': 'Holds job names',
   'graphile_worker._private_tasks': 'Holds job names',

@@ -21,6 +21,7 @@ import {
 } from '../../../../../test/support/pilots';
 import { createTestServer } from '../../../../../test/support/testServer';
 import { connectSocket } from '../../../../../test/support/testSocket';
+import { createTracker } from '../../../../../test/support/trackers';
 import { startSession } from '../accounts/sessions';
 import { purgeDeletedAccountsJob } from './jobs';
 
@@ -136,6 +137,16 @@ test('revokes follow links', async () => {
   await requestDeletion(pilot);
 
   expect((await server.client.get(`${link.path}/view`)).status).toBe(404);
+});
+
+test("frees a tracker's device ID for another pilot", async () => {
+  const [pilot, buyer] = await Promise.all([createPilot(server), createPilot(server)]);
+  const device = { deviceId: 'TRK-0042' };
+  await createTracker(pilot, device);
+
+  await requestDeletion(pilot);
+
+  expect(await createTracker(buyer, device)).toMatchObject({ deviceId: 'TRK-0042' });
 });
 
 test('moves the remaining pilots up a leaderboard', async () => {

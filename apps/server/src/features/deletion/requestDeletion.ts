@@ -7,6 +7,7 @@ import { removeFromCompetitions } from '../competitions/entries';
 import { followLinks } from '../followLinks/tables';
 import { refreshLiveAccess } from '../live/refresh';
 import { lockPilotData } from '../sync/revisions';
+import { trackers } from '../trackers/tables';
 import { deleteJobsContaining } from './queuedJobs';
 import { deletionRequests } from './tables';
 
@@ -18,6 +19,7 @@ async function revokeCredentials(transaction: Database, pilotId: string): Promis
   await transaction.update(accounts).set({ email: pilotId, passwordHash: '' }).where(isAccount);
   await transaction.delete(accountCodes).where(eq(accountCodes.accountId, pilotId));
   await transaction.delete(followLinks).where(eq(followLinks.pilotId, pilotId));
+  await transaction.delete(trackers).where(eq(trackers.ownerId, pilotId));
   await endAllSessions(transaction, pilotId);
 }
 
