@@ -1,0 +1,310 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTrackFromLegs } from '../../../../../dev/simulator';
+import {
+  createPhone,
+  enterText,
+  getServer,
+  launchApp,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../../test/support/app';
+import {
+  createFlyingGroup,
+  fetchLivePilot,
+  getPastInstant,
+  publishPosition,
+  sendLandingReport,
+  sendSos,
+  setLiveShare,
+} from '../../../../../test/support/live';
+import { holdButton, recordTrack } from '../../../../../test/support/recording';
+import { waitUntil } from '../../../../../test/support/waitUntil';
+
+const FLIGHT_LEG = { durationMs: 90_000, speedKmh: 30 };
+const GROUND_LEG = { durationMs: 90_000, speedKmh: 0 };
+
+/** role is the member of the FlyingGroup whose phone is rendered. */
+async function launchGroup(role, liveShare = 'friends') {
+  const group = await createFlyingGroup(await getServer(), liveShare);
+  const phone = await createPhone(group[role]);
+  phone.services.location.access = 'granted';
+  renderApp(phone);
+  return { ...group, phone };
+}
+
+function createRecentTrack(legs) {
+  const points = createTrackFromLegs(legs);
+  const offsetMs = Date.now() - points.at(-1).timeMs;
+  return points.map((point) => ({ ...point, timeMs: point.timeMs + offsetMs }));
+}
+
+async function sendSosFromHome() {
+  await pressButton('SOS');
+  await holdButton('Hold to send SOS');
+}
+
+describe('sending an SOS', () => {
+  test('works under the touch lock', async () => {
+    const { phone } = await launchGroup('pilot', 'off');
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG]));
+    await pressButton('Lock');
+
+    await holdButton('Hold to send SOS');
+
+    expect(await screen.findByRole('alert', { name: 'SOS delivered, not seen yet' })).toBeVisible();
+  });
+
+  test('offline says so, and offers an SMS with the coordinates', async () => {
+    const { phone } = await launchGroup('pilot');
+    await pressButton('SOS');
+    await screen.findByText('+41 79 123 45 67');
+    phone.services.network.setOnline(false);
+    await holdButton('Hold to send SOS');
+    await screen.findByRole('alert', { name: 'SOS not sent yet' });
+    await screen.findByText('45.85330, 6.22280');
+
+    await pressButton('Text Ben');
+
+    expect(decodeURIComponent(phone.services.system.openedUrls[0])).toMatch(
+      /^sms:\+41791234567&body=SOS.*45\.85330, 6\.22280/,
+    );
+  });
+
+  test('names the retrieve member who has seen it', async () => {
+    const { pilot, retrieveMember } = await launchGroup('pilot');
+    await sendSosFromHome();
+    const sos = await waitUntil(async () => (await fetchLivePilot(retrieveMember, pilot)).sos);
+
+    await retrieveMember.client.put(`/sos/${sos.id}/seen`);
+
+    expect(await screen.findByRole('alert', { name: 'SOS seen by Ben' })).toBeVisible();
+  });
+
+  test('with no retrieve member says that it reached nobody', async () => {
+    await launchApp();
+
+    await sendSosFromHome();
+
+    expect(await screen.findByRole('alert', { name: 'SOS reached nobody' })).toBeVisible();
+  });
+
+  test('can be cancelled', async () => {
+    const { pilot, retrieveMember } = await launchGroup('pilot');
+    await sendSosFromHome();
+    await screen.findByRole('alert', { name: /SOS delivered/ });
+
+    await pressButton('Cancel SOS');
+    await pressButton('I am safe');
+
+    await waitFor(async () => expect((await fetchLivePilot(retrieveMember, pilot)).sos).toBeNull());
+  });
+});
+
+describe('receiving an SOS', () => {
+  test('Home shows it without marking it as seen', async () => {
+    const { pilot, retrieveMember } = await launchGroup('retrieveMember', 'off');
+
+    await sendSos(pilot, { fix: null });
+
+    expect(await screen.findByText('Anna needs help')).toBeVisible();
+    expect((await fetchLivePilot(retrieveMember, pilot)).sos.seenBy).toEqual([]);
+  });
+
+  test('the notification that launches the app opens it and marks it as seen', async () => {
+    const { pilot, retrieveMember } = await createFlyingGroup(await getServer(), 'off');
+    await sendSos(pilot);
+    const phone = await createPhone(retrieveMember);
+    phone.services.pushNotifications.openNotification({ kind: 'sos', pilotId: pilot.id });
+
+    renderApp(phone);
+
+    expect(await screen.findByText('46.51000, 7.92000')).toBeVisible();
+    await waitFor(async () =>
+      expect((await fetchLivePilot(retrieveMember, pilot)).sos.seenBy).toHaveLength(1),
+    );
+  });
+
+  test('a retrieve member is warned when notifications are off', async () => {
+    const { retrieveMember } = await createFlyingGroup(await getServer(), 'off');
+    const phone = await createPhone(retrieveMember);
+    phone.services.pushNotifications.permission = 'denied';
+
+    renderApp(phone);
+
+    expect(await screen.findByText(/Notifications are off.*SOS from Anna/)).toBeVisible();
+  });
+});
+
+describe('the flight computer', () => {
+  test('says before takeoff that there is no retrieve member', async () => {
+    await launchApp();
+
+    await pressButton('Record');
+
+    expect(await screen.findByText(/You have no retrieve member/)).toBeVisible();
+  });
+
+  test('starts sharing with one tap when auto-share is off', async () => {
+    const { phone } = await launchGroup('pilot');
+    phone.account.data.settings.update({ autoShareOnTakeoff: false });
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG]));
+
+    await pressButton('Live sharing: Tap to share');
+
+    expect(await screen.findByLabelText('Live sharing: Friends')).toBeVisible();
+  });
+
+  test('shows a flying friend on its map', async () => {
+    const { phone, pilot } = await launchGroup('friend');
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG]));
+
+    await publishPosition(pilot);
+
+    expect(await screen.findByRole('img', { name: 'Anna' })).toBeVisible();
+  });
+});
+
+describe('retrieve', () => {
+  async function launchDriver() {
+    const group = await launchGroup('retrieveMember');
+    await publishPosition(group.pilot, { lat: 45.9533, lon: 6.2228, state: 'landed' });
+    await sendLandingReport(group.pilot, 'need_lift');
+    await screen.findByText('Anna needs a lift');
+    return group;
+  }
+
+  test('a landed pilot asks for a lift and sees who is coming', async () => {
+    const { phone, pilot, retrieveMember } = await launchGroup('pilot');
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG, GROUND_LEG]));
+
+    await pressButton('I need a lift');
+    const report = await waitUntil(
+      async () => (await fetchLivePilot(retrieveMember, pilot)).landingReport,
+    );
+    await retrieveMember.client.put(`/landing-reports/${report.id}/driver`);
+
+    expect(await screen.findByRole('heading', { name: 'Ben is coming' })).toBeVisible();
+  });
+
+  test('the Save sheet offers "I\'m OK"', async () => {
+    const { phone } = await launchGroup('pilot');
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG]));
+    await holdButton('Hold to stop');
+    await screen.findByRole('button', { name: 'Save' });
+
+    await pressButton("I'm OK");
+
+    expect(await screen.findByText('Sent to 2 friends.')).toBeVisible();
+  });
+
+  test('a driver sees how far away the pilot is', async () => {
+    await launchDriver();
+
+    expect(await screen.findByText(/11\.1 km away/)).toBeVisible();
+  });
+
+  test('a driver copies the coordinates, opens directions and calls', async () => {
+    const { phone } = await launchDriver();
+    await pressButton(/Anna needs a lift/);
+
+    await pressButton('Copy coordinates');
+    await pressButton('Directions');
+    await pressButton('Call Anna');
+
+    expect(phone.services.system).toMatchObject({
+      clipboardText: '45.95330, 6.22280',
+      openedUrls: ['https://maps.apple.com/?daddr=45.95330,6.22280', 'tel:+33612345678'],
+    });
+  });
+
+  test('a driver comes and picks the pilot up', async () => {
+    await launchDriver();
+    await openTab('Pilots');
+
+    await pressButton("I'm coming");
+    await pressButton('Picked up');
+    await pressButton('Yes, picked up');
+
+    expect(await screen.findByText('Anna was picked up')).toBeVisible();
+  });
+});
+
+describe('the live map', () => {
+  test('extends a trail with each position', async () => {
+    const { pilot } = await launchGroup('friend');
+    await openTab('Pilots');
+    await publishPosition(pilot, { t: getPastInstant(20_000), lat: 46.5 });
+    await screen.findByLabelText('Live map');
+
+    await publishPosition(pilot, { lat: 46.501 });
+
+    await waitFor(() => {
+      const [trail] = screen.getByLabelText('Live map').props.sources.at(-1).data.features;
+      expect(trail.geometry.coordinates).toEqual([
+        [7.92, 46.5],
+        [7.92, 46.501],
+      ]);
+    });
+  });
+
+  test('gives the age of an old fix', async () => {
+    const { pilot } = await launchGroup('friend');
+    await openTab('Pilots');
+
+    await publishPosition(pilot, { t: getPastInstant(6 * 60_000) });
+
+    expect(await screen.findByText('Last seen flying · 6 min ago')).toBeVisible();
+  });
+
+  test('drops a pilot who narrows their audience', async () => {
+    const { pilot } = await launchGroup('friend');
+    await openTab('Pilots');
+    await publishPosition(pilot);
+    await screen.findByRole('img', { name: 'Anna' });
+
+    await setLiveShare(pilot, 'retrieve');
+
+    expect(await screen.findByText('Nobody is flying')).toBeVisible();
+  });
+
+  test('stays where the viewer has moved it', async () => {
+    const { pilot } = await launchGroup('friend');
+    await openTab('Pilots');
+    await publishPosition(pilot);
+
+    fireEvent(await screen.findByLabelText('Live map'), 'gestureStart');
+
+    expect(screen.getByLabelText('Live map').props.camera).toBeUndefined();
+  });
+});
+
+describe('a follow link', () => {
+  async function createLink() {
+    const group = await launchGroup('pilot');
+    await openTab('Pilots');
+    await pressButton(/^Live sharing/);
+    await pressButton(/^Follow links/);
+    await enterText('Who is it for?', 'Mum');
+    await pressButton('Create link');
+    return group;
+  }
+
+  test('is shared with the address of the server', async () => {
+    const { phone } = await createLink();
+
+    await pressButton('Share Mum');
+
+    expect(phone.services.system.sharedTexts[0]).toContain(`${phone.services.serverUrl}/follow/`);
+  });
+
+  test('can be revoked', async () => {
+    const { pilot } = await createLink();
+
+    await pressButton('Revoke Mum');
+    await pressButton('Revoke');
+
+    await waitFor(async () => expect((await pilot.client.get('/follow-links')).body).toEqual([]));
+  });
+});
