@@ -7,13 +7,13 @@ import { ListRow } from '../../ui/ListRow';
 import { SPACING } from '../../ui/theme';
 import { useFormat } from '../profile/useFormat';
 import { DriverActions } from '../safety/DriverActions';
-import { usePhonePosition } from '../sites/usePhonePosition';
 import { describePosition, type ActivePilot } from './pilotStatus';
+import { useCurrentFix } from './useCurrentFix';
 
 export function LivePilotRow({ pilot, nowMs }: { pilot: ActivePilot; nowMs: number }): ReactNode {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const origin = usePhonePosition();
+  const origin = useCurrentFix({ isEnabled: pilot.position?.state !== 'flying' });
   return (
     <View>
       <ListRow
@@ -32,5 +32,5 @@ export function LivePilotRow({ pilot, nowMs }: { pilot: ActivePilot; nowMs: numb
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingBottom: SPACING.m },
+  actions: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.m },
 });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '../../navigation/screenOptions';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { Card, RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -17,11 +17,12 @@ import { ContactRow } from '../safety/ContactRow';
 import { CoordinatesRow } from '../safety/CoordinatesRow';
 import { DriverActions } from '../safety/DriverActions';
 import { ReceivedSos } from '../safety/ReceivedSos';
-import { usePhonePosition, usePositionRequest } from '../sites/usePhonePosition';
+import { usePositionRequest } from '../sites/usePhonePosition';
 import { FeedErrorNotice, FeedState } from './FeedState';
 import { LiveMap } from './LiveMap';
 import { describePosition, type ActivePilot } from './pilotStatus';
 import { useActivePilots } from './useActivePilots';
+import { useCurrentFix } from './useCurrentFix';
 import { useLive } from './useLive';
 
 const MESSAGE_BY_ALERT = {
@@ -31,7 +32,7 @@ const MESSAGE_BY_ALERT = {
 
 function PilotCard({ pilot, nowMs }: { pilot: ActivePilot; nowMs: number }): ReactNode {
   const format = useFormat();
-  const origin = usePhonePosition();
+  const origin = useCurrentFix({ isEnabled: pilot.position?.state !== 'flying' });
   const requestOrigin = usePositionRequest();
   return (
     <Card>
@@ -40,11 +41,7 @@ function PilotCard({ pilot, nowMs }: { pilot: ActivePilot; nowMs: number }): Rea
         <Text color="textSecondary">{describePosition(pilot, { nowMs, format, origin })}</Text>
       </Column>
       <DriverActions pilot={pilot} />
-      <Column gap="none">
-        {pilot.position && <CoordinatesRow fix={pilot.position} nowMs={nowMs} />}
-        {pilot.isViewerRetrieve && <ContactRow contact={pilot} />}
-      </Column>
-      {pilot.position && !origin && (
+      {pilot.position && pilot.position.state !== 'flying' && !origin && (
         <Button label="Show how far away" variant="plain" onPress={requestOrigin.run} />
       )}
       <ErrorNotice error={requestOrigin.error} />
@@ -67,6 +64,10 @@ export function LivePilotScreen({ route }: StaticScreenProps<{ pilotId: string }
             {pilot.alert && <Notice tone="warning" message={MESSAGE_BY_ALERT[pilot.alert]} />}
             <FeedErrorNotice />
             <PilotCard pilot={pilot} nowMs={nowMs} />
+            <RowGroup>
+              {pilot.position && <CoordinatesRow fix={pilot.position} nowMs={nowMs} />}
+              {pilot.isViewerRetrieve && <ContactRow contact={pilot} />}
+            </RowGroup>
           </>
         ) : (
           <FeedState>

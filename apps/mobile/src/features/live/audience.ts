@@ -24,9 +24,9 @@ export class Audience {
     );
   }
 
-  /** False if the server could pass what it receives to more pilots than this phone allows. */
+  /** Until the setting is synced, the server would pass a message to the previous audience. */
   get canSend(): boolean {
-    return this.liveShare === 'friends' || (this.liveShare === 'retrieve' && !this.isUnsynced);
+    return this.liveShare !== 'off' && !this.isUnsynced;
   }
 
   /** Retries the sync of the setting, whose own timers do not run in the background. */

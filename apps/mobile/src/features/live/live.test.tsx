@@ -126,6 +126,17 @@ describe('receiving an SOS', () => {
     );
   });
 
+  test('a touch under the touch lock does not open it', async () => {
+    const { phone, pilot } = await launchGroup('retrieveMember', 'off');
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG]));
+    await pressButton('Lock');
+    await sendSos(pilot);
+
+    await pressButton('SOS from Anna');
+
+    expect(screen.queryByText('46.51000, 7.92000')).toBeNull();
+  });
+
   test('a retrieve member is warned when notifications are off', async () => {
     const { retrieveMember } = await createFlyingGroup(await getServer(), 'off');
     const phone = await createPhone(retrieveMember);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getActivePilots } from './pilotStatus';
+import { describePosition, getActivePilots } from './pilotStatus';
 
 const NOW_MS = Date.parse('2026-05-02T13:00:00Z');
 const SOS = { id: 'sos', pressedAt: '2026-05-01T10:00:00Z', seenBy: [] };
@@ -46,4 +46,13 @@ test('lists the most urgent pilot first', () => {
     'Anna needs a lift',
     'Anna',
   ]);
+});
+
+test.each([
+  ['phone', 'Flying · 8 s ago'],
+  ['ogn', 'Flying · 8 s ago\nVia Open Glider Network'],
+])('describes a fix from %s that has no altitude or speed', (source, expectedText) => {
+  const position = { ...buildPilot(8).position, altM: null, speedKmh: null, source };
+
+  expect(describePosition({ position, isStale: false }, { nowMs: NOW_MS })).toBe(expectedText);
 });

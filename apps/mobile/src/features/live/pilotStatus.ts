@@ -46,11 +46,11 @@ const TITLE_BY_STATUS: Partial<Record<PilotStatus, (name: string) => string>> = 
 
 const LABEL_BY_SOURCE: Record<PositionSource, string | undefined> = {
   phone: undefined,
-  tracker: 'via tracker',
-  inreach: 'via inReach',
-  spot: 'via SPOT',
-  ogn: 'via Open Glider Network',
-  osmand: 'via tracker app',
+  tracker: 'Via tracker',
+  inreach: 'Via inReach',
+  spot: 'Via SPOT',
+  ogn: 'Via Open Glider Network',
+  osmand: 'Via tracker app',
 };
 
 /** A pilot who has something to show. */
@@ -100,7 +100,10 @@ function describeState(
   return isStale ? ['Last seen flying'] : ['Flying', ...altitudeTexts, ...speedTexts];
 }
 
-/** Formats "Flying · 2,140 m · 32 km/h · 8 s ago". origin adds the distance of a landed pilot. */
+/**
+ * Formats "Flying · 2,140 m · 32 km/h · 8 s ago". A second line names a tracker, and gives the
+ * distance from origin to a pilot who is not flying.
+ */
 export function describePosition(
   { position, isStale }: ActivePilot,
   { nowMs, format, origin }: { nowMs: number; format: Format; origin?: LatLon },
@@ -109,12 +112,11 @@ export function describePosition(
     return 'No position yet';
   }
   const hasDistance = origin && position.state !== 'flying';
-  return [
-    ...describeState(position, isStale, format),
-    formatAge(nowMs - Date.parse(position.t)),
+  const age = formatAge(nowMs - Date.parse(position.t));
+  const summary = [...describeState(position, isStale, format), age].join(' · ');
+  const details = [
     hasDistance && `${format.distance(getDistanceM(origin, position)).text} away`,
     LABEL_BY_SOURCE[position.source],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
+  return details.length > 0 ? `${summary}\n${details.join(' · ')}` : summary;
 }

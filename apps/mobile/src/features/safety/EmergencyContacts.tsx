@@ -1,20 +1,17 @@
-import type { LiveFix } from '@flight-logger/contract';
 import { SECOND_MS } from '@flight-logger/core';
-import { useQuery } from '@tanstack/react-query';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../RuntimeContext';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { ErrorNotice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { useNowMs } from '../../ui/useNowMs';
-import { getCurrentFix } from '../live/liveFixFilter';
+import { useCurrentFix } from '../live/useCurrentFix';
 import { useLive, useOwnStatus } from '../live/useLive';
 import { ContactRow } from './ContactRow';
 import { EMERGENCY_NUMBER, formatSosMessage, getCallUrl, getSmsUrl } from './contactUrls';
@@ -22,26 +19,12 @@ import { CoordinatesRow } from './CoordinatesRow';
 import { LocationAccessNotice } from './LocationAccessNotice';
 import { useOpenUrl } from './useOpenUrl';
 
-const FIX_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
-
-function useOwnFix(): LiveFix | undefined {
-  const { location } = useRuntime();
-  const { access } = useStore(location.store);
-  const sosFix = useStore(useLive().sos.store).sos?.fix;
-  const query = useQuery({
-    queryKey: ['ownFix', access],
-    queryFn: () => getCurrentFix(location),
-    enabled: !sosFix,
-    networkMode: 'always',
-    refetchInterval: FIX_REFRESH_INTERVAL_MS,
-  });
-  return sosFix ?? query.data ?? undefined;
-}
-
 /** The ways to get help that need no data connection. */
 export function EmergencyContacts(): ReactNode {
   const { retrieveMembers = [] } = useOwnStatus();
-  const fix = useOwnFix();
+  const sosFix = useStore(useLive().sos.store).sos?.fix;
+  const currentFix = useCurrentFix({ isEnabled: !sosFix });
+  const fix = sosFix ?? currentFix;
   const nowMs = useNowMs(SECOND_MS);
   const openUrl = useOpenUrl();
   const smsBody = formatSosMessage(fix, nowMs);

@@ -1,6 +1,7 @@
 import { LANDED_SHARING_DURATION_MS, type LandingStatus } from '@flight-logger/contract';
 import { MINUTE_MS } from '@flight-logger/core';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../ui/Button';
@@ -8,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { ErrorNotice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
 import { useConfirm } from '../../ui/useConfirm';
 import { useNowMs } from '../../ui/useNowMs';
@@ -71,7 +73,9 @@ export function LandingCard({ view }: { view: LandingView }): ReactNode {
       </Column>
       {hasLiftRequest && <LocationAccessNotice />}
       {drivers.map((driver) => (
-        <ContactRow key={driver.id} contact={driver} />
+        <View key={driver.id} style={styles.driver}>
+          <ContactRow contact={driver} />
+        </View>
       ))}
       <Row gap="s">
         {view.choices.map(({ label, status }) => (
@@ -96,3 +100,8 @@ export function LandingPrompt(): ReactNode {
   const view = useLandingView();
   return view && liveShare !== 'off' && !isFlying ? <LandingCard view={view} /> : null;
 }
+
+const styles = StyleSheet.create({
+  // A row has its own padding.
+  driver: { marginHorizontal: -SPACING.l, marginVertical: -SPACING.m },
+});

@@ -14,7 +14,7 @@ import { useSosStatus } from './useSosStatus';
 interface BarProps {
   text: string;
   tone: Tone;
-  onPress(): void;
+  onPress?: () => void;
 }
 
 function Bar({ text, tone, onPress }: BarProps): ReactNode {
@@ -36,7 +36,7 @@ function Bar({ text, tone, onPress }: BarProps): ReactNode {
 }
 
 /** A bar for the pilot's own SOS and one for each friend's, on every tab and in flight. */
-export function SosBars(): ReactNode {
+export function SosBars({ isLocked }: { isLocked?: boolean }): ReactNode {
   const { navigate } = useNavigation();
   const status = useSosStatus();
   const pilots = useLivePilots().filter(({ sos }) => sos);
@@ -48,7 +48,8 @@ export function SosBars(): ReactNode {
           key={id}
           text={`SOS from ${formatPilotName(displayName)}`}
           tone="danger"
-          onPress={() => navigate('LivePilot', { pilotId: id })}
+          // Opening it tells the friend that it has been seen, which a sleeve must not do.
+          onPress={isLocked ? undefined : () => navigate('LivePilot', { pilotId: id })}
         />
       ))}
     </>

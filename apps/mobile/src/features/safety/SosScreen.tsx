@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
@@ -54,9 +55,12 @@ export function SosScreen(): ReactNode {
     <>
       {/* Inside the scroll view, a shaking finger would start a scroll and end the hold. */}
       {!isActive && (
-        <View style={styles.holdButton}>
-          <SosHoldButton />
-        </View>
+        <Column style={styles.trigger}>
+          <Text variant="heading">Hold the button to alert your retrieve members</Text>
+          <View style={styles.holdButton}>
+            <SosHoldButton />
+          </View>
+        </Column>
       )}
       <Screen>
         {status && <StatusCard {...status} />}
@@ -74,5 +78,6 @@ export function SosScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  holdButton: { height: 140, margin: SPACING.l, marginBottom: SPACING.xs },
+  holdButton: { height: 110 },
+  trigger: { margin: SPACING.l, marginBottom: SPACING.xs },
 });

@@ -58,8 +58,7 @@ export class LandingReportQueue {
   }
 
   poll(): void {
-    // A report is pushed once, to the audience that the server has at that moment.
-    if (this.audience.canSend && !this.audience.isUnsynced) {
+    if (this.audience.canSend) {
       this.request.poll(this.report?.isDelivered === false, (signal) => this.sendReport(signal));
     } else {
       this.request.abort();
