@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute, type Route } from '../route';
-import { idParamsSchema, idSchema, instantSchema } from '../scalars';
+import { idParamsSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from '../scalars';
 import type { Entity, EntityType } from './entityTypes';
 
 export const SYNC_PAGE_SIZE = 200;
@@ -16,7 +16,7 @@ const cursorSchema = z.string().regex(/^\d{1,9}\.[0-9a-f-]{36}$/);
 const latestCursorQuerySchema = z.object({ latestCursor: cursorSchema.optional() });
 type LatestCursorQuery = z.infer<typeof latestCursorQuerySchema>;
 
-const fieldTimesSchema = z.record(z.string(), instantSchema);
+const fieldTimesSchema = z.record(z.string().max(MAX_NAME_LENGTH), instantSchema);
 export type FieldTimes = z.infer<typeof fieldTimesSchema>;
 
 export interface EntityWrite {

@@ -46,7 +46,7 @@ export async function receiveWrite(
   times: RequestTimes,
 ): Promise<TimedFields> {
   const { fields, updatedAt } = convertToServerTime(write, times);
-  const { sequenceNumber, updatedAt: clientUpdatedAt } = write;
+  const { sequenceNumber } = write;
   if (sequenceNumber === undefined) {
     return { fields, updatedAt };
   }
@@ -54,13 +54,12 @@ export async function receiveWrite(
   if (previous && sequenceNumber < previous.sequenceNumber) {
     throw new HttpError('conflict', 'A write with a higher sequenceNumber has already arrived');
   }
+  const clientUpdatedAt = Object.fromEntries(
+    Object.entries(write.updatedAt).filter(([fieldName]) => Object.hasOwn(fields, fieldName)),
+  );
   const receipt = { ...key, sequenceNumber, clientUpdatedAt, serverUpdatedAt: updatedAt };
-  for (const fieldName of Object.keys(fields)) {
-    if (
-      clientUpdatedAt[fieldName] &&
-      previous?.clientUpdatedAt[fieldName] &&
-      previous.serverUpdatedAt[fieldName]
-    ) {
+  for (const fieldName of Object.keys(clientUpdatedAt)) {
+    if (previous?.clientUpdatedAt[fieldName]) {
       receipt.serverUpdatedAt[fieldName] = getOrderedTime(fieldName, receipt, previous);
     }
   }
