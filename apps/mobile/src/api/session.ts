@@ -118,8 +118,9 @@ export class Session {
       this.refreshInProgress = { promise, controller };
     }
     const { promise, controller } = this.refreshInProgress;
-    signal?.addEventListener('abort', () => controller.abort());
-    await promise;
+    const abortRefresh = (): void => controller.abort();
+    signal?.addEventListener('abort', abortRefresh);
+    await promise.finally(() => signal?.removeEventListener('abort', abortRefresh));
   }
 
   private async refreshTokens(previous: SessionTokens, signal: AbortSignal): Promise<void> {
