@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/Touchable';
 import type { AirspaceItem } from './AirspaceDetails';
 import { AirspaceSheet } from './AirspaceSheet';
 import { CategorySwitches } from './CategorySwitches';
-import { COVERAGE_PROBLEMS } from './labels';
+import { COVERAGE_PROBLEMS, formatSourceNames } from './labels';
 import type { LoadedRegion } from './useAirspaceRegion';
 
 interface AirspaceBarProps {
@@ -27,9 +27,9 @@ function getViewProblem({ coverage }: LoadedRegion): string | undefined {
   return coverage === 'tooLarge' ? 'Zoom in to see airspace' : COVERAGE_PROBLEMS[coverage];
 }
 
-function formatOldestDate({ region }: LoadedRegion): string {
-  const [oldestDate] = region.sources.map(({ date }) => date).sort();
-  return `${formatDate(oldestDate, 'date')} · No NOTAM data`;
+function formatSources({ region: { sources } }: LoadedRegion): string {
+  const [oldestDate] = sources.map(({ date }) => date).sort();
+  return `${formatDate(oldestDate, 'date')} · No NOTAM data · ${formatSourceNames(sources)}`;
 }
 
 /** Under a map: the date of its airspace, or what is missing. It opens the list and the filters. */
@@ -38,7 +38,7 @@ export function AirspaceBar({ view, list, trailing }: AirspaceBarProps): ReactNo
   const [isOpen, setIsOpen] = useState(false);
   const problem = (list && COVERAGE_PROBLEMS[list.coverage]) ?? getViewProblem(view);
   return (
-    <Row gap="none" style={{ backgroundColor: colors.surface }}>
+    <Row gap="s" style={[styles.bar, { backgroundColor: colors.surface }]}>
       <Touchable onPress={() => setIsOpen(true)} style={styles.button}>
         <Column gap="none" isFlexible>
           <Text variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -48,9 +48,8 @@ export function AirspaceBar({ view, list, trailing }: AirspaceBarProps): ReactNo
             color={problem ? 'warning' : 'textSecondary'}
             maxFontSizeMultiplier={1.3}
             numberOfLines={1}
-            adjustsFontSizeToFit
           >
-            {problem ?? formatOldestDate(list ?? view)}
+            {problem ?? formatSources(list ?? view)}
           </Caption>
         </Column>
         <ChevronRight size={18} color={colors.textSecondary} />
@@ -72,11 +71,6 @@ export function AirspaceBar({ view, list, trailing }: AirspaceBarProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.l,
-    paddingRight: SPACING.s,
-  },
+  bar: { paddingLeft: SPACING.l, paddingRight: SPACING.s },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center' },
 });

@@ -12,6 +12,8 @@ import { Row } from '../../ui/Stack';
 import { INSTRUMENT_COLORS, SPACING, type ColorName } from '../../ui/theme';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { useFormat, type Format } from '../profile/useFormat';
+import type { AirspaceRegion } from './airspaceRegion';
+import { formatSourceNames } from './labels';
 import { formatProximity } from './proximityLabels';
 import { getUnmutedWarnings, useAirspaceStatus } from './useAirspaceStatus';
 
@@ -27,7 +29,11 @@ interface Readout {
   name?: string;
 }
 
-function getReadout(status: AirspaceStatus | undefined, format: Format): Readout {
+function getReadout(
+  status: AirspaceStatus | undefined,
+  region: AirspaceRegion,
+  format: Format,
+): Readout {
   if (!status) {
     return { text: 'No airspace check without GPS', color: 'warning' };
   }
@@ -36,7 +42,11 @@ function getReadout(status: AirspaceStatus | undefined, format: Format): Readout
   }
   if (!status.nearest) {
     const range = format.distance(NEAREST_AIRSPACE_RANGE_M).text;
-    return { text: `Known airspace over ${range} away`, color: 'text' };
+    return {
+      text: `Known airspace over ${range} away`,
+      color: 'text',
+      name: formatSourceNames(region.sources),
+    };
   }
   const { airspace, containment } = status.nearest;
   return {
@@ -49,8 +59,10 @@ function getReadout(status: AirspaceStatus | undefined, format: Format): Readout
 /** The nearest airspace, and what the check leaves out. It gives its room to a warning. */
 export function AirspaceReadout(): ReactNode {
   const status = useAirspaceStatus();
-  const { warningCategories } = useStore(useRuntime().airspace.preferences);
-  const { text, color, name = 'Airspace' } = getReadout(status, useFormat());
+  const runtime = useRuntime();
+  const region = useStore(runtime.flightAirspace.store, (state) => state.region);
+  const { warningCategories } = useStore(runtime.airspace.preferences);
+  const { text, color, name = 'Airspace' } = getReadout(status, region, useFormat());
   if (getUnmutedWarnings(status).length > 0) {
     return null;
   }

@@ -7,6 +7,7 @@ import { createStraightTrack } from '../../../../../dev/simulator';
 import { buildDataset, formatZone, loadServerAirspace } from '../../../../../test/support/airspace';
 import {
   createPhone,
+  enterText,
   getServer,
   launchApp,
   openTab,
@@ -119,7 +120,7 @@ describe('Flight detail', () => {
 
     await pressButton(/1 entered/);
 
-    expect(screen.getByText('13:01–13:10 inside')).toBeVisible();
+    expect(screen.getByText('13:02–13:10 inside')).toBeVisible();
   });
 
   test("has no airspace row for another pilot's flight", async () => {

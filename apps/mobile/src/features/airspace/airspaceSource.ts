@@ -25,50 +25,68 @@ export const CATEGORY_COLORS: Record<AirspaceCategory, ColorName> = {
   other: 'textSecondary',
 };
 
+interface AirspaceStyle {
+  color: string;
+  isFilled: boolean;
+}
+
 /** The outline is a line of its own, because renderers drop a polygon with no area, such as a cable. */
-function createFeatures(airspace: Airspace, colors: Colors): Feature[] {
+function createFeatures(airspace: Airspace, { color, isFilled }: AirspaceStyle): Feature[] {
   const ring = getAirspaceRing(airspace);
-  const color = colors[CATEGORY_COLORS[getAirspaceCategory(airspace)]];
   const outline: Feature = {
     type: 'Feature',
     properties: { airspaceId: airspace.id, color, part: 'outline' },
     geometry: { type: 'LineString', coordinates: ring },
   };
-  // Filling the stacked layers of a terminal area would hide the map under them.
-  if (!isSurfaceLimit(airspace.floor) || ring.length < MIN_RING_LENGTH) {
-    return [outline];
-  }
   const area: Feature = {
     type: 'Feature',
     properties: { color, part: 'area' },
     geometry: { type: 'Polygon', coordinates: [ring] },
   };
-  return [area, outline];
+  return isFilled && ring.length >= MIN_RING_LENGTH ? [area, outline] : [outline];
 }
 
-/** Memoize the result. */
-export function createAirspaceSource(airspaces: readonly Airspace[], colors: Colors): MapSource {
+/** weight multiplies the opacity of the fill and the width of the outline. */
+function createSource(id: string, features: Feature[], weight: number): MapSource {
   return {
-    id: 'airspace',
-    data: createFeatureCollection(
-      airspaces.flatMap((airspace) => createFeatures(airspace, colors)),
-    ),
+    id,
+    data: createFeatureCollection(features),
     layers: [
       {
-        id: 'airspace-area',
+        id: `${id}-area`,
         type: 'fill',
         filter: ['==', ['get', 'part'], 'area'],
-        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.12 },
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.12 * weight },
       },
       {
-        id: 'airspace-outline',
+        id: `${id}-outline`,
         type: 'line',
         filter: ['==', ['get', 'part'], 'outline'],
         paint: {
           'line-color': ['get', 'color'],
-          'line-width': ['interpolate', ['linear'], ['zoom'], 8, 1, 13, 3],
+          'line-width': ['interpolate', ['linear'], ['zoom'], 8, weight, 13, 3 * weight],
         },
       },
     ],
   };
+}
+
+/** Memoize the result. */
+export function createAirspaceSource(airspaces: readonly Airspace[], colors: Colors): MapSource {
+  const features = airspaces.flatMap((airspace) =>
+    createFeatures(airspace, {
+      color: colors[CATEGORY_COLORS[getAirspaceCategory(airspace)]],
+      // Filling the stacked layers of a terminal area would hide the map under them.
+      isFilled: isSurfaceLimit(airspace.floor),
+    }),
+  );
+  return createSource('airspace', features, 1);
+}
+
+/** Shows which of the map's outlines a warning is about, and which side is inside. */
+export function createWarningSource(airspaces: readonly Airspace[], color: string): MapSource {
+  const features = airspaces.flatMap((airspace) =>
+    createFeatures(airspace, { color, isFilled: true }),
+  );
+  return createSource('airspace-warning', features, 2);
 }

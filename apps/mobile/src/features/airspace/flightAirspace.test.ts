@@ -118,3 +118,32 @@ test('a file that cannot be stored leaves the one that it would replace in use',
 
   expect(getStatus(phone).nearest.airspace.name).toBe('Test CTR');
 });
+
+test('speaks once for two airspaces that share a boundary', async () => {
+  const phone = await startPhone(buildDataset({}, { name: 'Test TMA' }));
+
+  await phone.playTrack(NORTHBOUND.slice(0, 70));
+
+  expect(phone.services.speech.spokenTexts).toEqual([expect.stringMatching(/And 1 more\.$/)]);
+});
+
+test('keeps its index just across the edge of a tile', async () => {
+  const phone = await startPhone();
+  const start = { lat: 45.998, lon: 6.2, altM: 1000 };
+  const points = createStraightTrack({ start, durationMs: MINUTE_MS, speedKmh: 36 });
+  await phone.playTrack(points.slice(0, 15));
+  const { region } = phone.runtime.flightAirspace.store.getState();
+
+  await phone.playTrack(points.slice(15));
+
+  expect(phone.runtime.flightAirspace.store.getState().region).toBe(region);
+});
+
+test('warns of airspace that is two cells away from the takeoff', async () => {
+  const phone = await startPhone(buildDataset({ south: 47.01, north: 47.2 }));
+  const points = createStraightTrack({ durationMs: 135 * MINUTE_MS, speedKmh: 60 });
+
+  await phone.playTrack(points.filter((_point, index) => index % 15 === 0));
+
+  expect(getStatus(phone).warnings).toMatchObject([{ level: 'inside' }]);
+});

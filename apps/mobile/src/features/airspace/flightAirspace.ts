@@ -1,7 +1,6 @@
 import {
   AirspaceMonitor,
   getTerrainTile,
-  getTerrainTileId,
   type AirspaceStatus,
   type AirspaceWarning,
   type TrackPoint,
@@ -17,7 +16,12 @@ import type { TerrainStore } from '../terrain/terrainStore';
 import type { AirspaceLibrary, AirspaceReader } from './airspaceLibrary';
 import { AirspaceRegion } from './airspaceRegion';
 import { formatAnnouncement } from './proximityLabels';
-import { getSurroundings, SurroundingsDownload, type Surroundings } from './surroundings';
+import {
+  getSurroundings,
+  isNearCenterTile,
+  SurroundingsDownload,
+  type Surroundings,
+} from './surroundings';
 
 interface FlightAirspaceState {
   region: AirspaceRegion;
@@ -29,6 +33,10 @@ interface FlightAirspaceState {
 
 const EMPTY_REGION = new AirspaceRegion([]);
 
+function getWarningKey({ airspace, level }: AirspaceWarning): string {
+  return `${airspace.id} ${level}`;
+}
+
 /** Checks each recorded fix against the airspace and speaks the warnings, with or without a screen. */
 export class FlightAirspace {
   readonly store: StoreApi<FlightAirspaceState> = createStore(() => ({ region: EMPTY_REGION }));
@@ -36,7 +44,6 @@ export class FlightAirspace {
   private readonly announcedKeys = new Set<string>();
   private monitor: AirspaceMonitor;
   private download?: SurroundingsDownload;
-  private tileId?: number;
   private regionReader?: AirspaceReader;
 
   constructor(
@@ -105,20 +112,16 @@ export class FlightAirspace {
     const hasAirspaceData = status.hasAirspaceData && !region.isInEmptyCell(point);
     const receivedAtMs = this.runtime.services.clock.getTimeMs();
     this.store.setState({ region, status: { ...status, hasAirspaceData }, receivedAtMs });
-    status.warnings
-      .filter((warning) => warning.isAnnouncementDue)
-      .forEach((warning) => this.announceWarning(warning, recording));
+    this.announceWarnings(status.warnings, recording);
     download.startIfDue(point.timeMs);
   }
 
   private updateDownload(point: TrackPoint): SurroundingsDownload {
-    const tile = getTerrainTile(point);
-    if (!this.download || this.tileId !== getTerrainTileId(tile)) {
+    if (!this.download || !isNearCenterTile(this.download.surroundings, point)) {
       const { runtime, library, terrain } = this;
-      const surroundings = getSurroundings(tile);
+      const surroundings = getSurroundings(getTerrainTile(point));
       this.download?.abort();
       this.download = new SurroundingsDownload(surroundings, runtime, library, terrain);
-      this.tileId = getTerrainTileId(tile);
       this.regionReader = undefined;
       void terrain.loadTiles(surroundings.tiles);
     }
@@ -136,19 +139,21 @@ export class FlightAirspace {
     return region;
   }
 
-  private announceWarning(warning: AirspaceWarning, recording: Recording): void {
+  private announceWarnings(warnings: AirspaceWarning[], recording: Recording): void {
     const { log, services } = this.runtime;
     const isFlying = recording.store.getState().flight.status === 'flying';
-    const key = `${warning.airspace.id} ${warning.level}`;
     // A pilot who waits at a takeoff beside an airspace hears of it once.
-    if (!isFlying && this.announcedKeys.has(key)) {
+    const dueWarnings = warnings
+      .filter((warning) => warning.isAnnouncementDue)
+      .filter((warning) => isFlying || !this.announcedKeys.has(getWarningKey(warning)));
+    if (dueWarnings.length === 0) {
       return;
     }
-    this.announcedKeys.add(key);
+    dueWarnings.forEach((warning) => this.announcedKeys.add(getWarningKey(warning)));
     if (this.library.preferences.getState().isSpeechEnabled) {
       const units = getUnits(this.runtime.getPilotData(recording.pilotId).settings.get());
       void runIsolated(log, 'Speak warning', () =>
-        services.speech.speak(formatAnnouncement(warning, units)),
+        services.speech.speak(formatAnnouncement(dueWarnings, units)),
       );
     }
     services.system.playHaptic('warning');

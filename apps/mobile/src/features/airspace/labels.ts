@@ -99,3 +99,8 @@ export function formatDataCaveat(sources: readonly AirspaceSource[]): string {
     ? `Data: ${sources.map(formatAirspaceSource).join('; ')}. ${NOTAM_CAVEAT}`
     : NOTAM_CAVEAT;
 }
+
+/** Formats "France only". Near a border, one country's data makes the whole area look covered. */
+export function formatSourceNames(sources: readonly AirspaceSource[]): string {
+  return `${[...new Set(sources.map(({ name }) => name))].join(', ')} only`;
+}

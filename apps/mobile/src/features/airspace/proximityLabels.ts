@@ -92,8 +92,10 @@ function formatSpokenPosition(proximity: AirspaceProximity, units: Units): strin
   return parts.length > 0 ? parts.join(', ') : `exit ${direction}`;
 }
 
-/** The name comes last and is cut short, since files append remarks and frequencies to it. */
-export function formatAnnouncement(warning: AirspaceWarning, units: Units): string {
+/** Describes only the first warning, since a queue of speech would fall behind the flight. */
+export function formatAnnouncement([warning, ...others]: AirspaceWarning[], units: Units): string {
+  // Files append remarks and frequencies to a name.
   const name = warning.airspace.name.split(/\s+/, MAX_SPOKEN_NAME_WORD_COUNT).join(' ');
-  return `${WARNING_TITLES[warning.level]}, ${formatSpokenPosition(warning, units)}. ${name}.`;
+  const text = `${WARNING_TITLES[warning.level]}, ${formatSpokenPosition(warning, units)}. ${name}.`;
+  return others.length > 0 ? `${text} And ${others.length} more.` : text;
 }

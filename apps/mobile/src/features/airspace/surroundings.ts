@@ -2,9 +2,11 @@ import {
   getCircleBounds,
   getSiteCells,
   getTerrainTileCenter,
+  getTerrainTileId,
   getTerrainTiles,
   MINUTE_MS,
   SECOND_MS,
+  type LatLon,
   type SiteCell,
   type TerrainTile,
 } from '@flight-logger/core';
@@ -16,11 +18,14 @@ import type { AirspaceLibrary } from './airspaceLibrary';
 // From the centre of the pilot's tile, whose edge is up to 14 km away.
 const AIRSPACE_RADIUS_M = 50_000;
 const TERRAIN_RADIUS_M = 25_000;
+// Circling on the edge of a tile must not reload the data on each turn.
+const TILE_MARGIN_M = 2000;
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 const ATTEMPT_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** The data for a flight in one tile. It depends on nothing else, so requests reveal only the tile. */
 export interface Surroundings {
+  centerTile: TerrainTile;
   cells: SiteCell[];
   tiles: TerrainTile[];
 }
@@ -28,10 +33,17 @@ export interface Surroundings {
 export function getSurroundings(tile: TerrainTile): Surroundings {
   const center = getTerrainTileCenter(tile);
   return {
+    centerTile: tile,
     cells: getSiteCells(getCircleBounds(center, AIRSPACE_RADIUS_M)),
     // On a weak signal, the ground under the pilot arrives first.
     tiles: [tile, ...getTerrainTiles(getCircleBounds(center, TERRAIN_RADIUS_M))],
   };
+}
+
+export function isNearCenterTile({ centerTile }: Surroundings, position: LatLon): boolean {
+  return getTerrainTiles(getCircleBounds(position, TILE_MARGIN_M))
+    .map(getTerrainTileId)
+    .includes(getTerrainTileId(centerTile));
 }
 
 /** Downloads the surroundings. Fixes drive its retries, since Android pauses timers in the background. */

@@ -16,8 +16,11 @@ export function getUnmutedWarnings(status: AirspaceStatus | undefined): Airspace
 export function useAirspaceStatus(): AirspaceStatus | undefined {
   const { flightAirspace, services } = useRuntime();
   const { isForeground } = useStore(services.appState);
-  const nowMs = useNowMs(AGE_CHECK_INTERVAL_MS);
+  // Runs the selector again when fixes stop arriving.
+  useNowMs(AGE_CHECK_INTERVAL_MS);
   return useStore(flightAirspace.store, ({ status, receivedAtMs = -Infinity }) =>
-    isForeground && nowMs - receivedAtMs <= MAX_STATUS_AGE_MS ? status : undefined,
+    isForeground && services.clock.getTimeMs() - receivedAtMs <= MAX_STATUS_AGE_MS
+      ? status
+      : undefined,
   );
 }

@@ -1,7 +1,8 @@
 import { SECOND_MS, type Airspace } from '@flight-logger/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import { useRuntime } from '../../RuntimeContext';
 import type { MapPress, MapSource } from '../../services/mapView';
@@ -10,6 +11,7 @@ import { Touchable } from '../../ui/Touchable';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { useTimeout } from '../flightComputer/useTimeout';
 import { useFormat } from '../profile/useFormat';
+import { createWarningSource } from './airspaceSource';
 import { formatAirspaceKind, formatAirspaceLimits, formatDataCaveat } from './labels';
 import { useAirspaceLayer } from './useAirspaceLayer';
 import { useRelevantCategories } from './useRelevantCategories';
@@ -18,6 +20,7 @@ const DETAILS_DURATION_MS = 10 * SECOND_MS;
 
 interface FlightAirspaceMap {
   source: MapSource;
+  warningSource: MapSource;
   onPress(press: MapPress): void;
   overlay: ReactNode;
 }
@@ -25,7 +28,16 @@ interface FlightAirspaceMap {
 /** Airspace for the moving map. Details are a card that closes itself: a sheet would hide a warning. */
 export function useFlightAirspaceMap(): FlightAirspaceMap {
   const { units } = useFormat();
-  const region = useStore(useRuntime().flightAirspace.store, (state) => state.region);
+  const { store } = useRuntime().flightAirspace;
+  const region = useStore(store, (state) => state.region);
+  const warnedAirspaces = useStore(
+    store,
+    useShallow(({ status }) => status?.warnings.map(({ airspace }) => airspace) ?? []),
+  );
+  const warningSource = useMemo(
+    () => createWarningSource(warnedAirspaces, INSTRUMENT_COLORS.danger),
+    [warnedAirspaces],
+  );
   const categories = useRelevantCategories();
   const { source, findPressedAirspaces } = useAirspaceLayer(region, categories, INSTRUMENT_COLORS);
   const [airspaces, setAirspaces] = useState<Airspace[]>([]);
@@ -58,7 +70,7 @@ export function useFlightAirspaceMap(): FlightAirspaceMap {
       </Touchable>
     </ScrollView>
   );
-  return { source, onPress: showDetails, overlay };
+  return { source, warningSource, onPress: showDetails, overlay };
 }
 
 const styles = StyleSheet.create({

@@ -53,7 +53,7 @@ export function TaskMap({
   ];
   // In the planner a tap places a turnpoint, so details need a mode of their own.
   const inspectButton = isInspecting ? (
-    <Button label="Done" variant="secondary" onPress={() => setIsInspecting(false)} />
+    <Button label="Done" variant="plain" onPress={() => setIsInspecting(false)} />
   ) : (
     <IconButton
       icon={Info}

@@ -11,6 +11,7 @@ import {
 import { LRUCache } from 'lru-cache';
 
 import type { ServerContext, ServerFeature } from '../../context';
+import { getClientAddress } from '../../http/clientAddress';
 import { createNotFoundError } from '../../http/errors';
 import { handlePublicRoute } from '../../http/handler';
 import type { MapData } from '../maps/mapData';
@@ -44,7 +45,7 @@ export function createTerrainFeature({ maps, rateLimiter }: ServerContext): Serv
       handlePublicRoute(routes.getElevationGrid, async ({ params: tile, request, response }) => {
         let grid = gridCache.get(getTerrainTileId(tile));
         if (!grid) {
-          await rateLimiter.consume(GRID_BUILD_LIMIT, request.ip ?? '');
+          await rateLimiter.consume(GRID_BUILD_LIMIT, getClientAddress(request));
           grid = await buildGrid(maps, tile);
           gridCache.set(getTerrainTileId(tile), grid);
         }
