@@ -5,7 +5,7 @@ import {
   type CompetitionFields,
   type LeaderboardRow,
 } from '@flight-logger/contract';
-import { MINUTE_MS, type TrackPoint } from '@flight-logger/core';
+import { formatIgc, MINUTE_MS, type TrackPoint } from '@flight-logger/core';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../apps/server/src/db/database';
@@ -29,6 +29,11 @@ export function createDistanceTrack(
     durationMs: distanceKm * MINUTE_MS,
     speedKmh: 60,
   });
+}
+
+/** Returns the IGC file of points with an added header, which gives it another hash. */
+export function createEditedFile(points: TrackPoint[]): Buffer {
+  return Buffer.from(formatIgc(points).replace('HFFTY', 'HFPLTPILOT:Other pilot\r\nHFFTY'));
 }
 
 export async function joinCompetition(

@@ -30,6 +30,9 @@ export interface CompetitionFlight extends CountableFlight, FlightMeasures {
   visibility: string;
   wingClass: string;
   trackSha256: string | null;
+  takeoffLat: number | null;
+  takeoffLon: number | null;
+  maxAltM: number | null;
   analysisVersion: number | null;
   exclusionReason: string | null;
 }
@@ -77,14 +80,22 @@ function getCountedFlights<Flight>(results: FlightResult<Flight>[]): Flight[] {
   return results.filter(isCounted).map(({ flight }) => flight);
 }
 
+/** A copy with edited headers, or one made by Share, has another hash but the same fixes. */
+function getTrackKeys(flight: CompetitionFlight): (string | null)[] {
+  const { trackSha256, startAt, takeoffLat, takeoffLon, maxAltM } = flight;
+  return [trackSha256, [startAt, takeoffLat, takeoffLon, maxAltM].join()];
+}
+
 function rejectDuplicateFiles(results: FlightResult<CompetitionFlight>[]): void {
-  const ownerIdByHash = new Map<string | null, string>();
+  const ownerIdByKey = new Map<string | null, string>();
   for (const result of results.filter(isCounted)) {
-    const { trackSha256, pilotId } = result.flight;
-    const ownerId = ownerIdByHash.get(trackSha256) ?? pilotId;
-    ownerIdByHash.set(trackSha256, ownerId);
-    if (ownerId !== pilotId) {
-      result.status = 'duplicate_file';
+    const { pilotId } = result.flight;
+    for (const key of getTrackKeys(result.flight)) {
+      const ownerId = ownerIdByKey.get(key) ?? pilotId;
+      ownerIdByKey.set(key, ownerId);
+      if (ownerId !== pilotId) {
+        result.status = 'duplicate_file';
+      }
     }
   }
 }

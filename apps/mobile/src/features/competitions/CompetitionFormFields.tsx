@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { RowGroup } from '../../ui/Card';
-import { DateTimeField } from '../../ui/DateTimeField';
 import { ChoiceField, Field } from '../../ui/Field';
 import { FieldRow } from '../../ui/FieldRow';
+import { FormDateTimeField } from '../../ui/FormDateTimeField';
 import { FormTextField } from '../../ui/FormTextField';
 import { SwitchRow } from '../../ui/ListRow';
 import { WING_CLASS_OPTIONS } from '../profile/wingClasses';
@@ -21,23 +21,6 @@ const SCORING_OPTIONS = SCORING_METHODS.map((value) => ({ value, label: SCORING_
 
 interface ControlProps {
   control: CompetitionFormControl;
-}
-
-function DayField({
-  control,
-  name,
-  label,
-}: ControlProps & { name: 'startsAt' | 'endsAt'; label: string }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateTimeField
-      label={label}
-      mode="date"
-      value={field.value}
-      onChange={field.onChange}
-      errorMessage={fieldState.error?.message}
-    />
-  );
 }
 
 function WingClassesField({ control }: ControlProps): ReactNode {
@@ -74,8 +57,8 @@ export function CompetitionFormFields({ control }: ControlProps): ReactNode {
       />
       <FormTextField control={control} name="name" label="Name" />
       <FieldRow>
-        <DayField control={control} name="startsAt" label="First day" />
-        <DayField control={control} name="endsAt" label="Last day" />
+        <FormDateTimeField control={control} name="startsAt" mode="date" label="First day" />
+        <FormDateTimeField control={control} name="endsAt" mode="date" label="Last day" />
       </FieldRow>
       <ChoiceField
         label="Scoring"

@@ -19,7 +19,7 @@ const REASON_BY_STATUS: Record<FlightResultStatus, string | undefined> = {
   private: 'Private. Share it with friends or everyone to score.',
   wing_class: 'Flown in a wing class that is not admitted.',
   not_analyzed: 'Waiting for the track to be uploaded and checked.',
-  duplicate_file: 'This track file already scores for another pilot.',
+  duplicate_file: 'This track already scores for another pilot.',
   overlapping: 'Overlaps a longer flight of yours.',
   not_among_best: 'Not one of your best flights.',
 };

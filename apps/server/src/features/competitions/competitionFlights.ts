@@ -1,5 +1,5 @@
 import type { CompetitionFlight } from '@flight-logger/core';
-import { and, between, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { equipment } from '../equipment/tables';
@@ -21,14 +21,20 @@ export function isWithinDates({ startsAt, endsAt }: CompetitionRow): SQL {
   return between(flights.localDate, startsAt, endsAt);
 }
 
-/** The condition on `flights` for any pilot's flight whose file one of pilotIds has too. */
-export function hasFileOf(database: Database, pilotIds: string[]): SQL {
-  const hashes = database
-    .select({ hash: flights.trackSha256 })
-    .from(flights)
-    .where(inArray(flights.pilotId, pilotIds));
+/**
+ * The condition on `flights` for any pilot's flight whose track one of pilotIds has too. The two
+ * joins are the keys by which evaluateFlights recognises a copy.
+ */
+export function hasTrackOf(pilotIds: string[]): SQL {
+  const isPilotsFlight = sql`own.pilot_id = any(${sql.param(pilotIds)}::uuid[])`;
   // Unlike IN, an array lets PostgreSQL use the index when this is one side of an OR.
-  return sql`${flights.trackSha256} = any(array${hashes})`;
+  return sql`${flights.id} = any(array(
+    select other.id from ${flights} own
+    join ${flights} other using (track_sha256) where ${isPilotsFlight}
+    union
+    select other.id from ${flights} own
+    join ${flights} other using (start_at, takeoff_lat, takeoff_lon, max_alt_m) where ${isPilotsFlight}
+  ))`;
 }
 
 /** Returns the entrants' flights that match condition, in the order that evaluateFlights needs. */
@@ -47,6 +53,9 @@ export function listCompetitionFlights(
       localDate: flights.localDate,
       visibility: flights.visibility,
       trackSha256: flights.trackSha256,
+      takeoffLat: flights.takeoffLat,
+      takeoffLon: flights.takeoffLon,
+      maxAltM: flights.maxAltM,
       analysisVersion: flights.analysisVersion,
       durationMs: flights.durationMs,
       freeDistanceM: flights.freeDistanceM,

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import {
   createCompetition,
   createDistanceTrack,
+  createEditedFile,
   joinCompetition,
 } from '../../../../../test/support/competitions';
 import { createFlight } from '../../../../../test/support/flights';
@@ -25,8 +26,10 @@ const TRACKS = [
 
 /** Each resolves once the server has accepted the change. */
 const OPERATIONS = {
-  async saveFlight({ pilot, flights }, { trackIndex, visibility }) {
-    flights.push(await createFlight(pilot, { points: TRACKS[trackIndex], visibility }));
+  async saveFlight({ pilot, flights }, { trackIndex, isEdited, visibility }) {
+    const points = TRACKS[trackIndex];
+    const file = isEdited ? createEditedFile(points) : undefined;
+    flights.push(await createFlight(pilot, { points, file, visibility }));
   },
   setVisibility: ({ pilot, flight }, { visibility }) =>
     flight && patchRecord(pilot, flight.path, { visibility }),
@@ -34,6 +37,11 @@ const OPERATIONS = {
     flight &&
     patchRecord(pilot, flight.path, {
       endAt: new Date(Date.parse(flight.fields.startAt) + 120_000),
+    }),
+  correctTakeoff: ({ pilot, flight }) =>
+    flight &&
+    patchRecord(pilot, flight.path, {
+      startAt: new Date(Date.parse(flight.fields.startAt) + 30_000),
     }),
   deleteFlight: ({ pilot, flight }) =>
     flight && pilot.client.delete(flight.path).then(requireSuccess),
@@ -54,6 +62,7 @@ const operationArbitrary = fc.record({
   competitionIndex: fc.nat(1),
   flightIndex: fc.nat(9),
   trackIndex: fc.nat(TRACKS.length - 1),
+  isEdited: fc.boolean(),
   visibility: fc.constantFrom('public', 'friends', 'private'),
   wingClass: fc.constantFrom('para', 'hang'),
   rules: fc.record({
@@ -80,13 +89,13 @@ async function recountEntry(entry) {
       and analysis_version is not null and local_date between starts_at and ends_at
       and wing_class = any(wing_classes)
     order by flights.created_at, flights.id`);
+  const isFirstPilotWith = (flight, columns) =>
+    eligibleFlights.find((other) => columns.every((column) => other[column] === flight[column]))
+      .pilot_id === flight.pilot_id;
   const longestFirst = eligibleFlights
     .filter((flight) => flight.pilot_id === entry.pilot_id)
-    .filter(
-      (flight) =>
-        eligibleFlights.find((other) => other.track_sha256 === flight.track_sha256).pilot_id ===
-        entry.pilot_id,
-    )
+    .filter((flight) => isFirstPilotWith(flight, ['track_sha256']))
+    .filter((flight) => isFirstPilotWith(flight, ['start_at', 'takeoff_lat', 'takeoff_lon']))
     .sort(
       (first, second) => second.duration_ms - first.duration_ms || (first.id < second.id ? -1 : 1),
     );

@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import {
   createCompetition,
   createDistanceTrack,
+  createEditedFile,
   joinCompetition,
 } from '../../../../../test/support/competitions';
 import { buildFlight, createFlight } from '../../../../../test/support/flights';
@@ -143,6 +144,24 @@ describe('wing classes', () => {
     expect(await fetchOwnFlights(pilot, competition)).toMatchObject([{ status: 'wing_class' }]);
   });
 });
+
+test.each([
+  { description: 'an edited header', overrides: {}, expectedKm: 0 },
+  { description: 'another altitude', overrides: { gpsAltM: 3000, baroAltM: 3000 }, expectedKm: 5 },
+])(
+  "another pilot's track with the same takeoff and $description scores $expectedKm km",
+  async ({ overrides, expectedKm }) => {
+    const { pilot: first, competition } = await createEntrant();
+    const second = await createPilot(server);
+    await joinCompetition(competition, second);
+    await createPublicFlight(first, 5);
+    const points = createDistanceTrack(5).map((point) => ({ ...point, ...overrides }));
+
+    await createFlight(second, { visibility: 'public', points, file: createEditedFile(points) });
+
+    expect(await fetchScoreKm(second, competition)).toBe(expectedKm);
+  },
+);
 
 describe('one file saved by two pilots', () => {
   async function createCopies() {

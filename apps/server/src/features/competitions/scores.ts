@@ -4,21 +4,21 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { flights } from '../flights/tables';
-import { hasFileOf, isWithinDates, listCompetitionFlights } from './competitionFlights';
+import { hasTrackOf, isWithinDates, listCompetitionFlights } from './competitionFlights';
 import { isJoinedBy, lockCompetitions } from './locks';
 import { entries, type CompetitionRow } from './tables';
 
 // Bounds the memory of a recount, and how long it blocks the event loop.
 const PILOT_BATCH_SIZE = 250;
 
-type FlightVersion = Pick<Flight, 'pilotId' | 'localDate' | 'trackSha256'>;
+type FlightVersion = Pick<Flight, 'pilotId' | 'localDate' | 'startAt' | 'trackSha256'>;
 
 async function storeScores(
   transaction: Database,
   competition: CompetitionRow,
   pilotIds: string[],
 ): Promise<void> {
-  const condition = and(hasFileOf(transaction, pilotIds), isWithinDates(competition));
+  const condition = and(hasTrackOf(pilotIds), isWithinDates(competition));
   const candidates = await listCompetitionFlights(transaction, competition.id, condition);
   const entryByPilotId = evaluateFlights(candidates, competition);
   const scores = pilotIds.map((pilotId) => entryByPilotId.get(pilotId)?.score ?? 0);
@@ -54,7 +54,7 @@ export function recomputePilotScores(
   const affectedIds = transaction
     .select({ pilotId: flights.pilotId })
     .from(flights)
-    .where(hasFileOf(transaction, [pilotId]));
+    .where(hasTrackOf([pilotId]));
   return recomputeScores(transaction, competition, inArray(entries.pilotId, affectedIds));
 }
 
@@ -67,12 +67,14 @@ export async function updateScoresForFlight(
   flight: FlightVersion,
   previous: FlightVersion = flight,
 ): Promise<void> {
-  const { pilotId, trackSha256 } = flight;
+  const { pilotId, startAt, trackSha256 } = flight;
   if (trackSha256 === null) {
     return;
   }
+  // Every copy of the flight has its hash or its start.
   const isAffected = sql`${entries.pilotId} = any(${pilotId}::uuid || array(
-    select ${flights.pilotId} from ${flights} where ${flights.trackSha256} = ${trackSha256}
+    select ${flights.pilotId} from ${flights}
+    where ${flights.trackSha256} = ${trackSha256} or ${flights.startAt} = ${startAt}
   ))`;
   // The dates are compared under the lock, because the organiser may be changing them.
   for (const competition of await lockCompetitions(transaction, isJoinedBy(pilotId))) {
