@@ -100,3 +100,14 @@ test('another phone is signed out when it next connects', async () => {
     isExpired: false,
   });
 });
+
+test("ends another phone's recording", async () => {
+  const { pilot, phone } = await createPhoneWithFlight();
+  const { recorder } = phone.runtime;
+  recorder.startRecording(pilot.id);
+
+  await requestDeletion(pilot);
+  await waitUntil(() => !phone.runtime.getAccount());
+
+  expect(recorder.store.getState().recording).toBeUndefined();
+});

@@ -10,7 +10,7 @@ const REQUESTED_KEY = 'isDeletionRequested';
 
 /**
  * Deletes the account, and erases its data from the phone that asked. Another phone is only signed
- * out, because no response from the server may end a recording or delete an unsynced flight.
+ * out, because no response from the server may delete an unsynced flight.
  */
 export class AccountDeletion {
   readonly stop: () => void;
@@ -21,13 +21,14 @@ export class AccountDeletion {
   ) {
     this.stop = runtime.session.store.subscribe(({ deletedPilotId }, previous) => {
       if (deletedPilotId && deletedPilotId !== previous.deletedPilotId) {
+        this.closeRecording(deletedPilotId);
         this.eraseIfRequested(deletedPilotId);
       }
     });
   }
 
   async deleteAccount({ api, data, pilotId }: Account): Promise<void> {
-    if (this.isRecording(pilotId)) {
+    if (this.recorder.store.getState().recording?.pilotId === pilotId) {
       throw new UserFacingError('A flight is being recorded. Stop the recording first.');
     }
     // Stored first: if the response is lost, the phone learns the result at its next connection.
@@ -36,14 +37,18 @@ export class AccountDeletion {
     this.runtime.session.signOutDeletedAccount(pilotId);
   }
 
-  private isRecording(pilotId: string): boolean {
-    return this.recorder.store.getState().recording?.pilotId === pilotId;
+  /** Nobody can sign in to a deleted account, so nobody could stop its recording. */
+  private closeRecording(pilotId: string): void {
+    const { recording } = this.recorder.store.getState();
+    if (recording?.pilotId === pilotId) {
+      this.recorder.closeIfRunning(recording.id);
+    }
   }
 
   private eraseIfRequested(pilotId: string): void {
     const { services } = this.runtime;
     const { storage, directory } = this.runtime.getPilotData(pilotId);
-    if (!storage.getItem(REQUESTED_KEY) || this.isRecording(pilotId)) {
+    if (!storage.getItem(REQUESTED_KEY)) {
       return;
     }
     storage.getKeys().forEach((key) => storage.deleteItem(key));
