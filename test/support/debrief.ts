@@ -47,7 +47,9 @@ export async function startChartTouch(
 
   function sendTouch(handlerName: string, x: number, y: number): void {
     const nativeEvent = { pageX: x, locationX: x, pageY: y };
-    act(() => screen.getByTestId('chart-touch-area').props[handlerName]({ nativeEvent }));
+    act(() => {
+      screen.getByTestId('chart-touch-area').props[handlerName]({ nativeEvent });
+    });
   }
 
   sendTouch('onResponderGrant', fromX, 0);

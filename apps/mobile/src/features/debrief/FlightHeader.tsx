@@ -16,6 +16,8 @@ import { formatFlightTimes } from './labels';
 
 // The back button and three icon buttons, with their margins.
 const BUTTONS_WIDTH_PT = 210;
+// A narrower header leaves the times to the Details section.
+const FULL_SUBTITLE_MIN_WIDTH_PT = 150;
 
 interface FlightHeaderProps {
   flight: Flight | SharedFlight;
@@ -27,7 +29,9 @@ export function FlightHeader({ flight, isOwn, onDelete }: FlightHeaderProps): Re
   const { navigate } = useNavigation();
   const maxWidth = useWindowDimensions().width - BUTTONS_WIDTH_PT;
   const params = { flightId: flight.id };
-  const subtitle = `${formatDate(flight.localDate, 'date')} · ${formatFlightTimes(flight)}`;
+  const date = formatDate(flight.localDate, 'date');
+  const subtitle =
+    maxWidth < FULL_SUBTITLE_MIN_WIDTH_PT ? date : `${date} · ${formatFlightTimes(flight)}`;
   // A friend must not pass on a track that its pilot shows to friends only.
   const canShare = flight.source !== 'manual' && (isOwn || flight.visibility === 'public');
   return (

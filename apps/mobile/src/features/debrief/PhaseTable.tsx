@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat, type Format } from '../profile/useFormat';
 
@@ -100,7 +100,12 @@ export const PhaseRow = memo(function PhaseRow(props: PhaseRowProps): ReactNode 
         </View>
         {cells.map(({ figure, detail }, index) => (
           <View key={COLUMN_TITLES[index]} style={styles.cell}>
-            <Text variant="captionBold" style={styles.figure}>
+            <Text
+              variant="captionBold"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.figure}
+            >
               {figure}
             </Text>
             {detail !== undefined && <Caption style={styles.figure}>{detail}</Caption>}
@@ -112,9 +117,9 @@ export const PhaseRow = memo(function PhaseRow(props: PhaseRowProps): ReactNode 
 });
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.m },
-  row: { margin: SPACING.xs, paddingHorizontal: SPACING.s, borderRadius: SPACING.m },
-  firstCell: { flex: 1.6 },
+  header: { paddingHorizontal: SPACING.xs },
+  row: { marginVertical: SPACING.xs, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.s },
+  firstCell: { flex: 1.5 },
   cell: { flex: 1 },
   figure: { textAlign: 'right' },
 });

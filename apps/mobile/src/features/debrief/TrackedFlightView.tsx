@@ -13,6 +13,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { TrackAirspaceRow } from '../airspace/TrackAirspaceRow';
 import { useFlightTrack } from '../flights/queries';
 import { FlightBestTags } from '../stats/FlightBestTags';
 import { createChartTrack } from './chartTrack';
@@ -72,6 +73,7 @@ export function TrackedFlightView({
             subtitle="Climbs, glide ratios and wind"
             onPress={() => navigate('FlightPhases', { flightId: id })}
           />
+          {ownFlight && track && <TrackAirspaceRow flight={ownFlight} points={points} />}
           {ownFlight && (
             <ListRow
               icon={Scissors}

@@ -59,7 +59,7 @@ export function createChartModel(input: ChartInput): ChartModel {
     [...trackData, ...terrainData].flatMap(([, value]) => value ?? []),
   );
   const timeRange = getTrackTimeRange(timesMs);
-  const textStyle = { color: colors.textSecondary, fontSize: 11 };
+  const labelStyle = { color: colors.textSecondary, fontSize: 11, hideOverlap: true };
   const lineSeries = { type: 'line', showSymbol: false, silent: true, clip: false };
   const option = {
     grid: { ...PLOT_INSETS_PT, outerBoundsMode: 'none' },
@@ -71,7 +71,7 @@ export function createChartModel(input: ChartInput): ChartModel {
       axisTick: { show: false },
       splitLine: { show: false },
       axisLabel: {
-        ...textStyle,
+        ...labelStyle,
         customValues: getTimeTicksMs(timeRange, utcOffsetMinutes),
         formatter: (timeMs: number) => formatLocalTime(timeMs, utcOffsetMinutes),
       },
@@ -85,7 +85,7 @@ export function createChartModel(input: ChartInput): ChartModel {
       axisTick: { show: false, customValues: ticks },
       splitLine: { lineStyle: { color: colors.border } },
       axisLabel: {
-        ...textStyle,
+        ...labelStyle,
         margin: 5,
         customValues: ticks,
         formatter: (value: number) => formatNumber(value),
