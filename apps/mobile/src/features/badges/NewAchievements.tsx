@@ -12,13 +12,13 @@ import { useFormat } from '../profile/useFormat';
 import { BEST_LABELS, METRICS } from '../stats/metrics';
 import { BadgeIcon } from './BadgeIcon';
 
-function renderRow(icon: LucideIcon, noun: string, names: string[]): ReactNode {
+function renderRow(icon: LucideIcon, noun: string, names: string[], separator: string): ReactNode {
   return (
     names.length > 0 && (
       <ListRow
         leading={<BadgeIcon icon={icon} size={44} isEarned />}
         title={names.length === 1 ? `New ${noun}` : `${names.length} new ${noun}s`}
-        subtitle={names.join('\n')}
+        subtitle={names.join(separator)}
       />
     )
   );
@@ -45,8 +45,8 @@ export function NewAchievements({ flightIds }: { flightIds: readonly string[] })
   return (
     <Column aria-live="polite">
       <RowGroup>
-        {renderRow(Award, 'badge', badgeNames)}
-        {renderRow(Trophy, 'personal best', bestNames)}
+        {renderRow(Award, 'badge', badgeNames, ' · ')}
+        {renderRow(Trophy, 'personal best', bestNames, '\n')}
       </RowGroup>
     </Column>
   );

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useAction } from '../../ui/useAction';
 import { BatchForm } from './bulk/BatchForm';
+import { BatchSummary } from './bulk/BatchSummary';
 import { PreviewForm } from './PreviewForm';
 import { ProgressCard } from './ProgressCard';
 import { readSelection, type Selection } from './selection';
@@ -54,7 +55,12 @@ export function ImportScreen(): ReactNode {
     return <PreviewForm preview={selection.preview} />;
   }
   if (selection?.kind === 'batch') {
-    return <BatchForm batch={selection.batch} />;
+    const { tracks, backup, failures } = selection.batch;
+    return tracks.length > 0 || backup ? (
+      <BatchForm batch={selection.batch} />
+    ) : (
+      <BatchSummary results={failures} isCancelled={false} />
+    );
   }
   if (read.isPending) {
     return (

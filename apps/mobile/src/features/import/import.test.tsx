@@ -193,6 +193,14 @@ describe('a ZIP', () => {
     expect(phone.services.keepAwake.isEnabled).toBe(true);
   });
 
+  test('shows the causes at once if none of its files can be read', async () => {
+    const { phone } = await launchApp();
+
+    await pickImportFiles(phone, createZipFile({ '2025.zip': '' }));
+
+    expect(await screen.findByText(/ZIP inside a ZIP/)).toBeOnTheScreen();
+  });
+
   test('announces a badge once', async () => {
     const { phone } = await launchApp();
     await pickImportFiles(phone, ZIP_FILE);

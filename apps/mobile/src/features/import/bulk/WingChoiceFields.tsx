@@ -23,9 +23,6 @@ function getNewWingOptions(choices: WingChoice[], choice: WingChoice): Option<st
 
 export function WingChoiceFields({ choices, onChange }: WingChoiceFieldsProps): ReactNode {
   const wingOptions = getEquipmentOptions(useEntities(useAccount().data.equipment), 'wing');
-  if (choices.length === 0) {
-    return null;
-  }
   return (
     <Section title="Wings named in the files">
       {choices.map((choice) => (
