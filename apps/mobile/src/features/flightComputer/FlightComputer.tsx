@@ -40,7 +40,7 @@ function Display({ recording, isLandscape, isLocked }: DisplayProps): ReactNode 
         <ProblemBanners readings={readings} />
       </View>
       <ErrorBoundary>
-        <SosBars />
+        <SosBars isLocked={isLocked} />
         <AirspaceWarningBanner />
       </ErrorBoundary>
       <View style={[styles.display, isLocked && styles.locked]}>

@@ -112,7 +112,13 @@ export function FlightMap({ readings, isLocked, onTaskPress }: FlightMapProps): 
         accessibilityLabel={thermal ? 'Thermal assistant' : 'Moving map'}
         theme="light"
         camera={isFollowing ? getCamera() : undefined}
-        sources={[...backgroundSources, airspace.source, ...taskSources, ...trailSources]}
+        sources={[
+          ...backgroundSources,
+          airspace.source,
+          airspace.warningSource,
+          ...taskSources,
+          ...trailSources,
+        ]}
         markers={[...friendMarkers, ...pilotMarkers]}
         onPress={airspace.onPress}
         isInteractive={!isLocked}

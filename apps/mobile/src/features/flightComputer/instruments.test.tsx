@@ -95,6 +95,7 @@ test('a tile shows what the pilot chose, after a restart too', async () => {
   screen.unmount();
   phone.restart();
   renderApp(phone);
+  await pressButton('Return to the recording');
 
   expect(await screen.findByLabelText('Score: 0.6 pts')).toBeVisible();
   expect(screen.queryByLabelText(/^Heading/)).toBeNull();

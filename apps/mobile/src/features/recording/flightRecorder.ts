@@ -89,6 +89,13 @@ export class FlightRecorder {
     this.store.setState({});
   }
 
+  /** Ends the recording if it is running, and keeps its file. */
+  closeIfRunning(id: string): void {
+    if (this.store.getState().recording?.id === id) {
+      this.closeRecording();
+    }
+  }
+
   /** Returns the pilot's recordings that have ended without reaching the logbook. */
   getUnsavedIds(data: PilotData): string[] {
     return this.files.listIds(data).filter((id) => id !== this.store.getState().recording?.id);
@@ -170,12 +177,6 @@ export class FlightRecorder {
     location.acquireUpdates(LOCATION_HOLDER);
     this.store.setState({ recording });
     return recording;
-  }
-
-  private closeIfRunning(id: string): void {
-    if (this.store.getState().recording?.id === id) {
-      this.closeRecording();
-    }
   }
 
   private closeRecording(): void {
