@@ -14,7 +14,7 @@ export const DEVICE_DATABASE_HEADER =
   '#DEVICE_TYPE,DEVICE_ID,AIRCRAFT_MODEL,REGISTRATION,CN,TRACKED,IDENTIFIED';
 
 /** Local servers in place of Garmin, SPOT and the Open Glider Network. */
-export interface FakeTrackerProviders {
+interface FakeTrackerProviders {
   settings: Required<TrackerSettings>;
   /** A body, or a function that responds. A path with no entry has no messages. */
   responseByPath: Map<string, string | ((response: ServerResponse) => void)>;

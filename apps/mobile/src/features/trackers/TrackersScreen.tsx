@@ -37,7 +37,7 @@ export function TrackersScreen(): ReactNode {
         <Notice
           tone="warning"
           message="Live sharing is off, so tracker positions are neither shown nor logged. An SOS still gets through."
-          action={{ label: 'Settings', onPress: () => navigate('Settings') }}
+          action={{ label: 'Change', onPress: () => navigate('LiveSharing') }}
         />
       )}
       {trackers.map((tracker) => (

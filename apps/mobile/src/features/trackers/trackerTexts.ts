@@ -60,7 +60,7 @@ export const TEXT_BY_TRACKER_TYPE: Record<TrackerType, TrackerText> = {
     summary: 'A device that posts to this server',
     setupSteps: [
       'Enter the ID that your device sends.',
-      'Tap Pair, then enter the address that you get in the device’s settings.',
+      'Tap Pair to get the server address for the device’s settings.',
     ],
     field: { label: 'Device ID', placeholder: 'TRK-0042' },
     limitations: 'The device needs its own data connection.',

@@ -4,7 +4,12 @@ import { afterEach, expect, test } from 'vitest';
 
 import { createTrackFromLegs } from '../../../../../dev/simulator';
 import { createFlight } from '../../../../../test/support/flights';
-import { createFlyingGroup, sendLandingReport } from '../../../../../test/support/live';
+import {
+  createFlyingGroup,
+  getPastInstant,
+  publishPosition,
+  sendLandingReport,
+} from '../../../../../test/support/live';
 import { patchRecord } from '../../../../../test/support/pilots';
 import { getPushTitles, registerPushTokens } from '../../../../../test/support/push';
 import { createTestServer } from '../../../../../test/support/testServer';
@@ -14,6 +19,7 @@ import {
   sendTrackerFix,
 } from '../../../../../test/support/trackers';
 import { flights } from '../flights/tables';
+import { deleteExpiredLiveDataJob } from '../live/retention';
 import { createMapData } from '../maps/mapData';
 import { sendDueAlerts } from '../safety/alerts';
 import { checkTrackerTracksJob } from './jobDefinitions';
@@ -84,6 +90,24 @@ test('a drive home raises no alert', async () => {
 
   await sendTrack(await createTracker(pilot), points);
   await sendDueAlerts(server.database, Date.now() + HOUR_MS);
+  await server.waitForJobs();
+
+  expect(getPushTitles(server.context.pushSender, retrieveMember)).toEqual(['Anna is OK']);
+});
+
+test('a tracker that stays on raises no alert when the landing report expires', async () => {
+  const { pilot, retrieveMember } = await createFlyingGroup(server, 'retrieve');
+  await registerPushTokens(retrieveMember);
+  const tracker = await createTracker(pilot);
+  await publishPosition(pilot, { t: getPastInstant(MINUTE_MS) });
+  await sendLandingReport(pilot, 'ok');
+  await server.waitForJobs();
+  server.clock.advanceTime(20 * HOUR_MS);
+  await sendTrackerFix(server, tracker, { t: formatInstant(server.clock.getTimeMs()) });
+
+  server.clock.advanceTime(5 * HOUR_MS);
+  await server.runJob(deleteExpiredLiveDataJob, {});
+  await sendDueAlerts(server.database, server.clock.getTimeMs());
   await server.waitForJobs();
 
   expect(getPushTitles(server.context.pushSender, retrieveMember)).toEqual(['Anna is OK']);

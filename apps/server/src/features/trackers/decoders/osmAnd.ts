@@ -9,7 +9,7 @@ import { parsePosition, type TrackerPosition } from '../message';
 const MIN_TIMESTAMP_MS = 1e11;
 const MAX_TIMESTAMP_MS = 1e14;
 
-export interface OsmAndReport {
+interface OsmAndReport {
   id: string;
   /** Null if the request has no timestamp. */
   timeMs: number | null;

@@ -9,6 +9,7 @@ import {
   getPastInstant,
   publishPosition,
 } from '../support/live';
+import { createPilot } from '../support/pilots';
 import { createTestServer } from '../support/testServer';
 import { buildInReachFeed } from '../support/trackerMessages';
 import { createTracker } from '../support/trackers';
@@ -16,6 +17,19 @@ import { createTracker } from '../support/trackers';
 const fakeProviders = await startFakeTrackerProviders();
 afterAll(() => fakeProviders.stop());
 const server = await createTestServer({ settings: fakeProviders.settings });
+
+test('jobs poll every due feed, past one that fails', async () => {
+  const pilot = await createPilot(server);
+  fakeProviders.responseByPath.set('/inreach/Failing', (response) => response.destroy());
+  fakeProviders.responseByPath.set('/inreach/Working', buildInReachFeed([{ timeMs: Date.now() }]));
+
+  await createTracker(pilot, { type: 'inreach', deviceId: 'Failing' });
+  await createTracker(pilot, { type: 'inreach', deviceId: 'Working' });
+
+  await expect
+    .poll(async () => (await pilot.client.get('/trackers')).body.trackers, { timeout: 20_000 })
+    .toMatchObject([{ errorCode: 'provider_unavailable' }, { lastSeenAt: expect.any(String) }]);
+});
 
 test('an inReach continues the trail of a phone without signal, for the retrieve member only', async () => {
   const { pilot, retrieveMember, friend } = await createFlyingGroup(server, 'retrieve');
