@@ -1,13 +1,13 @@
 import { NO_RESPONSE_TIMEOUT_MINUTES, type PushData } from '@flight-logger/contract';
-import { formatInstant, MINUTE_MS } from '@flight-logger/core';
-import { and, eq, gt, inArray, isNotNull, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
+import { formatInstant, HOUR_MS, MINUTE_MS } from '@flight-logger/core';
+import { and, eq, gt, inArray, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/database';
 import { livePositions } from '../live/tables';
 import { settings } from '../profile/tables';
 import { announceChange } from './announceChange';
-import { hasResponded } from './subqueries';
+import { hasResponded, MAX_ALERT_FLIGHT_AGE_HOURS } from './subqueries';
 
 interface AlertRule {
   kind: PushData['kind'];
@@ -40,7 +40,7 @@ function createAlertRules(nowMs: number): AlertRule[] {
       isDue: and(
         not(livePositions.isNoResponseAlertSent),
         eq(state, 'landed'),
-        isNotNull(lastFlyingAt),
+        gt(lastFlyingAt, formatInstant(nowMs - MAX_ALERT_FLIGHT_AGE_HOURS * HOUR_MS)),
         lte(stateChangedAt, formatInstant(nowMs - NO_RESPONSE_TIMEOUT_MINUTES * MINUTE_MS)),
         not(hasResponded()),
       ),

@@ -7,6 +7,9 @@ import { livePositions } from '../live/tables';
 import { profiles } from '../profile/tables';
 import { landingReports, liftOffers, sosEvents, sosViews } from './tables';
 
+/** A tracker that stays on keeps a position current after its pilot's landing report has expired. */
+export const MAX_ALERT_FLIGHT_AGE_HOURS = 12;
+
 /** PostgreSQL's own JSON form of an instant has an offset where the contract needs "Z". */
 function formatInstantColumn(column: SQLWrapper): SQL {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -93,6 +96,8 @@ export function hasResponded(): SQL {
 export function selectAlert(): SQL<LivePilot['alert']> {
   return sql`case
     when ${hasResponded()} then null
+    when ${livePositions.t} - ${livePositions.lastFlyingAt}
+      > make_interval(hours => ${MAX_ALERT_FLIGHT_AGE_HOURS}) then null
     when ${livePositions.isNoResponseAlertSent} then 'no_response'
     when ${livePositions.timedOutFixAt} is not null then 'position_timeout'
   end`;
