@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { clearInterval, setInterval } from 'node:timers';
 
 import {
   FLYING_POSITION_INTERVAL_MS,
@@ -49,17 +48,18 @@ function getFlyingPosition(loop: TrackPoint[], timeMs: number): PositionReport {
 async function startRepeating(
   action: () => Promise<unknown>,
   intervalMs: number,
-): Promise<NodeJS.Timeout> {
+): Promise<() => void> {
   const runAction = (): Promise<unknown> =>
     action().catch((error) => console.error(`Live simulation failed: ${error}`));
   await runAction();
-  return setInterval(() => void runAction(), intervalMs);
+  const timer = setInterval(() => void runAction(), intervalMs);
+  return () => clearInterval(timer);
 }
 
 async function startFlying(
   { clock, positions }: ServerContext,
   pilotId: string,
-): Promise<NodeJS.Timeout> {
+): Promise<() => void> {
   const loop = createFlightLoop();
   const publishPosition = (ageMs = 0): Promise<unknown> =>
     positions.ingestTrackerFix(pilotId, {
@@ -72,7 +72,7 @@ async function startFlying(
   return startRepeating(publishPosition, FLYING_POSITION_INTERVAL_MS);
 }
 
-function startWaitingForLift(context: ServerContext, pilotId: string): Promise<NodeJS.Timeout> {
+function startWaitingForLift(context: ServerContext, pilotId: string): Promise<() => void> {
   return startRepeating(async () => {
     const nowMs = context.clock.getTimeMs();
     const t = formatInstant(nowMs);
@@ -97,7 +97,7 @@ function startWaitingForLift(context: ServerContext, pilotId: string): Promise<N
 function startDelayedTracker(
   { clock, positions }: ServerContext,
   pilotId: string,
-): Promise<NodeJS.Timeout> {
+): Promise<() => void> {
   return startRepeating(() => {
     const t = formatInstant(clock.getTimeMs() - TRACKER_DELAY_MS);
     return positions.ingestTrackerFix(pilotId, {
@@ -115,12 +115,12 @@ function startDelayedTracker(
  */
 export async function startLiveSimulation(context: ServerContext): Promise<() => void> {
   const starterByLetter = { a: startFlying, b: startWaitingForLift, c: startDelayedTracker };
-  const timers: NodeJS.Timeout[] = [];
+  const stopFunctions: (() => void)[] = [];
   for (const [letter, startPilot] of Object.entries(starterByLetter)) {
     const account = await findAccount(context.database, `${letter}@flight-logger.example`);
     if (account) {
-      timers.push(await startPilot(context, account.id));
+      stopFunctions.push(await startPilot(context, account.id));
     }
   }
-  return () => timers.forEach((timer) => clearInterval(timer));
+  return () => stopFunctions.forEach((stopPilot) => stopPilot());
 }

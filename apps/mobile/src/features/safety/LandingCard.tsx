@@ -19,6 +19,7 @@ import { useSharing } from '../live/useSharing';
 import { ContactRow } from './ContactRow';
 import { getQuestionView, getRemoteLiftView, getReportView, type LandingView } from './landingView';
 import { LocationAccessNotice } from './LocationAccessNotice';
+import { useSosStatus } from './useSosStatus';
 
 /** Returns undefined if there is no recent landing, report or open lift request. */
 export function useLandingView(): LandingView | undefined {
@@ -98,7 +99,9 @@ export function LandingPrompt(): ReactNode {
   const { liveShare } = useSharing();
   const { isFlying } = useStore(useLive().sharing.store);
   const view = useLandingView();
-  return view && liveShare !== 'off' && !isFlying ? <LandingCard view={view} /> : null;
+  // "I'm OK" would contradict an SOS without cancelling it.
+  const hasSos = useSosStatus()?.pressedAt !== undefined;
+  return view && liveShare !== 'off' && !isFlying && !hasSos ? <LandingCard view={view} /> : null;
 }
 
 const styles = StyleSheet.create({

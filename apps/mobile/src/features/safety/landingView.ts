@@ -68,6 +68,6 @@ export function getReportView(
     return { ...view, message: sentText };
   }
   const drivers = landingReport?.id === report.id ? landingReport.drivers : [];
-  const message = `${sentText} Your position is shared until you are picked up.`;
+  const message = `You asked for a lift. ${sentText} Your position is shared until pickup.`;
   return { ...view, title: describeDrivers(drivers), message, drivers };
 }
