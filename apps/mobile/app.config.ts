@@ -25,6 +25,8 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Expo issues push tokens for a project.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     // Lets the push of an SOS through a Focus mode.

@@ -28,7 +28,7 @@ export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
           aria-label={`${label}: ${quantity.text}`}
           style={{ width: cellWidth }}
         >
-          <Caption>{label}</Caption>
+          <Caption style={styles.label}>{label}</Caption>
           <Text variant="figure" style={[styles.figure, isCompact && styles.compactFigure]}>
             {quantity.value}
             <Caption> {quantity.unit}</Caption>
@@ -41,6 +41,7 @@ export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.m },
+  label: { marginRight: SPACING.xs },
   // Keeps the figures of a row level when one label wraps.
   figure: { marginTop: 'auto' },
   compactFigure: { fontSize: TYPOGRAPHY.heading.fontSize },
