@@ -356,6 +356,8 @@ CREATE TABLE "trackers" (
 	"last_seen_at" timestamp with time zone,
 	"error_code" text,
 	"last_track_end_at" timestamp with time zone,
+	"last_fix_at" timestamp with time zone,
+	"landed_at" timestamp with time zone,
 	"status" text DEFAULT 'normal' NOT NULL,
 	"status_at" timestamp with time zone NOT NULL,
 	"status_event_id" uuid DEFAULT gen_random_uuid() NOT NULL,
