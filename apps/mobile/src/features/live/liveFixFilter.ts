@@ -9,6 +9,7 @@ import {
   type TrackPoint,
 } from '@flight-logger/core';
 
+import type { RuntimeServices } from '../../services';
 import type { GpsFix } from '../recording/fixValidator';
 import type { LocationUpdates } from '../recording/locationUpdates';
 
@@ -29,14 +30,14 @@ function createLiveFix({ timeMs, lat, lon, gpsAltM }: GpsFix, speedKmh?: number)
   return { t: formatInstant(timeMs), lat, lon, altM, speedKmh: speedSchema.parse(speedKmh) };
 }
 
-/** Asks the system for one position. Resolves with null if there is none. Never rejects. */
+/** Asks the system for one position. Resolves with null if there is none. */
 export async function getCurrentFix(
-  location: LocationUpdates,
+  { location, services }: { location: LocationUpdates; services: RuntimeServices },
   options?: { shouldRequestAccess: boolean },
 ): Promise<LiveFix | null> {
   const position = await location.getCurrentPosition(options);
   // An approximate position is kilometres off, and would send rescuers to the wrong valley.
-  const isPrecise = location.store.getState().access === 'granted';
+  const isPrecise = (await services.location.getAccess()) === 'granted';
   return position && isPrecise
     ? createLiveFix({ ...position, timeMs: location.getTimeMs() })
     : null;

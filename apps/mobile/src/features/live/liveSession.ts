@@ -111,7 +111,7 @@ export class LiveSession {
     this.updateSharing();
     this.sos.raiseSos(this.getSosFix());
     this.poll();
-    void this.locateSos();
+    void runIsolated(this.runtime.log, 'Locate SOS', () => this.locateSos());
   }
 
   cancelSos(): void {
@@ -163,7 +163,7 @@ export class LiveSession {
 
   /** Under trees or in a gorge, no fix may ever pass the accuracy filter. */
   private async locateSos(): Promise<void> {
-    const fix = await getCurrentFix(this.runtime.location, { shouldRequestAccess: true });
+    const fix = await getCurrentFix(this.runtime, { shouldRequestAccess: true });
     if (fix && this.sos.store.getState().sos?.fix === null) {
       this.sos.setFix(fix);
       this.context.requestPoll();

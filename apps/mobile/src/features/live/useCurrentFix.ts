@@ -11,12 +11,12 @@ const REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
 /** Follows this phone's position while the screen is visible. It never asks for permission. */
 export function useCurrentFix({ isEnabled }: { isEnabled: boolean }): LiveFix | undefined {
-  const { location } = useRuntime();
-  const access = useStore(location.store, (state) => state.access);
+  const runtime = useRuntime();
+  const access = useStore(runtime.location.store, (state) => state.access);
   const isFocused = useIsFocused();
   const query = useQuery({
     queryKey: ['currentFix', access],
-    queryFn: () => getCurrentFix(location),
+    queryFn: () => getCurrentFix(runtime),
     enabled: isEnabled && isFocused,
     networkMode: 'always',
     refetchInterval: REFRESH_INTERVAL_MS,
