@@ -3,8 +3,10 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { ServerContext, ServerFeature } from '../../context';
 import type { Database } from '../../db/database';
+import { HttpError } from '../../http/errors';
 import { handleRoute, type Caller } from '../../http/handler';
 import { handleJob } from '../../jobs/job';
+import { sessions } from '../accounts/tables';
 import { lockPilotData } from '../sync/revisions';
 import { checkPushReceipt, sendPush } from './delivery';
 import { checkPushReceiptJob, sendPushJob } from './jobDefinitions';
@@ -18,6 +20,15 @@ function savePushToken(
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await lockPilotData(transaction, pilotId);
+    // The app registers at sign-in, so a quick sign-out or a deletion can overtake this request.
+    const [session] = await transaction
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for('key share');
+    if (!session) {
+      throw new HttpError('unauthorized', 'Session has ended');
+    }
     await transaction
       .delete(pushTokens)
       .where(and(eq(pushTokens.sessionId, sessionId), ne(pushTokens.token, token)));
