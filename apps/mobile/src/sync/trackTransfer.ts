@@ -2,7 +2,7 @@ import { routes } from '@flight-logger/contract';
 import { MINUTE_MS } from '@flight-logger/core';
 
 import type { ApiClient } from '../api/apiClient';
-import { hasErrorCode, isRejection, NetworkError } from '../api/errors';
+import { isRejection, NetworkError } from '../api/errors';
 import type { DiagnosticLog } from '../diagnostics/diagnosticLog';
 import type { RuntimeServices } from '../services';
 import type { Bytes } from '../services/fileStore';
