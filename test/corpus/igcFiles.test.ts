@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import {
   detectFlights,
   filterTrack,
+  FlightDetector,
   formatIgc,
   measureTrack,
   parseIgc,
@@ -56,6 +57,18 @@ describe.each(JSON.parse(readSample('expected.json')))('$file', (expected) => {
   if (expected.landingAt !== null) {
     test('has no other likely flight', () => {
       expect(flights).toHaveLength(expectedFlights.length);
+    });
+
+    test('has no flight evidence at any fix after the last landing', () => {
+      const detector = new FlightDetector();
+      const groundPoints = points.filter(({ timeMs }) => timeMs > flights.at(-1).endMs);
+
+      const evidenceByFix = groundPoints.map((point) => {
+        detector.addPoint(point);
+        return detector.hasFlightEvidence;
+      });
+
+      expect(evidenceByFix).not.toContain(true);
     });
   }
 

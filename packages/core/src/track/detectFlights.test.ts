@@ -9,6 +9,7 @@ const MOTIONS = {
   walk: { speedKmh: 5 },
   hike: { speedKmh: 4, climbMps: 0.25 },
   drive: { speedKmh: 60 },
+  cableCar: { speedKmh: 20, climbMps: 2 },
   cruise: { speedKmh: 15 },
   glide: { speedKmh: 36, climbMps: -1.2 },
   riseInWind: { speedKmh: 0, climbMps: 0.6 },
@@ -69,6 +70,7 @@ describe('landing', () => {
       ],
     ],
     ['never stops walking', [['walk', 10]]],
+    ['switches the recorder off while walking', [['walk', 3]]],
   ])('is backdated to touchdown when the pilot %s', (_, groundLegs) => {
     expect(detectSegments(createTrack(['glide', 5], ...groundLegs))).toEqual([[0, 5, true]]);
   });
@@ -123,6 +125,15 @@ describe('segments', () => {
     expect(detectSegments(points)).toEqual([
       [0, 5, true],
       [15, 35, false],
+    ]);
+  });
+
+  test('marks the cable car back to launch as unlikely', () => {
+    const points = createTrack(['glide', 5], ['stand', 10], ['cableCar', 8]);
+
+    expect(detectSegments(points)).toEqual([
+      [0, 5, true],
+      [15, 23, false],
     ]);
   });
 

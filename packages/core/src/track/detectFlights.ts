@@ -26,6 +26,9 @@ function findSegments(points: TrackPoint[]): DetectedFlight[] {
     segment.endMs = state.status === 'landed' ? state.landing.timeMs : point.timeMs;
     segment.isLikelyFlight = detector.hasFlightEvidence;
   }
+  if (segment) {
+    segment.endMs = detector.findFinalLanding()?.timeMs ?? segment.endMs;
+  }
   return segments;
 }
 

@@ -51,6 +51,11 @@ export class FlightDetector {
     return this.currentState;
   }
 
+  /** Call it after the last fix. Returns a landing that the end of the track left unconfirmed. */
+  findFinalLanding(): TrackPoint | undefined {
+    return this.state.status === 'flying' ? this.landingDetector.findFinalTouchdown() : undefined;
+  }
+
   private addGroundStep(from: TrackPoint, to: TrackPoint): void {
     const takeoff = this.takeoffDetector.addStep(createStep(from, to));
     if (!takeoff) {

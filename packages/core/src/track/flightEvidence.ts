@@ -15,7 +15,8 @@ const STEEP_MIN_VERTICAL_SPEED_MPS = 0.5;
 const SLOPE_WINDOW_MS = 20 * SECOND_MS;
 // GPS noise makes up to 6 % of the windows of a mountain drive look steep.
 const MIN_STEEP_WINDOW_SHARE = 0.15;
-const MIN_STEEP_WINDOW_COUNT = 2;
+// The cable car and the road up to launch are steep too, but they only climb.
+const MIN_STEEP_DESCENT_COUNT = 2;
 
 class CircleCounter {
   circleCount = 0;
@@ -49,6 +50,7 @@ class CircleCounter {
 class SlopeCounter {
   windowCount = 0;
   steepWindowCount = 0;
+  steepDescentCount = 0;
   private windowStart?: TrackPoint;
   private windowDistanceM = 0;
 
@@ -66,6 +68,7 @@ class SlopeCounter {
       altitudeChangeM > (STEEP_MIN_VERTICAL_SPEED_MPS * windowDurationMs) / SECOND_MS;
     this.windowCount++;
     this.steepWindowCount += isSteep ? 1 : 0;
+    this.steepDescentCount += isSteep && to.gpsAltM < this.windowStart.gpsAltM ? 1 : 0;
     this.windowStart = to;
     this.windowDistanceM = 0;
   }
@@ -79,9 +82,9 @@ export class FlightEvidence {
   private fastStepCount = 0;
 
   get isSufficient(): boolean {
-    const { steepWindowCount, windowCount } = this.slopes;
+    const { steepDescentCount, steepWindowCount, windowCount } = this.slopes;
     const isSteep =
-      steepWindowCount >= MIN_STEEP_WINDOW_COUNT &&
+      steepDescentCount >= MIN_STEEP_DESCENT_COUNT &&
       steepWindowCount > MIN_STEEP_WINDOW_SHARE * windowCount;
     const isMedianSpeedFast = this.fastStepCount > this.stepCount / 2;
     return isMedianSpeedFast && (isSteep || this.circles.circleCount >= MIN_CIRCLE_COUNT);

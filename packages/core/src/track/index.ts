@@ -7,4 +7,4 @@ export { decodeThumbnail, encodeThumbnail } from './thumbnail';
 export { getTrackDurationMs, sliceTrack } from './timeRange';
 export type { TimeRange, TrackPoint } from './trackPoint';
 export { getTrackSeries, type TrackSeries } from './trackSeries';
-export { createStep, MAX_PLAUSIBLE_SPEED_KMH } from './trackStep';
+export { createStep, MAX_PLAUSIBLE_SPEED_KMH, type TrackStep } from './trackStep';
