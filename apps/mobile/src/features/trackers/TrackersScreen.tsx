@@ -57,7 +57,8 @@ export function TrackersScreen(): ReactNode {
         </RowGroup>
         <Caption>
           The people you share with see your newest position, from your phone or any tracker. A
-          tracker shows where you are for as long as it is on, so switch it off before you go home.
+          tracker shows you from when you switch it on until 30 minutes after you land. An inReach
+          or a SPOT keeps showing you until you have also said that you are OK.
         </Caption>
       </Section>
     </Screen>

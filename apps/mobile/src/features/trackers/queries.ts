@@ -34,7 +34,7 @@ export async function pairTracker(account: Account, body: TrackerPairing): Promi
   } catch (error) {
     if (hasErrorCode(error, 'conflict')) {
       throw new UserFacingError(
-        'This tracker is already paired, with you or another pilot. It must be unpaired first.',
+        'This tracker is already paired, with you or another pilot. If it is yours and they cannot unpair it, ask whoever runs this service.',
       );
     }
     throw error;

@@ -16,11 +16,11 @@ export const TEXT_BY_TRACKER_TYPE: Record<TrackerType, TrackerText> = {
     setupSteps: [
       'In your Garmin Explore account, turn on MapShare, without a password.',
       'Paste your MapShare link below.',
-      'Start tracking on the inReach before you fly.',
+      'Start tracking on the inReach at takeoff, not before the drive up.',
     ],
     field: { label: 'MapShare link', placeholder: 'share.garmin.com/YourName' },
     limitations:
-      'An SOS on the inReach also alerts your retrieve team. Messages can take 5 minutes or more to get here.',
+      'An SOS on the inReach also alerts your retrieve members. Messages can take 5 minutes or more to get here.',
   },
   spot: {
     name: 'SPOT',
@@ -28,11 +28,11 @@ export const TEXT_BY_TRACKER_TYPE: Record<TrackerType, TrackerText> = {
     setupSteps: [
       'In your SPOT account, create an XML feed, without a password.',
       'Paste its ID or its link below.',
-      'Start tracking on the SPOT before you fly.',
+      'Start tracking on the SPOT at takeoff, not before the drive up.',
     ],
     field: { label: 'Feed ID or link', placeholder: '' },
     limitations:
-      'Help sends an SOS to your retrieve team, and Check-in tells them that you have landed safely. The SOS button goes to SPOT’s rescue service and may never show here. Messages can take 3 minutes or more to get here.',
+      'Help sends an SOS to your retrieve members, and Check-in tells them that you have landed safely. The SOS button goes to SPOT’s rescue service and may never show here. Messages can take 3 minutes or more to get here.',
   },
   ogn: {
     name: 'FANET or FLARM',
@@ -44,7 +44,7 @@ export const TEXT_BY_TRACKER_TYPE: Record<TrackerType, TrackerText> = {
     ],
     field: { label: 'Address', placeholder: '11A2F3' },
     limitations:
-      'Works only in range of a ground station. These positions are live only and never enter your logbook. Data from the Open Glider Network (ODbL).',
+      'Works only in range of a ground station. FANET’s “landed well”, “need a ride” and distress call reach your retrieve members. These positions are live only and never enter your logbook. Data from the Open Glider Network (ODbL).',
   },
   osmand: {
     name: 'Tracker app',

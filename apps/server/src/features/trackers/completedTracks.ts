@@ -18,7 +18,8 @@ import {
 } from '@flight-logger/core';
 
 import { getSha256 } from '../flights/sha256';
-import { convertToTrackPoints, findLastFlight, TRACK_TIMEOUT_MS } from './flightState';
+import { convertToTrackPoints, TRACK_TIMEOUT_MS } from './fixes';
+import { findLastFlight } from './flightState';
 import type { StoredFix } from './tables';
 
 /** Cuts a tracker's fixes after each landing, and after each timeout in flight. Omits the rest. */
@@ -75,7 +76,7 @@ export function buildFlight(
 ): { fields: FlightFields; file: Buffer } | undefined {
   // Unless it confirms a touchdown, a landed fix was taken some time after the flight.
   const wholeTrackFlight = findLastFlight(track);
-  const range = wholeTrackFlight?.hasLanded
+  const range = wholeTrackFlight?.isLanded
     ? wholeTrackFlight
     : findLastFlight(track.at(-1)?.state === 'landed' ? track.slice(0, -1) : track);
   if (!range || range.endMs - range.startMs < MIN_FLIGHT_DURATION_MS) {

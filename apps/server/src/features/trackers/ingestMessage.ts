@@ -3,6 +3,7 @@ import { formatInstant } from '@flight-logger/core';
 
 import type { ServerContext } from '../../context';
 import { getRetentionCutoff, isFutureDated } from '../live/positions';
+import { isSharedAfterLanding } from './landedSharing';
 import type { TrackerMessage } from './message';
 import { updateTracker } from './queries';
 import { recordFix } from './recordFix';
@@ -35,10 +36,14 @@ async function ingestFix(
   if (!report) {
     return;
   }
+  const { t, landedAt } = report;
+  if (landedAt && !(await isSharedAfterLanding(context, tracker, { t, landedAt }))) {
+    return;
+  }
   await context.positions.ingestTrackerFix(tracker.ownerId, { ...report, source: tracker.type });
   // The same status after the next landing is then a new report, not a repetition.
   if (report.state === 'flying' && (tracker.status === 'ok' || tracker.status === 'need_lift')) {
-    await applyStatus(context, tracker, { status: 'normal', t: fix.t, fix });
+    await applyStatus(context, tracker, { status: 'normal', t, fix });
   }
 }
 

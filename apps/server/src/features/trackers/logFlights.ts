@@ -14,7 +14,7 @@ import { lockPilotData } from '../sync/revisions';
 import { putEntity } from '../sync/writes';
 import { buildFlight, splitCompletedTracks } from './completedTracks';
 import { isCoveredBy, listOverlappingFlights } from './coveredFlights';
-import { TRACK_TIMEOUT_MS } from './flightState';
+import { TRACK_TIMEOUT_MS } from './fixes';
 import { updateTracker } from './queries';
 import { trackerFixes, trackers, type StoredFix } from './tables';
 

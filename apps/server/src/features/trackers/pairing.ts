@@ -6,6 +6,7 @@ import {
   type PairedTracker,
   type Tracker,
   type TrackerPairing,
+  type TrackerType,
 } from '@flight-logger/contract';
 import { formatInstant } from '@flight-logger/core';
 import { and, eq } from 'drizzle-orm';
@@ -17,6 +18,7 @@ import { getSha256 } from '../flights/sha256';
 import { lockPilotData } from '../sync/revisions';
 import { FEED_PROTOCOLS } from './feeds/providers';
 import { getOgnRegistration } from './ogn/deviceDatabase';
+import { isDevice } from './queries';
 import { trackers, type TrackerRow } from './tables';
 
 const TOKEN_BYTE_COUNT = 16;
@@ -103,4 +105,15 @@ export async function unpairTracker(
   id: string,
 ): Promise<void> {
   await database.delete(trackers).where(and(eq(trackers.id, id), eq(trackers.ownerId, ownerId)));
+}
+
+/** Unpairs a device whoever has paired it. Returns that pilot's id, or undefined if nobody has. */
+export async function unpairDevice(
+  database: Database,
+  type: Exclude<TrackerType, 'osmand'>,
+  identifier: string,
+): Promise<string | undefined> {
+  const deviceId = parseDeviceId(type, identifier) ?? identifier;
+  const rows = await database.delete(trackers).where(isDevice(type, deviceId)).returning();
+  return rows.at(0)?.ownerId;
 }

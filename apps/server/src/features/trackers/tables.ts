@@ -30,6 +30,10 @@ export const trackers = pgTable(
     errorCode: text().$type<TrackerErrorCode>(),
     /** The end of the last completed track. Earlier fixes are ignored if they are sent again. */
     lastTrackEndAt: instant(),
+    /** The time of the newest fix that was recorded. */
+    lastFixAt: instant(),
+    /** The pilot's landing. Null in flight, and from switching the tracker on until a flight. */
+    landedAt: instant(),
 
     status: text().$type<TrackerStatus>().notNull().default('normal'),
     /** The time of the newest message that stated a status, or of the pairing. */

@@ -13,6 +13,7 @@ import {
   sendTrackerFix,
 } from '../../../../../test/support/trackers';
 import { livePositions } from '../live/tables';
+import { unpairDevice } from './pairing';
 import { trackerFixes, trackers } from './tables';
 
 const server = await createTestServer();
@@ -69,6 +70,15 @@ describe('pairing', () => {
     await pilot.client.delete(`/trackers/${tracker.id}`);
 
     expect((await sendTrackerFix(server, tracker)).status).toBe(404);
+  });
+
+  test('the owner can pair a device that the operator has unpaired from another pilot', async () => {
+    await createTrackedPilot(server, { deviceId: 'TRK-0043' });
+    const owner = await createPilot(server);
+
+    await unpairDevice(server.database, 'tracker', 'trk-0043');
+
+    expect((await createTracker(owner, { deviceId: 'TRK-0043' })).ownerId).toBe(owner.id);
   });
 
   test("a pilot cannot unpair another's tracker", async () => {

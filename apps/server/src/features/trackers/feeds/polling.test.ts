@@ -156,6 +156,16 @@ describe('limits', () => {
     expect(fakeProviders.requestUrls).toHaveLength(count);
   });
 
+  test("another feed's 429 is shown to every pilot whom it delays", async () => {
+    const { pilot } = await createFeed(inReach);
+    await pollAfter(0, inReach);
+    (await createFeed(inReach)).setResponse(respondWithStatus(429));
+
+    await pollAfter(2 * SECOND_MS, inReach);
+
+    expect((await fetchFirstTracker(pilot)).errorCode).toBe('provider_rate_limited');
+  });
+
   test('doubles the interval after a second failure', async () => {
     (await createFeed(inReach)).setResponse(respondWithStatus(500));
     await pollAfter(0, inReach);

@@ -1,5 +1,5 @@
 import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS, SECOND_MS } from '@flight-logger/core';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, isNull, lte } from 'drizzle-orm';
 
 import { isActivePilot } from '../../../access/pilots';
 import type { ServerContext } from '../../../context';
@@ -111,10 +111,14 @@ async function recordFailedPoll(
     failedPollCount,
     nextPollAt: formatInstant(nowMs + backoffMs),
   });
-  // The limit applies to this server's address, not to one feed.
+  // The limit applies to this server's address, so it delays every pilot's messages.
   if (error instanceof ProviderError && error.code === 'provider_rate_limited') {
     const retryAt = formatInstant(nowMs + parseRetryDelayMs(error, nowMs));
     await suspendRequests(database, provider.type, retryAt);
+    await database
+      .update(trackers)
+      .set({ errorCode: error.code })
+      .where(and(eq(trackers.type, provider.type), isNull(trackers.errorCode)));
   }
 }
 

@@ -1,3 +1,4 @@
+import type { TrackerType } from '@flight-logger/contract';
 import { formatInstant, MINUTE_MS, SECOND_MS } from '@flight-logger/core';
 
 import { decodeInReachFeed } from '../decoders/inReach';
@@ -57,4 +58,8 @@ export function getFeedProviders(settings: TrackerSettings): FeedProvider[] {
     const baseUrl = settings[protocol.settingName]?.replace(/\/$/, '');
     return baseUrl ? { ...protocol, ...FEED_LIMITS, baseUrl } : [];
   });
+}
+
+export function isSatelliteTracker({ type }: { type: TrackerType }): boolean {
+  return FEED_PROTOCOLS.some((protocol) => protocol.type === type);
 }
