@@ -9,6 +9,7 @@ const mockTextByPath = new Map();
 jest.mock('@maplibre/maplibre-react-native', () => ({ LogManager: { onLog: jest.fn() } }));
 jest.mock('@wuba/react-native-echarts/svgChart', () => ({ SVGRenderer: jest.fn() }));
 jest.mock('react-native-audio-api', () => ({}));
+jest.mock('react-native-ble-manager', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: 'localhost:8081' } }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ getItem: () => null }));
