@@ -11,6 +11,7 @@ import type { LoadedRegion } from './useAirspaceRegion';
 
 interface AirspaceSheetProps extends LoadedRegion {
   title: string;
+  summary?: string;
   introduction?: string;
   items: AirspaceItem[];
   /** Shown below the list. */
@@ -20,7 +21,7 @@ interface AirspaceSheetProps extends LoadedRegion {
 
 /** A list of airspaces, with the date of the data and what it leaves out. */
 export function AirspaceSheet(props: AirspaceSheetProps): ReactNode {
-  const { region, introduction } = props;
+  const { region, summary, introduction } = props;
   const problem = COVERAGE_PROBLEMS[props.coverage];
   return (
     <Sheet title={props.title} onClose={props.onClose}>
@@ -31,6 +32,7 @@ export function AirspaceSheet(props: AirspaceSheetProps): ReactNode {
         header={
           <>
             {problem !== undefined && <Notice tone="warning" message={problem} />}
+            {summary !== undefined && summary !== problem && <Text variant="label">{summary}</Text>}
             {introduction !== undefined && <Text>{introduction}</Text>}
             <Caption>{formatDataCaveat(region.sources)}</Caption>
           </>

@@ -87,7 +87,8 @@ function CheckedTrackRow({ flight, points }: TrackAirspaceRowProps): ReactNode {
       {isOpen && (
         <AirspaceSheet
           title="Airspace on this flight"
-          introduction="Only you see this. It uses today's data, which may differ from that of the day, and knows nothing of clearances."
+          summary={summary}
+          introduction="Only you see this. The check uses today's airspace, which may have been different when you flew, and does not know of any clearance you had."
           region={region}
           coverage={coverage}
           items={groupByAirspace(entries, (entry) => formatEntry(entry, flight.utcOffsetMinutes))}

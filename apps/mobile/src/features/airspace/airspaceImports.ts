@@ -13,7 +13,7 @@ import { createPersistentStore, type PersistentStore } from '../../storage/store
 // A flight then parses only the part of a large file that is near it.
 const CHUNK_SIZE_DEG = 2;
 
-export interface ImportedFile extends AirspaceSource {
+interface ImportedFile extends AirspaceSource {
   airspaceCount: number;
   chunks: { key: string; bounds: AirspaceBounds }[];
 }
