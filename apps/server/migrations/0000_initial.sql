@@ -159,6 +159,7 @@ CREATE TABLE "live_positions" (
 	"source" text NOT NULL,
 	"state_changed_at" timestamp with time zone NOT NULL,
 	"last_flying_at" timestamp with time zone,
+	"last_phone_flying_at" timestamp with time zone,
 	"timed_out_fix_at" timestamp with time zone,
 	"is_no_response_alert_sent" boolean DEFAULT false NOT NULL
 );
