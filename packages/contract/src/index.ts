@@ -24,3 +24,4 @@ export * from './trackers';
 export * from './socket';
 export * from './sync';
 export * from './terrain';
+export * from './mapCoverage';

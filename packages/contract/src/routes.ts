@@ -18,6 +18,7 @@ import { siteRoutes } from './sites';
 import { trackerRoutes } from './trackers';
 import { createWriteRoutes, entityTypes, syncRoutes } from './sync';
 import { terrainRoutes } from './terrain';
+import { mapCoverageRoutes } from './mapCoverage';
 
 const profileWriteRoutes = createWriteRoutes(entityTypes.profiles);
 const settingsWriteRoutes = createWriteRoutes(entityTypes.settings);
@@ -30,6 +31,7 @@ export const routes = {
   ...accountRoutes,
   ...airspaceRoutes,
   ...terrainRoutes,
+  ...mapCoverageRoutes,
   ...competitionRoutes,
   ...deletionRoutes,
   ...pilotRoutes,
