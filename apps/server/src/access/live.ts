@@ -41,15 +41,18 @@ export function canViewPosition(viewerId: PilotId, pilotId: PilotId): SQL {
   )`;
 }
 
-/** The condition for a live channel. An SOS opens it to retrieve members whatever the setting. */
-export function canFollowPilot(viewerId: PilotId, pilotId: PilotId): SQL {
-  const hasActiveSos = sql`exists (
+export function hasActiveSos(pilotId: PilotId): SQL<boolean> {
+  return sql`exists (
     select from ${sosEvents}
     where ${sosEvents.pilotId} = ${pilotId} and ${sosEvents.cancelledAt} is null
   )`;
+}
+
+/** The condition for a live channel. An SOS opens it to retrieve members whatever the setting. */
+export function canFollowPilot(viewerId: PilotId, pilotId: PilotId): SQL {
   return sql`(${viewerId} = ${pilotId} or ${viewerId} in (
     select viewer_id from ${selectAudience(pilotId)} audience
-    where can_view_position or (is_retrieve and ${hasActiveSos})
+    where can_view_position or (is_retrieve and ${hasActiveSos(pilotId)})
   ))`;
 }
 

@@ -32,7 +32,7 @@ test("shows the position in the pilot's units without an account", async () => {
     position: {
       lat: 46.51,
       lon: 7.92,
-      statusText: 'Flying',
+      statusText: 'Last seen flying',
       ageText: '5 min ago',
       altitudeText: '984 ft',
       speedText: '32 km/h',
@@ -49,6 +49,16 @@ test('shows the landing status', async () => {
   await sendLandingReport(pilot, 'ok');
 
   expect((await fetchView()).body.position.statusText).toBe('Landed and OK');
+});
+
+test('does not say OK during an SOS', async () => {
+  const { pilot, fetchView } = await createFollowLink();
+  await publishPosition(pilot, { state: 'landed' });
+  await sendLandingReport(pilot, 'ok');
+
+  await sendSos(pilot);
+
+  expect((await fetchView()).body.position.statusText).toBe('Landed');
 });
 
 test('is empty while sharing is off, even during an SOS', async () => {

@@ -43,15 +43,17 @@ function formatPosition(
 ): FollowView['position'] {
   const units = { ...METRIC_UNITS, altitude: altitudeUnit, speed: speedUnit };
   const ageMs = nowMs - Date.parse(t);
+  const isStale = ageMs > STALE_POSITION_AGE_MS;
+  const status = landingStatus ?? state;
   return {
     lat,
     lon,
-    statusText: TEXT_BY_STATUS[landingStatus ?? state],
+    statusText: isStale && status === 'flying' ? 'Last seen flying' : TEXT_BY_STATUS[status],
     ageText: formatAge(ageMs),
     altitudeText: altM === null ? UNKNOWN_VALUE_TEXT : formatAltitude(altM, units).text,
     speedText: speedKmh === null ? UNKNOWN_VALUE_TEXT : formatSpeed(speedKmh, units).text,
     sourceText: TEXT_BY_SOURCE[source],
-    isStale: ageMs > STALE_POSITION_AGE_MS,
+    isStale,
   };
 }
 

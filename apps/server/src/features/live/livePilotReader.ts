@@ -4,6 +4,7 @@ import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import {
   canFollowPilot,
   canViewPosition,
+  hasActiveSos,
   isPilotOrFriend,
   isRetrieveMember,
 } from '../../access/live';
@@ -23,6 +24,8 @@ interface PilotRow extends Omit<LivePilot, 'position' | 'trail'> {
   /** Null for a retrieve member who sees the pilot only because of an SOS. */
   sharedPosition: LivePosition | null;
   sosPosition: LivePosition | null;
+  /** True also for a viewer who may not see the SOS. */
+  hasSos: boolean;
 }
 
 interface PilotQuery {
@@ -51,6 +54,7 @@ function prepareQuery(database: Database, name: string, condition: SQL | undefin
       phoneNumber: selectIf(isRetrieve, sql<string | null>`nullif(${phoneNumber}, '')`),
       sos: selectIf(isRetrieve, selectActiveSos(VIEWER_ID, id)),
       sosPosition: selectIf(isRetrieve, selectSosPosition(id)),
+      hasSos: hasActiveSos(id),
       alert: selectIf(isRetrieve, selectAlert()),
     })
     .from(profiles)
@@ -63,10 +67,15 @@ function prepareQuery(database: Database, name: string, condition: SQL | undefin
     .prepare(name);
 }
 
-function getNewestPosition({ sharedPosition, sosPosition, sos }: PilotRow): LivePosition | null {
+function createLivePilot(row: PilotRow): Omit<LivePilot, 'trail'> {
+  const { sharedPosition, sosPosition, hasSos, landingReport, ...pilot } = row;
   const isSosNewer = sosPosition && sosPosition.t > (sharedPosition?.t ?? '');
   const position = isSosNewer ? sosPosition : sharedPosition;
-  return position && normalizePosition(sos ? { ...position, state: 'sos' } : position);
+  return {
+    ...pilot,
+    position: position && normalizePosition(pilot.sos ? { ...position, state: 'sos' } : position),
+    landingReport: hasSos && landingReport?.status === 'ok' ? null : landingReport,
+  };
 }
 
 /**
@@ -92,7 +101,7 @@ export class LivePilotReader {
   ): Promise<Omit<LivePilot, 'trail'> | undefined> {
     const cutoff = getRetentionCutoff(nowMs);
     const [row] = await this.findQuery.execute({ viewerId, pilotId, cutoff });
-    return row && { ...row, position: getNewestPosition(row) };
+    return row && createLivePilot(row);
   }
 
   async listPilots(viewerId: string, nowMs: number): Promise<LivePilot[]> {
@@ -100,8 +109,7 @@ export class LivePilotReader {
     const sharingIds = rows.filter((row) => row.sharedPosition).map((row) => row.id);
     const trailByPilotId = await findTrails(this.database, sharingIds, nowMs);
     return rows.map((row) => ({
-      ...row,
-      position: getNewestPosition(row),
+      ...createLivePilot(row),
       trail: trailByPilotId.get(row.id) ?? [],
     }));
   }

@@ -2,7 +2,7 @@ import { POSITION_RETENTION_MS, type LiveFix, type LivePosition } from '@flight-
 import { formatInstant, SECOND_MS } from '@flight-logger/core';
 
 // A future-dated fix would hide every real one until its time has come.
-const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
+export const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
 export function isFutureDated(fix: Pick<LiveFix, 't'>, nowMs: number): boolean {
   return Date.parse(fix.t) > nowMs + MAX_CLOCK_SKEW_MS;

@@ -1,44 +1,32 @@
-import { eq } from 'drizzle-orm';
+import { DELETION_CONFIRMATION } from '@flight-logger/contract';
 import { expect, test } from 'vitest';
 
 import {
+  buildPosition,
   createFlyingGroup,
-  getPastInstant,
   publishPosition,
   setLiveShare,
 } from '../../../../../test/support/live';
 import { createTestServer } from '../../../../../test/support/testServer';
 import { connectSocket } from '../../../../../test/support/testSocket';
-import { deletionRequests } from '../deletion/tables';
-import { friendships } from '../pilots/tables';
-import { settings } from '../profile/tables';
-import { refreshLiveAccess } from './refresh';
 
 const server = await createTestServer();
 const secondServer = await createTestServer({ peer: server });
 
-function updateFriendships(transaction, pilot, changes) {
-  return transaction.update(friendships).set(changes).where(eq(friendships.requesterId, pilot.id));
-}
-
-function requestDeletion(transaction, pilot) {
-  const request = { pilotId: pilot.id, requestedAt: getPastInstant(), status: 'pending' };
-  return transaction.insert(deletionRequests).values(request);
+function requestDeletion(pilot) {
+  return pilot.client.post('/deletion-requests', { confirmation: DELETION_CONFIRMATION });
 }
 
 test.each(
   Object.entries({
-    unfriending: (transaction, { pilot }) =>
-      transaction.delete(friendships).where(eq(friendships.requesterId, pilot.id)),
-    blocking: (transaction, { pilot }) =>
-      updateFriendships(transaction, pilot, { status: 'blocked' }),
-    'removing the retrieve flag': (transaction, { pilot }) =>
-      updateFriendships(transaction, pilot, { isAddresseeRetrieve: false }),
-    'turning sharing off': (transaction, { pilot }) =>
-      transaction.update(settings).set({ liveShare: 'off' }).where(eq(settings.id, pilot.id)),
-    "deleting the pilot's account": (transaction, { pilot }) => requestDeletion(transaction, pilot),
-    "deleting the viewer's account": (transaction, { retrieveMember }) =>
-      requestDeletion(transaction, retrieveMember),
+    unfriending: (pilot, viewer) => pilot.client.delete(`/friendships/${viewer.id}`),
+    'being unfriended': (pilot, viewer) => viewer.client.delete(`/friendships/${pilot.id}`),
+    blocking: (pilot, viewer) => pilot.client.put(`/blocks/${viewer.id}`),
+    'being blocked': (pilot, viewer) => viewer.client.put(`/blocks/${pilot.id}`),
+    'removing the retrieve flag': (pilot, viewer) =>
+      pilot.client.put(`/friendships/${viewer.id}/retrieve`, { isRetrieve: false }),
+    'turning sharing off': (pilot) => setLiveShare(pilot, 'off'),
+    'deleting the account': (pilot) => requestDeletion(pilot),
   }),
 )('%s ends a subscription on another server before the next position', async (_, revokeAccess) => {
   const { pilot, retrieveMember } = await createFlyingGroup(server, 'retrieve');
@@ -46,15 +34,27 @@ test.each(
   const socket = await connectSocket(secondServer, retrieveMember);
   await socket.subscribe(channel);
 
-  await server.database.transaction(async (transaction) => {
-    await revokeAccess(transaction, { pilot, retrieveMember });
-    await refreshLiveAccess(transaction, [pilot.id, retrieveMember.id]);
-  });
-  await publishPosition(pilot);
+  await revokeAccess(pilot, retrieveMember);
+  await server.context.positions.ingestTrackerFix(pilot.id, buildPosition({ source: 'tracker' }));
 
   await expect
     .poll(() => socket.messages.filter((message) => message.channel === channel))
     .toMatchObject([{ type: 'subscribed' }, { type: 'denied' }]);
+});
+
+test.each(
+  Object.entries({
+    'sign-out': (viewer) => server.client.post('/auth/sign-out', viewer.tokens),
+    'account deletion': requestDeletion,
+  }),
+)("a viewer's %s closes their socket on another server", async (_, endSession) => {
+  const { pilot, retrieveMember } = await createFlyingGroup(server, 'retrieve');
+  const socket = await connectSocket(secondServer, retrieveMember);
+  await socket.subscribe(`live:${pilot.id}`);
+
+  await endSession(retrieveMember);
+
+  await expect.poll(() => socket.closeCode).toBe(4401);
 });
 
 test("narrowing the setting keeps a retrieve member's subscription", async () => {

@@ -27,10 +27,13 @@ async function upsertPositions(
   const fixes = writes.map(({ position, ...publisher }) => ({ ...publisher, ...position }));
   const { rows } = await transaction.execute<AcceptedRow>(sql`
     with accepted as (
-      insert into ${livePositions} as stored
-        (pilot_id, t, lat, lon, alt_m, speed_kmh, state, source, state_changed_at, last_flying_at)
-      select "pilotId", t, lat, lon, "altM", "speedKmh", state, source,
-        t, case when state = 'flying' then t end
+      insert into ${livePositions} as stored (
+        pilot_id, t, lat, lon, alt_m, speed_kmh, state, source, state_changed_at,
+        last_flying_at, last_phone_flying_at
+      )
+      select "pilotId", t, lat, lon, "altM", "speedKmh", state, source, t,
+        case when state = 'flying' then t end,
+        case when state = 'flying' and source = 'phone' then t end
       from json_to_recordset(${JSON.stringify(fixes)}) as fix (
         "pilotId" uuid, "sessionId" uuid, t timestamptz, lat float8, lon float8,
         "altM" integer, "speedKmh" float8, state text, source text
@@ -47,6 +50,7 @@ async function upsertPositions(
         state_changed_at =
           case when excluded.state = stored.state then stored.state_changed_at else excluded.t end,
         last_flying_at = coalesce(excluded.last_flying_at, stored.last_flying_at),
+        last_phone_flying_at = coalesce(excluded.last_phone_flying_at, stored.last_phone_flying_at),
         is_no_response_alert_sent = stored.is_no_response_alert_sent and excluded.state = 'landed'
       where excluded.t > stored.t
       returning *

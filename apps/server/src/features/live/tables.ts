@@ -27,6 +27,7 @@ export const livePositions = pgTable('live_positions', {
   /** The time of the first fix that had the current state. */
   stateChangedAt: instant().notNull(),
   lastFlyingAt: instant(),
+  lastPhoneFlyingAt: instant(),
   /** The t of the fix that a position timeout alert named, until resumption is announced. */
   timedOutFixAt: instant(),
   isNoResponseAlertSent: boolean().notNull().default(false),

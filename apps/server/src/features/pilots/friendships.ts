@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import { createNotFoundError, HttpError } from '../../http/errors';
 import { refreshLiveAccess } from '../live/refresh';
 import { profiles } from '../profile/tables';
+import { enqueueSosNotifications } from '../safety/sosNotifications';
 import { lockPilotData } from '../sync/revisions';
 import { getPilot } from './queries';
 import { friendships } from './tables';
@@ -90,14 +91,14 @@ export async function deleteFriendship(transaction: Database, pair: PilotPair): 
     .where(and(or(isFromCaller(pair), isToCaller(pair)), ne(status, 'blocked')));
 }
 
-/** Sets whether the other pilot is a retrieve member of the caller. */
+/** Sets whether the other pilot is a retrieve member of the caller. A new one gets an active SOS. */
 export async function setRetrieve(
   transaction: Database,
   pair: PilotPair,
   isRetrieve: boolean,
 ): Promise<void> {
-  const { relationship } = await getPilot(transaction, pair.callerId, pair.otherId);
-  if (relationship !== 'friend') {
+  const friend = await getPilot(transaction, pair.callerId, pair.otherId);
+  if (friend.relationship !== 'friend') {
     throw createNotFoundError('Friendship');
   }
   await transaction
@@ -108,6 +109,9 @@ export async function setRetrieve(
     .update(friendships)
     .set({ isRequesterRetrieve: isRetrieve })
     .where(isToCaller(pair));
+  if (isRetrieve && !friend.isRetrieve) {
+    await enqueueSosNotifications(transaction, { kind: 'sos', pilotId: pair.callerId }, friend.id);
+  }
 }
 
 /** Succeeds for an unknown id too, so that the response does not reveal a hidden pilot. */

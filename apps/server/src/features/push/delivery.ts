@@ -1,3 +1,4 @@
+import type { LivePilot } from '@flight-logger/contract';
 import { formatInstant, MINUTE_MS } from '@flight-logger/core';
 import { eq } from 'drizzle-orm';
 import type { ExpoPushErrorReceipt } from 'expo-server-sdk';
@@ -5,7 +6,7 @@ import type { ExpoPushErrorReceipt } from 'expo-server-sdk';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { enqueueJob } from '../../jobs/job';
-import { hasActiveSos } from '../safety/sos';
+import { LivePilotReader } from '../live/livePilotReader';
 import { checkPushReceiptJob, type PushNotification } from './jobDefinitions';
 import { createPushMessage, getPilotName } from './messages';
 import { listRecipientDevices } from './recipients';
@@ -14,15 +15,34 @@ import { pushTokens } from './tables';
 // The delay that Expo recommends.
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
-/** A retry must not announce an SOS after its cancellation, nor a cancellation during an SOS. */
-async function isObsolete(
-  database: Database,
-  { kind, pilotId }: PushNotification,
-): Promise<boolean> {
-  if (kind === 'sos') {
-    return !(await hasActiveSos(database, pilotId));
+/** Jobs run concurrently and are retried for hours, so a later event may contradict a push. */
+function isObsolete(
+  { kind, actorId }: PushNotification,
+  { sos, alert, landingReport }: Pick<LivePilot, 'sos' | 'alert' | 'landingReport'>,
+): boolean {
+  const hasLiftRequest = landingReport?.status === 'need_lift';
+  const isActorComing = hasLiftRequest && landingReport.drivers.some(({ id }) => id === actorId);
+  switch (kind) {
+    case 'sos':
+    case 'sos_seen':
+      return sos === null;
+    case 'sos_cancelled':
+      return sos !== null;
+    case 'ok':
+    case 'picked_up':
+      return sos !== null || alert !== null || hasLiftRequest;
+    case 'need_lift':
+      return !hasLiftRequest;
+    case 'lift_offered':
+      return !isActorComing;
+    case 'lift_offer_withdrawn':
+      return isActorComing;
+    case 'position_timeout':
+    case 'no_response':
+      return alert === null;
+    case 'positions_resumed':
+      return alert !== null;
   }
-  return kind === 'sos_cancelled' && hasActiveSos(database, pilotId);
 }
 
 /** Expo's message contains the token, so logs get only the code. */
@@ -40,11 +60,12 @@ export async function sendPush(
   notification: PushNotification,
   tokenId: string,
 ): Promise<void> {
-  const [device] = await listRecipientDevices(database, notification, tokenId);
-  if (!device || (await isObsolete(database, notification))) {
+  const { kind, pilotId, actorId = pilotId } = notification;
+  const [device] = await listRecipientDevices(database, notification, eq(pushTokens.id, tokenId));
+  const pilot = await new LivePilotReader(database).findPilot(pilotId, pilotId, clock.getTimeMs());
+  if (!device || !pilot || isObsolete(notification, pilot)) {
     return;
   }
-  const { kind, pilotId, actorId = pilotId } = notification;
   const names = {
     pilot: device.recipientId === pilotId ? 'you' : await getPilotName(database, pilotId),
     actor: await getPilotName(database, actorId),

@@ -17,6 +17,10 @@ function createError(error) {
   return { status: 'error', message: 'Rejected', details: { error } };
 }
 
+function rejectNextPush(error) {
+  vi.spyOn(pushSender, 'sendPushNotificationsAsync').mockResolvedValueOnce([createError(error)]);
+}
+
 async function createGroup() {
   await server.waitForJobs();
   const group = await createFlyingGroup(server, 'retrieve');
@@ -77,9 +81,7 @@ test("sends nothing of a device's previous account to the next one", async () =>
 
 test('deletes a token whose ticket says DeviceNotRegistered', async () => {
   const { pilot, retrieveMember } = await createGroup();
-  vi.spyOn(pushSender, 'sendPushNotificationsAsync').mockResolvedValueOnce([
-    createError('DeviceNotRegistered'),
-  ]);
+  rejectNextPush('DeviceNotRegistered');
   await reportOk(pilot);
 
   await reportOk(pilot);
@@ -102,9 +104,7 @@ test('deletes a token whose receipt says DeviceNotRegistered', async () => {
 
 test('retries a rejected push', async () => {
   const { pilot, retrieveMember } = await createGroup();
-  vi.spyOn(pushSender, 'sendPushNotificationsAsync').mockResolvedValueOnce([
-    createError('MessageRateExceeded'),
-  ]);
+  rejectNextPush('MessageRateExceeded');
   await reportOk(pilot);
 
   await runScheduledJob('send_push');
@@ -124,3 +124,22 @@ test('drops a retry when the recipient is no longer a viewer', async () => {
 
   expect(getPushTitles(pushSender, retrieveMember)).toEqual([]);
 });
+
+test.each([
+  { status: 'ok', laterStatus: 'need_lift', expectedTitle: 'Anna needs a lift' },
+  { status: 'need_lift', laterStatus: 'picked_up', expectedTitle: 'Picked up' },
+])(
+  'drops the retry of $status after $laterStatus',
+  async ({ status, laterStatus, expectedTitle }) => {
+    const { pilot, retrieveMember } = await createGroup();
+    rejectNextPush('MessageRateExceeded');
+    await sendLandingReport(pilot, status);
+    await server.waitForJobs();
+    await sendLandingReport(pilot, laterStatus);
+    await server.waitForJobs();
+
+    await runScheduledJob('send_push');
+
+    expect(getPushTitles(pushSender, retrieveMember).at(-1)).toBe(expectedTitle);
+  },
+);

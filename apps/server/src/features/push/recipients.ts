@@ -38,11 +38,11 @@ function isInAudience({ kind, pilotId }: PushNotification): SQL | undefined {
   }
 }
 
-/** Lists the devices that may receive a notification now: all of them, or the one with tokenId. */
+/** Lists the devices that match isCandidate and may receive a notification now. */
 export function listRecipientDevices(
   database: Database,
   notification: PushNotification,
-  tokenId?: string,
+  isCandidate: SQL,
 ): Promise<RecipientDevice[]> {
   const { pilotId, actorId = pilotId } = notification;
   return database
@@ -51,7 +51,7 @@ export function listRecipientDevices(
     .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
     .where(
       and(
-        tokenId ? eq(pushTokens.id, tokenId) : isPilotOrFriend(sessions.pilotId, pilotId),
+        isCandidate,
         isInAudience(notification),
         ne(sessions.pilotId, actorId),
         canViewPilot(sessions.pilotId, actorId),
@@ -59,12 +59,16 @@ export function listRecipientDevices(
     );
 }
 
-/** Pass the transaction of the notification's cause. */
+/** Pass the transaction of the notification's cause. recipientId narrows its audience to one. */
 export async function enqueuePush(
   transaction: Database,
   notification: PushNotification,
+  recipientId?: string,
 ): Promise<void> {
-  for (const { tokenId } of await listRecipientDevices(transaction, notification)) {
+  const isCandidate = recipientId
+    ? eq(sessions.pilotId, recipientId)
+    : isPilotOrFriend(sessions.pilotId, notification.pilotId);
+  for (const { tokenId } of await listRecipientDevices(transaction, notification, isCandidate)) {
     await enqueueJob(transaction, sendPushJob, { notification, tokenId });
   }
 }

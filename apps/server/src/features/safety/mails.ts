@@ -1,5 +1,5 @@
 import type { ActiveSos, LivePilot, LivePosition } from '@flight-logger/contract';
-import { formatAge } from '@flight-logger/core';
+import { formatAge, HOUR_MS } from '@flight-logger/core';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
@@ -9,6 +9,9 @@ import { accounts } from '../accounts/tables';
 import { LivePilotReader } from '../live/livePilotReader';
 import { getPilotName } from '../push/messages';
 import type { sendSosMailJob } from './jobDefinitions';
+
+// For each pilot and recipient. A mail over the limit is retried, so it is late but not lost.
+const SOS_MAIL_LIMIT = { name: 'sos_mail', maxCount: 20, windowMs: HOUR_MS };
 
 /** A mail may be read hours later, so it gives the time as well as the age. */
 function formatTime(instant: string, nowMs: number): string {
@@ -49,7 +52,7 @@ function formatSosText(
 
 /** Sends nothing if the mail is no longer true, so a retry cannot contradict a later mail. */
 export async function sendSosMail(
-  { database, clock, mailer }: ServerContext,
+  { database, clock, mailer, rateLimiter }: ServerContext,
   { kind, pilotId, recipientId }: z.infer<typeof sendSosMailJob.payloadSchema>,
 ): Promise<void> {
   const [recipient] = await database
@@ -59,6 +62,7 @@ export async function sendSosMail(
   if (!recipient) {
     return;
   }
+  await rateLimiter.consume(SOS_MAIL_LIMIT, `${pilotId}:${recipientId}`);
   const nowMs = clock.getTimeMs();
   const pilot = await new LivePilotReader(database).findPilot(recipientId, pilotId, nowMs);
   const name = await getPilotName(database, pilotId);

@@ -12,7 +12,7 @@ import { confirmPickup, offerLift, reportLandingStatus, withdrawLiftOffer } from
 import { sendSosMail } from './mails';
 import { cancelSos, markSosSeen, raiseSos } from './sos';
 
-// Each report notifies every viewer. An SOS is never rate limited.
+// Each report notifies every viewer. An SOS is never rejected; only its mails have a limit.
 const LANDING_REPORT_LIMIT = { name: 'landing_report', maxCount: 60, windowMs: HOUR_MS };
 
 export function createSafetyFeature(context: ServerContext): ServerFeature {

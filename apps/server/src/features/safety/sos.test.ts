@@ -9,6 +9,7 @@ import {
   fetchLivePilot,
   getPastInstant,
   publishPosition,
+  sendLandingReport,
   sendSos,
 } from '../../../../../test/support/live';
 import { getPushTitles, registerPushTokens } from '../../../../../test/support/push';
@@ -16,12 +17,16 @@ import { createTestServer } from '../../../../../test/support/testServer';
 import { connectSocket } from '../../../../../test/support/testSocket';
 import { sendSosMailJob } from './jobDefinitions';
 
-const server = await createTestServer();
+const server = await createTestServer({ settings: { LOG_LEVEL: 'silent' } });
 
 async function createGroup(liveShare = 'off') {
   const group = await createFlyingGroup(server, liveShare);
   await registerPushTokens(...Object.values(group));
   return group;
+}
+
+function addRetrieveMember(pilot, friend) {
+  return pilot.client.put(`/friendships/${friend.id}/retrieve`, { isRetrieve: true });
 }
 
 async function getNotifications(recipient) {
@@ -51,6 +56,52 @@ test('does not notify a plain friend', async () => {
   await sendSos(pilot);
 
   expect(await getNotifications(friend)).toEqual({ pushes: [], mails: [] });
+});
+
+test('notifies a friend who is made a retrieve member during the SOS, and nobody twice', async () => {
+  const { pilot, retrieveMember, friend } = await createGroup();
+  await sendSos(pilot);
+  await server.waitForJobs();
+
+  await addRetrieveMember(pilot, friend);
+  await addRetrieveMember(pilot, retrieveMember);
+
+  const expectedNotifications = { pushes: ['SOS from Anna'], mails: ['SOS from Anna'] };
+  expect(await getNotifications(friend)).toEqual(expectedNotifications);
+  expect(await getNotifications(retrieveMember)).toEqual(expectedNotifications);
+});
+
+test('does not push an "OK" that arrives during an SOS', async () => {
+  const { pilot, retrieveMember } = await createGroup('friends');
+  await sendSos(pilot);
+
+  await sendLandingReport(pilot, 'ok', getPastInstant(HOUR_MS));
+
+  expect((await getNotifications(retrieveMember)).pushes).toEqual(['SOS from Anna']);
+});
+
+test('does not show a plain friend "OK" during an SOS', async () => {
+  const { pilot, friend } = await createGroup('friends');
+  await sendLandingReport(pilot, 'ok');
+
+  await sendSos(pilot);
+
+  expect((await fetchLivePilot(friend, pilot)).landingReport).toBeNull();
+});
+
+test('pushes an SOS that is over the limit of 20 mails an hour', async () => {
+  const { pilot, retrieveMember } = await createGroup();
+  for (let index = 0; index < 10; index++) {
+    const id = await sendSos(pilot);
+    await server.waitForJobs();
+    await pilot.client.delete(`/sos/${id}`);
+    await server.waitForJobs();
+  }
+
+  await sendSos(pilot);
+
+  const { pushes, mails } = await getNotifications(retrieveMember);
+  expect([pushes.length, mails.length]).toEqual([21, 20]);
 });
 
 test('mails the position, its age and the phone number', async () => {
@@ -165,6 +216,7 @@ test('ignores an SOS that arrives after its cancellation', async () => {
 test('announces no cancellation while another SOS is active', async () => {
   const { pilot, retrieveMember } = await createGroup();
   const firstId = await sendSos(pilot);
+  await server.waitForJobs();
   await sendSos(pilot);
 
   await pilot.client.delete(`/sos/${firstId}`);

@@ -5,32 +5,24 @@ import {
   type PositionSource,
 } from '@flight-logger/contract';
 import { formatInstant } from '@flight-logger/core';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { isRetrieveMember } from '../../access/live';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../http/errors';
-import { enqueueJob } from '../../jobs/job';
 import { isFutureDated, normalizePosition } from '../live/positions';
 import { refreshLiveAccess } from '../live/refresh';
-import { profiles } from '../profile/tables';
-import { enqueuePush } from '../push/recipients';
 import type { EntityKey } from '../sync/repository';
 import { lockPilotData } from '../sync/revisions';
 import { announceChange } from './announceChange';
-import { sendSosMailJob } from './jobDefinitions';
+import { enqueueSosNotifications } from './sosNotifications';
 import { sosEvents, sosViews } from './tables';
 
 interface SosRequest extends EntityKey {
   pressedAt: string;
   fix: LiveFix | null;
   source: PositionSource;
-}
-
-export async function hasActiveSos(database: Database, pilotId: string): Promise<boolean> {
-  const isActive = and(eq(sosEvents.pilotId, pilotId), isNull(sosEvents.cancelledAt));
-  return (await database.$count(sosEvents, isActive)) > 0;
 }
 
 /** Locks the pilot's data and returns their SOS, if it exists. */
@@ -44,21 +36,6 @@ async function findSosForUpdate(
     throw createNotFoundError('SOS');
   }
   return sos;
-}
-
-async function notifyRetrieveMembers(
-  transaction: Database,
-  pilotId: string,
-  kind: 'sos' | 'sos_cancelled',
-): Promise<void> {
-  await enqueuePush(transaction, { kind, pilotId });
-  const members = await transaction
-    .select({ id: profiles.id })
-    .from(profiles)
-    .where(isRetrieveMember(profiles.id, pilotId));
-  for (const member of members) {
-    await enqueueJob(transaction, sendSosMailJob, { kind, pilotId, recipientId: member.id });
-  }
 }
 
 function getSosPosition({ fix, source }: SosRequest, nowMs: number): LivePosition | null {
@@ -87,7 +64,7 @@ export function raiseSos(
     if (!sos) {
       const pressedAt = formatInstant(Math.min(Date.parse(request.pressedAt), nowMs));
       await transaction.insert(sosEvents).values({ id, pilotId, pressedAt, position });
-      await notifyRetrieveMembers(transaction, pilotId, 'sos');
+      await enqueueSosNotifications(transaction, { kind: 'sos', pilotId });
       await refreshLiveAccess(transaction, [pilotId]);
     } else if (!sos.cancelledAt && position && position.t > (sos.position?.t ?? '')) {
       await transaction.update(sosEvents).set({ position }).where(eq(sosEvents.id, id));
@@ -114,7 +91,7 @@ export function cancelSos(
         .update(sosEvents)
         .set({ cancelledAt, position: null })
         .where(eq(sosEvents.id, id));
-      await notifyRetrieveMembers(transaction, pilotId, 'sos_cancelled');
+      await enqueueSosNotifications(transaction, { kind: 'sos_cancelled', pilotId });
       await refreshLiveAccess(transaction, [pilotId]);
     }
   });

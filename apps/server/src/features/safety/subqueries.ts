@@ -3,6 +3,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { isRetrieveMember } from '../../access/live';
 import { canViewPilot, type PilotId } from '../../access/pilots';
+import { MAX_CLOCK_SKEW_MS } from '../live/positions';
 import { livePositions } from '../live/tables';
 import { profiles } from '../profile/tables';
 import { landingReports, liftOffers, sosEvents, sosViews } from './tables';
@@ -54,8 +55,8 @@ export function selectSosPosition(pilotId: PilotId): SQL<LivePosition | null> {
 }
 
 /**
- * The pilot's current landing report. The caller checks that the viewer may see it. A later
- * flying fix leaves a lift request open, because a tracker in a car can look like one in flight.
+ * The pilot's current landing report. The caller checks that the viewer may see it. A later flying
+ * fix ends it. Only a phone's ends a lift request: a tracker in a car can look like one in flight.
  */
 export function selectLandingReport(
   viewerId: PilotId,
@@ -76,9 +77,12 @@ export function selectLandingReport(
       order by reported_at desc
       limit 1
     ) report
-    where report.status = 'need_lift' or report.reported_at >= all (
-      select last_flying_at from ${livePositions}
-      where pilot_id = report.pilot_id and last_flying_at is not null
+    where not exists (
+      select from ${livePositions}
+      where pilot_id = report.pilot_id and report.reported_at < case report.status
+        when 'need_lift' then last_phone_flying_at - ${MAX_CLOCK_SKEW_MS} * interval '1 millisecond'
+        else last_flying_at
+      end
     )
   )`;
 }
