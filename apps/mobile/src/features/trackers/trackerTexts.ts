@@ -20,7 +20,7 @@ export const TEXT_BY_TRACKER_TYPE: Record<TrackerType, TrackerText> = {
     ],
     field: { label: 'MapShare link', placeholder: 'share.garmin.com/YourName' },
     limitations:
-      'An SOS on the inReach also alerts your retrieve members. Messages can take 5 minutes or more to get here.',
+      'An SOS on the inReach also alerts your retrieve members. Messages can take 5 minutes or more to get here. Anyone who knows the link can follow you on Garmin’s site, whatever your settings here.',
   },
   spot: {
     name: 'SPOT',

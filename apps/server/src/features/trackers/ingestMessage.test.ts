@@ -98,6 +98,16 @@ describe('after a landing', () => {
     expect(await fetchVisibleLat(group)).toBe(LANDING_LAT);
   });
 
+  test('a tracker that is first switched on at home stays hidden', async () => {
+    const group = await createTrackedGroup('tracker');
+    await publishPosition(group.pilot, { t: formatMinute(0) });
+    await publishPosition(group.pilot, { t: formatMinute(5), lat: LANDING_LAT, state: 'landed' });
+
+    await sendFix(group, { minute: 120, lat: HOME_LAT });
+
+    expect(await fetchVisibleLat(group)).toBe(LANDING_LAT);
+  });
+
   test('"Picked up" stops positions at once', async () => {
     const group = await createLandedGroup('tracker');
     await sendLandingReport(group.pilot, 'picked_up', formatMinute(21));

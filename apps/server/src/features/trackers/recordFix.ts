@@ -1,5 +1,5 @@
 import type { LiveFix, PositionReport } from '@flight-logger/contract';
-import { HOUR_MS, SECOND_MS } from '@flight-logger/core';
+import { formatInstant, HOUR_MS, SECOND_MS } from '@flight-logger/core';
 import { and, desc, eq } from 'drizzle-orm';
 
 import { isSharingEnabled } from '../../access/live';
@@ -16,7 +16,7 @@ import { trackerFixes, trackers, type StoredFix, type TrackerRow } from './table
 const MIN_STORED_FIX_INTERVAL_MS = 5 * SECOND_MS;
 // At least 10 min of track, which is twice the longest window of the landing rules.
 const RECENT_FIX_COUNT = 120;
-// A tracker that was off for a night starts afresh. A shorter gap may be a tracker indoors.
+// A gap as long as a night resets landedAt. A shorter one may be a tracker indoors.
 const RESTART_MIN_GAP_MS = 6 * HOUR_MS;
 
 interface IncomingFix extends LiveFix {
@@ -59,18 +59,17 @@ async function listRecentFixes(database: Database, trackerId: string): Promise<S
   return newestFirst.reverse();
 }
 
-/** The pilot is on the ground at t. Returns null if they have not flown with the tracker on. */
+/** Returns the value of the tracker's landedAt if the pilot is on the ground at t. */
 function findLandingTime({ tracker, pilot, recentFixes }: FixHistory, t: string): string | null {
-  const { lastFixAt, landedAt } = tracker;
-  if (!lastFixAt || Date.parse(t) - Date.parse(lastFixAt) >= RESTART_MIN_GAP_MS) {
-    return null;
+  const restartCutoff = formatInstant(Date.parse(t) - RESTART_MIN_GAP_MS);
+  const lastFixAt = tracker.lastFixAt ?? '';
+  const lastFlyingAt = pilot?.lastFlyingAt ?? '';
+  const newLandedAt = pilot?.state === 'landed' ? pilot.stateChangedAt : t;
+  if (lastFixAt <= restartCutoff) {
+    return lastFlyingAt > restartCutoff ? newLandedAt : null;
   }
-  const hasFlownSinceLastFix =
-    recentFixes.at(-1)?.state === 'flying' || (pilot?.lastFlyingAt ?? '') >= lastFixAt;
-  if (!hasFlownSinceLastFix) {
-    return landedAt;
-  }
-  return pilot?.state === 'landed' ? pilot.stateChangedAt : t;
+  const hasFlownSinceLastFix = recentFixes.at(-1)?.state === 'flying' || lastFlyingAt >= lastFixAt;
+  return hasFlownSinceLastFix ? newLandedAt : tracker.landedAt;
 }
 
 function classifyFix(history: FixHistory, fix: IncomingFix): RecordedFix {

@@ -32,7 +32,7 @@ export const trackers = pgTable(
     lastTrackEndAt: instant(),
     /** The time of the newest fix that was recorded. */
     lastFixAt: instant(),
-    /** The pilot's landing. Null in flight, and from switching the tracker on until a flight. */
+    /** The landing after which positions stop. Null in flight and before the day's first flight. */
     landedAt: instant(),
 
     status: text().$type<TrackerStatus>().notNull().default('normal'),
