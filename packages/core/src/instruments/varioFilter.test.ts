@@ -10,9 +10,8 @@ function createSeeds(count) {
   return Array.from({ length: count }, (_, index) => index + 1);
 }
 
-function measureStepResponseMs(seed, intervalMs) {
+function measureStepResponseMs(seed, intervalMs, stepMs = 10_000) {
   const random = createRandom(seed);
-  const stepMs = 10_000;
   const filter = new VarioFilter({ timeMs: 0, altitudeM: random.getGaussian(NOISE_M) }, NOISE_M);
   for (let timeMs = intervalMs; timeMs <= 2 * stepMs; timeMs += intervalMs) {
     const trueAltitudeM = (2 * Math.max(0, timeMs - stepMs)) / 1000;
@@ -69,6 +68,16 @@ test.each([
     expect(fastCount).toBeGreaterThanOrEqual(475);
   },
 );
+
+test('at 10 Hz, 95 % of 2 m/s steps that start between samples reach 90 % within 1000 ms', () => {
+  const responsesMs = createSeeds(2000).map((seed) =>
+    measureStepResponseMs(seed, 100, 10_000 + seed),
+  );
+
+  const fastCount = responsesMs.filter((responseMs) => responseMs <= 1000).length;
+
+  expect(fastCount).toBeGreaterThanOrEqual(1900);
+});
 
 test.each([10, 2, 1])('at %d Hz, 99 of 100 hours in still air have no beep', (rateHz) => {
   const silentSeeds = createSeeds(100).filter(

@@ -2,8 +2,8 @@ import { SECOND_MS } from '../time';
 import { NoiseEstimator } from './noiseEstimator';
 import { SampleWindow } from './sampleWindow';
 
-// Equals an acceleration variance of 1 m²/s⁴ at 10 Hz; as a density it holds at any sample rate.
-const ACCELERATION_NOISE_DENSITY_M2_PER_S3 = 0.1;
+// Equals an acceleration variance of 1.5 m²/s⁴ at 10 Hz; as a density it holds at any sample rate.
+const ACCELERATION_NOISE_DENSITY_M2_PER_S3 = 0.15;
 // Faster samples get proportionally less weight, so that a 50 Hz sensor or a burst of Bluetooth
 // packets makes the vario smoother and leaves its response time alone.
 const FULL_WEIGHT_INTERVAL_S = 0.1;
