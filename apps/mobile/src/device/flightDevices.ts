@@ -9,6 +9,7 @@ import type { Barometer, Battery, KeepAwake } from '../services/flightDevices';
 // Android sends the first sample after this interval, which gives about 10 Hz. iOS ignores it.
 const MIN_SAMPLE_INTERVAL_MS = 75;
 const PA_PER_HPA = 100;
+const NATIVE_KEEP_AWAKE_TAG = 'flight-logger';
 
 export const barometer: Barometer = {
   subscribe(listener) {
@@ -31,7 +32,20 @@ export const battery: Battery = {
   },
 };
 
+const enabledKeepAwakeTags = new Set<string>();
+
+// Android sets its window flag only for the first native tag, and cannot release a tag once the
+// activity is destroyed. One native tag, released before each use, also reaches a reopened activity.
 export const keepAwake: KeepAwake = {
-  setEnabled: (isEnabled, tag) =>
-    isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
+  async setEnabled(isEnabled, tag) {
+    if (isEnabled) {
+      enabledKeepAwakeTags.add(tag);
+    } else {
+      enabledKeepAwakeTags.delete(tag);
+    }
+    await deactivateKeepAwake(NATIVE_KEEP_AWAKE_TAG);
+    if (enabledKeepAwakeTags.size > 0) {
+      await activateKeepAwakeAsync(NATIVE_KEEP_AWAKE_TAG);
+    }
+  },
 };
