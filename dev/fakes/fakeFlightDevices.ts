@@ -16,6 +16,11 @@ export class FakeBarometer implements Barometer {
     return () => this.listeners.delete(listener);
   }
 
+  /** As Android does when it destroys the app's activity. */
+  endSubscriptions(): void {
+    this.listeners.clear();
+  }
+
   emitSample(sample: PressureSample): void {
     this.listeners.forEach((listener) => listener(sample));
   }

@@ -5,6 +5,7 @@ import type {
 
 export class FakeLocalNotifications implements LocalNotifications {
   readonly notificationById = new Map<string, LocalNotification>();
+  readonly scheduledDelayMsById = new Map<string, number>();
 
   async requestPermission(): Promise<void> {}
 
@@ -12,7 +13,13 @@ export class FakeLocalNotifications implements LocalNotifications {
     this.notificationById.set(notification.id, notification);
   }
 
+  async scheduleNotification({ id }: LocalNotification, delayMs: number): Promise<void> {
+    this.notificationById.delete(id);
+    this.scheduledDelayMsById.set(id, delayMs);
+  }
+
   async dismissNotification(id: string): Promise<void> {
+    this.scheduledDelayMsById.delete(id);
     this.notificationById.delete(id);
   }
 }

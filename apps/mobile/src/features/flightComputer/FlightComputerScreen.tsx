@@ -1,11 +1,12 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { ScreenHeader } from '../../navigation/screenOptions';
 import { Button } from '../../ui/Button';
 import { LoadingState } from '../../ui/EmptyState';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import type { RecordedSegment } from '../recording/recordedFlights';
 import { useRecording } from '../recording/useRecording';
 import { useSaveRecording } from '../recording/useSaveRecording';
 import { FlightComputer } from './FlightComputer';
@@ -16,12 +17,15 @@ export function FlightComputerScreen(): ReactNode {
   const navigation = useNavigation();
   const recording = useRecording();
   const start = useStartRecording();
-  const save = useSaveRecording((segments) => {
-    // The pilot may have left while a long flight was being analysed.
-    if (navigation.isFocused()) {
+  const isFocused = useIsFocused();
+  const [segments, setSegments] = useState<RecordedSegment[]>();
+  const save = useSaveRecording(setSegments, navigation.goBack);
+  // Another screen, such as the SOS, may have opened while a long flight was being analysed.
+  useEffect(() => {
+    if (segments && isFocused) {
       navigation.dispatch(StackActions.replace('SaveFlight', { segments }));
     }
-  }, navigation.goBack);
+  }, [isFocused, navigation, segments]);
 
   if (recording) {
     return (

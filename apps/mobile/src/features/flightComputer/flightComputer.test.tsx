@@ -181,3 +181,14 @@ test('another account sees nothing of a running recording', async () => {
   expect(await screen.findByRole('button', { name: 'Record' })).toBeVisible();
   expect(screen.queryByText(/recording/i)).toBeNull();
 });
+
+test('a recording that is stopped from the sign-in screen waits for its pilot', async () => {
+  const { account, runtime } = await launchAndFly();
+  runtime.session.signOut();
+
+  await pressButton('Stop');
+  await pressButton('Stop recording');
+  await waitForTextRemoval(/still recording/);
+
+  expect(runtime.recorder.getUnsavedIds(account.data)).toHaveLength(1);
+});

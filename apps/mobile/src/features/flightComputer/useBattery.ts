@@ -14,6 +14,7 @@ export function useBattery(): { level?: number; isOptimised?: boolean } {
     }),
     networkMode: 'always',
     staleTime: 0,
+    gcTime: 0,
     refetchInterval: MINUTE_MS,
   });
   return data ?? {};

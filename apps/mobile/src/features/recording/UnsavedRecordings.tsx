@@ -19,11 +19,11 @@ export function UnsavedRecordings(): ReactNode {
   const shareFile = useAction((id: string) =>
     services.system.shareFile(recorder.files.getFile(data, id).path, 'application/octet-stream'),
   );
-  if (!recordingId) {
-    return null;
-  }
   if (save.isPending) {
     return <LoadingState label="Saving your flight" />;
+  }
+  if (!recordingId) {
+    return null;
   }
   return (
     <>

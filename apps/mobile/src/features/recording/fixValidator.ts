@@ -40,6 +40,10 @@ export class FixValidator {
     }
     const { previous } = this;
     const isConsecutive = previous !== undefined && isNearTime(previous.fix.timeMs, fix.timeMs);
+    // iOS delivers its cached fix again whenever updates restart, and a fix cannot confirm itself.
+    if (isConsecutive && fix.timeMs <= previous.fix.timeMs) {
+      return [];
+    }
     const isAccepted = isConsecutive || isNearTime(phoneTimeMs, fix.timeMs);
     this.previous = { fix, isAccepted };
     if (isConsecutive && !previous.isAccepted) {

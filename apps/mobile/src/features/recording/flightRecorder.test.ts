@@ -1,4 +1,4 @@
-import { DAY_MS, formatIgc, HOUR_MS, MINUTE_MS } from '@flight-logger/core';
+import { DAY_MS, formatIgc, getStandardPressurePa, HOUR_MS, MINUTE_MS } from '@flight-logger/core';
 import { describe, expect, test } from 'vitest';
 
 import { createRawFix } from '../../../../../dev/fakes/playTrack';
@@ -11,6 +11,7 @@ const GLIDE = { durationMs: 3 * MINUTE_MS, speedKmh: 30, climbMps: -1 };
 const GROUND = { durationMs: 4 * MINUTE_MS, speedKmh: 0 };
 const DRIVE = { durationMs: 3 * MINUTE_MS, speedKmh: 60 };
 const TRACK = createStraightTrack(GLIDE);
+const PRESSURE_TRACK = TRACK.map((point) => ({ ...point, baroAltM: point.gpsAltM - 80 }));
 
 async function readFileText({ services, recording }) {
   return new TextDecoder().decode(await services.fileStore.readBytes(recording.file.path));
@@ -47,6 +48,30 @@ describe('the file', () => {
     expect(await readFileText(phone)).toBe(formatIgc(TRACK.slice(1)));
   });
 
+  test('omits a cached fix from three days ago that is delivered twice', async () => {
+    const phone = await startRecordingPhone();
+    const cachedFix = { ...createRawFix(TRACK[0]), timeMs: TRACK[0].timeMs - 3 * DAY_MS };
+
+    await phone.services.location.emitFixes([cachedFix, cachedFix]);
+    await phone.playTrack(TRACK);
+
+    expect(await readFileText(phone)).toBe(formatIgc(TRACK));
+  });
+
+  test("continues the barometer's altitude from a Bluetooth vario that reads 40 m higher", async () => {
+    const phone = await startRecordingPhone();
+    await phone.playTrack(PRESSURE_TRACK.slice(0, 10));
+
+    for (const { baroAltM, ...point } of PRESSURE_TRACK.slice(9)) {
+      phone.services.clock.setTime(point.timeMs);
+      phone.runtime.recorder.addVarioSentence({ pressurePa: getStandardPressurePa(baroAltM + 40) });
+      await phone.playTrack([point]);
+    }
+
+    const { points } = await phone.recording.file.readContent();
+    expect(points.at(-1)).toMatchObject({ gpsAltM: 770, baroAltM: 690 });
+  });
+
   test('has every fix when their times scatter around the whole second', async () => {
     const phone = await startRecordingPhone();
 
@@ -75,11 +100,44 @@ describe('the file', () => {
 describe('the readings', () => {
   test("work when the phone's clock is an hour ahead of the fixes", async () => {
     const phone = await startRecordingPhone();
-    phone.services.clock.advanceTime(HOUR_MS);
 
-    await phone.services.location.emitFixes(TRACK.map(createRawFix));
+    for (const point of TRACK.slice(0, 10)) {
+      phone.services.clock.setTime(point.timeMs + HOUR_MS);
+      await phone.services.location.emitFixes([createRawFix(point)]);
+    }
 
     expect(getReadings(phone).motion.groundSpeedKmh).toBeCloseTo(30, 1);
+  });
+
+  test.each([
+    ['the last fix is delivered again', [TRACK[99]]],
+    ['delayed fixes arrive in a burst', TRACK.slice(100, 105)],
+  ])('stay unavailable when, 40 s after GPS was lost, %s', async (_, latePoints) => {
+    const phone = await startRecordingPhone();
+    await phone.playTrack(TRACK.slice(0, 100));
+    phone.services.clock.getTimeMs = () => TRACK[140].timeMs;
+
+    for (const point of latePoints) {
+      await phone.services.location.emitFixes([createRawFix(point)]);
+    }
+
+    expect(getReadings(phone)).toMatchObject({
+      position: undefined,
+      altimeter: undefined,
+      motion: undefined,
+      flightTimeMs: 140_000,
+    });
+  });
+
+  test('use the barometer again after the app is swiped away and reopened', async () => {
+    const phone = await startRecordingPhone();
+    phone.services.appState.setState({ isForeground: false });
+    phone.services.barometer.endSubscriptions();
+
+    phone.services.appState.setState({ isForeground: true });
+    await phone.playTrack(PRESSURE_TRACK.slice(0, 10));
+
+    expect(getReadings(phone).altimeter.source).toBe('barometer');
   });
 
   test('ignore a position jump', async () => {
@@ -93,6 +151,7 @@ describe('the readings', () => {
   test('have no altitude once the fixes have none', async () => {
     const phone = await startRecordingPhone();
     await phone.playTrack(TRACK.slice(0, 100));
+    phone.services.clock.setTime(TRACK[109].timeMs);
 
     await phone.services.location.emitFixes(
       TRACK.slice(100, 110).map((point) => ({ ...createRawFix(point), ellipsoidAltM: undefined })),
@@ -122,6 +181,39 @@ describe('stopping', () => {
 
     const visibilities = phone.account.data.flights.getAll().map(({ visibility }) => visibility);
     expect(visibilities).toEqual(['private', 'private']);
+  });
+
+  test('saves one flight when it is requested twice at once', async () => {
+    const phone = await startRecordingPhone();
+    await phone.playTrack(TRACK);
+
+    await Promise.all([phone.stopRecording(), phone.stopRecording()]);
+
+    expect(phone.account.data.flights.getAll()).toHaveLength(1);
+  });
+
+  test('never offers the recording as unsaved while it is being saved', async () => {
+    const phone = await startRecordingPhone();
+    await phone.playTrack(TRACK);
+    const { recorder } = phone.runtime;
+    const offeredIds = [];
+    recorder.store.subscribe(() => offeredIds.push(...recorder.getUnsavedIds(phone.account.data)));
+
+    await phone.stopRecording();
+
+    expect(offeredIds).toEqual([]);
+  });
+
+  test('gives the flight the wing that was chosen for the final glide', async () => {
+    const phone = await startRecordingPhone();
+    const wingId = phone.services.crypto.createId();
+    const selectedWing = { recordingId: phone.recording.id, wingId };
+    phone.runtime.recorder.preferences.setState({ selectedWing });
+    await phone.playTrack(TRACK);
+
+    await phone.stopRecording();
+
+    expect(phone.account.data.flights.getAll()).toMatchObject([{ equipmentId: wingId }]);
   });
 
   test('lets the pilot replace the saved segment with an unlikely one', async () => {

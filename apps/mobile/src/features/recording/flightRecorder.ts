@@ -1,35 +1,39 @@
-import { MINUTE_MS, type TrackPoint, type VarioSentence } from '@flight-logger/core';
+import type { TrackPoint, VarioSentence } from '@flight-logger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../../account';
+import { UserFacingError } from '../../api/errorMessages';
 import type { BaseRuntime } from '../../baseRuntime';
-import { readJson, writeJson } from '../../storage/storedValue';
 import type { PilotData } from '../../sync/pilotData';
 import type { GpsFix } from './fixValidator';
 import { startLandingReminder } from './landingReminder';
 import type { LocationUpdates } from './locationUpdates';
-import { createPreferenceStore, type PreferenceStore } from './preferences';
+import { createPreferenceStore, getSelectedWingId, type PreferenceStore } from './preferences';
 import { readRecordedTrack, saveRecordedTrack, type RecordedSegment } from './recordedFlights';
 import { Recording } from './recording';
+import { RecordingCheckpoint } from './recordingCheckpoint';
+import type { RecordingFile } from './recordingFile';
 import { RecordingFiles } from './recordingFiles';
 import { runIsolated } from './runIsolated';
 import { VarioConnection } from './varioConnection';
 
-const CHECKPOINT_KEY = 'activeRecording';
-const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
-// Long enough to charge a flat phone. After that, the pilot has probably landed and moved on.
-const MAX_RESUME_AGE_MS = 30 * MINUTE_MS;
 const LOCATION_HOLDER = 'recording';
-
-/** Names the recording to resume after a restart. Without it, the file is still offered to save. */
-interface Checkpoint {
-  id: string;
-  pilotId: string;
-  /** On the phone's clock. */
-  timeMs: number;
-}
+const SIZE_LIMIT_NOTIFICATION = {
+  id: 'recording-ended',
+  title: 'Recording ended',
+  body: 'It had been running for three days. Open Flight Logger to save it.',
+};
 
 type PointListener = (point: TrackPoint, recording: Recording) => void;
+
+/** Once a recording ends, the system may kill the app, and with it the fixes in memory. */
+function requireFixesOnDisk(file: RecordingFile): void {
+  try {
+    file.writePendingLines();
+  } catch (cause) {
+    throw new UserFacingError('Still recording. Free some storage, then stop again.', { cause });
+  }
+}
 
 /** Runs the phone's one recording, whoever is signed in and whether or not a screen is mounted. */
 export class FlightRecorder {
@@ -38,10 +42,11 @@ export class FlightRecorder {
   readonly preferences: PreferenceStore;
   readonly files: RecordingFiles;
   private readonly listeners = new Set<PointListener>();
+  private readonly checkpoint: RecordingCheckpoint;
+  private readonly pendingSaveById = new Map<string, Promise<RecordedSegment[]>>();
   private vario?: VarioConnection;
   private disconnectDevices?: () => void;
   private restoration?: Promise<void>;
-  private checkpointMs = -Infinity;
 
   constructor(
     private readonly runtime: BaseRuntime,
@@ -49,6 +54,7 @@ export class FlightRecorder {
   ) {
     this.preferences = createPreferenceStore(runtime.services.keyValueStore);
     this.files = new RecordingFiles(runtime.services.fileStore);
+    this.checkpoint = new RecordingCheckpoint(runtime);
     this.resumeRecording();
   }
 
@@ -62,7 +68,7 @@ export class FlightRecorder {
       this.closeRecording();
     }
     const newRecording = this.openRecording(this.runtime.services.crypto.createId(), pilotId);
-    this.writeCheckpoint(newRecording);
+    this.checkpoint.updateCheckpoint(newRecording);
     return newRecording;
   }
 
@@ -70,23 +76,22 @@ export class FlightRecorder {
    * Ends the recording if it is running, and moves it to the logbook as private flights. Resolves
    * with no segment, and changes nothing, if it is too short. After an error it can be repeated.
    */
-  async saveRecording(account: Account, id: string): Promise<RecordedSegment[]> {
-    const track = await readRecordedTrack(this.files.getFile(account.data, id));
-    if (!track) {
-      return [];
-    }
-    this.closeIfRunning(id);
-    const segments = await saveRecordedTrack(this.runtime.services, account, track);
-    this.deleteRecording(account.data, id);
-    return segments;
+  saveRecording(account: Account, id: string): Promise<RecordedSegment[]> {
+    const pendingSave =
+      this.pendingSaveById.get(id) ??
+      this.moveToLogbook(account, id).finally(() => {
+        this.pendingSaveById.delete(id);
+        this.publishUnsavedIds();
+      });
+    this.pendingSaveById.set(id, pendingSave);
+    return pendingSave;
   }
 
   /** Ends the recording if it is running, and deletes its file. */
   deleteRecording(data: PilotData, id: string): void {
     this.closeIfRunning(id);
     this.files.deleteFile(data, id);
-    // Notifies the screens that show getUnsavedIds.
-    this.store.setState({});
+    this.publishUnsavedIds();
   }
 
   /** Ends the recording if it is running, and keeps its file. */
@@ -96,9 +101,12 @@ export class FlightRecorder {
     }
   }
 
-  /** Returns the pilot's recordings that have ended without reaching the logbook. */
+  /** Returns the pilot's recordings that have ended and are not on their way to the logbook. */
   getUnsavedIds(data: PilotData): string[] {
-    return this.files.listIds(data).filter((id) => id !== this.store.getState().recording?.id);
+    const runningId = this.store.getState().recording?.id;
+    return this.files
+      .listIds(data)
+      .filter((id) => id !== runningId && !this.pendingSaveById.has(id));
   }
 
   /**
@@ -123,8 +131,12 @@ export class FlightRecorder {
     for (const fix of fixes) {
       void runIsolated(log, 'Record fix', () => this.recordFix(recording, fix));
     }
-    if (Math.abs(services.clock.getTimeMs() - this.checkpointMs) >= CHECKPOINT_INTERVAL_MS) {
-      this.writeCheckpoint(recording);
+    this.checkpoint.updateCheckpoint(recording);
+    if (recording.file.isNearSizeLimit && recording.store.getState().flight.status !== 'flying') {
+      this.closeRecording();
+      void runIsolated(log, 'Show size limit', () =>
+        services.localNotifications.showNotification(SIZE_LIMIT_NOTIFICATION),
+      );
     }
   }
 
@@ -146,14 +158,29 @@ export class FlightRecorder {
     }
   }
 
-  private resumeRecording(): void {
-    const { log, services } = this.runtime;
-    const checkpoint = readJson<Checkpoint>(services.keyValueStore, CHECKPOINT_KEY);
-    if (!checkpoint) {
-      return;
+  private async moveToLogbook(account: Account, id: string): Promise<RecordedSegment[]> {
+    const file = this.files.getFile(account.data, id);
+    const track = await readRecordedTrack(file);
+    if (!track) {
+      return [];
     }
-    if (services.clock.getTimeMs() - checkpoint.timeMs > MAX_RESUME_AGE_MS) {
-      this.deleteCheckpoint();
+    requireFixesOnDisk(file);
+    this.closeIfRunning(id);
+    const wingId = getSelectedWingId(this.preferences, id);
+    const segments = await saveRecordedTrack(this.runtime.services, account, track, wingId);
+    this.files.deleteFile(account.data, id);
+    return segments;
+  }
+
+  /** Notifies the screens that show getUnsavedIds. */
+  private publishUnsavedIds(): void {
+    this.store.setState({});
+  }
+
+  private resumeRecording(): void {
+    const { log } = this.runtime;
+    const checkpoint = this.checkpoint.findRecentRecording();
+    if (!checkpoint) {
       return;
     }
     const recording = this.openRecording(checkpoint.id, checkpoint.pilotId);
@@ -180,26 +207,10 @@ export class FlightRecorder {
   }
 
   private closeRecording(): void {
-    this.deleteCheckpoint();
+    this.checkpoint.deleteCheckpoint();
     this.disconnectDevices?.();
     this.disconnectDevices = undefined;
     this.location.releaseUpdates(LOCATION_HOLDER);
     this.store.setState({ recording: undefined });
-  }
-
-  private writeCheckpoint({ id, pilotId }: Recording): void {
-    const { log, services } = this.runtime;
-    this.checkpointMs = services.clock.getTimeMs();
-    const checkpoint: Checkpoint = { id, pilotId, timeMs: this.checkpointMs };
-    void runIsolated(log, 'Write checkpoint', () =>
-      writeJson(services.keyValueStore, CHECKPOINT_KEY, checkpoint),
-    );
-  }
-
-  private deleteCheckpoint(): void {
-    const { log, services } = this.runtime;
-    void runIsolated(log, 'Delete checkpoint', () =>
-      services.keyValueStore.deleteItem(CHECKPOINT_KEY),
-    );
   }
 }

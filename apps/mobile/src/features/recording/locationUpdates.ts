@@ -24,7 +24,7 @@ type LocationListener = (fixes: GpsFix[]) => void | Promise<void>;
 export class LocationUpdates {
   readonly store: StoreApi<LocationState> = createStore(() => ({}));
   private readonly validator = new FixValidator();
-  private readonly fixClock = new ClockMapping();
+  private readonly fixClock = new ClockMapping(0);
   private readonly listeners = new Set<LocationListener>();
   private readonly holders = new Set<string>();
   private readonly unsubscribeAppState: () => void;

@@ -8,11 +8,19 @@ interface FlightPreferences {
   mapZoom: number;
   /** The tiles that the pilot has changed. */
   tileIdBySlot: Record<string, string>;
-  /** The wing chosen for the final glide. The choice ends with its recording. */
+  /** The wing chosen for the final glide, which the saved flight then names. */
   selectedWing?: { recordingId: string; wingId: string };
 }
 
 export type PreferenceStore = PersistentStore<FlightPreferences>;
+
+export function getSelectedWingId(
+  preferences: PreferenceStore,
+  recordingId: string,
+): string | undefined {
+  const { selectedWing } = preferences.getState();
+  return selectedWing?.recordingId === recordingId ? selectedWing.wingId : undefined;
+}
 
 export function createPreferenceStore(storage: KeyValueStore): PreferenceStore {
   return createPersistentStore<FlightPreferences>(storage, 'flightPreferences', {

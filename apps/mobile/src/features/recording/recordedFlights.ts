@@ -38,13 +38,14 @@ export async function readRecordedTrack(file: RecordingFile): Promise<RecordedTr
 
 /**
  * Saves a private flight with the nearest takeoff and the last used equipment, and returns its id.
- * Repeating it after a crash adds no second flight.
+ * wingId replaces the last used wing. Repeating it after a crash adds no second flight.
  */
 export async function saveSegment(
   services: RuntimeServices,
   { data, sites }: Account,
   draft: FlightDraft,
   bytes: Bytes,
+  wingId?: string,
 ): Promise<string> {
   const savedFlight = data.flights
     .getAll()
@@ -55,7 +56,9 @@ export async function saveSegment(
   if (savedFlight) {
     return savedFlight.id;
   }
-  const details = { ...sites.getTakeoffSite(draft), ...getLastUsedEquipment(data) };
+  const equipment = getLastUsedEquipment(data);
+  const equipmentId = wingId ?? equipment.equipmentId;
+  const details = { ...sites.getTakeoffSite(draft), ...equipment, equipmentId };
   const flight = await saveFlight(services, data, { draft, bytes, source: 'phone', details });
   return flight.id;
 }
@@ -65,13 +68,16 @@ export async function saveRecordedTrack(
   services: RuntimeServices,
   account: Account,
   { bytes, points }: RecordedTrack,
+  wingId: string | undefined,
 ): Promise<RecordedSegment[]> {
   const detectedFlights = detectFlights(points);
   const segments: RecordedSegment[] = [];
   for (const { isLikelyFlight, ...timeRange } of detectedFlights) {
     const draft = await createFlightDraft(points, timeRange);
     const shouldSave = isLikelyFlight || detectedFlights.length === 1;
-    const flightId = shouldSave ? await saveSegment(services, account, draft, bytes) : undefined;
+    const flightId = shouldSave
+      ? await saveSegment(services, account, draft, bytes, wingId)
+      : undefined;
     segments.push({ draft, isLikelyFlight, flightId });
   }
   return segments;

@@ -6,7 +6,6 @@ import {
   roundToIgcPrecision,
   SECOND_MS,
   TrackFilter,
-  type AltitudeSource,
   type FlightState,
   type LatLon,
   type TrackPoint,
@@ -17,13 +16,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DiagnosticLog } from '../../diagnostics/diagnosticLog';
 import type { GpsFix } from './fixValidator';
 import { FlightScorer } from './flightScorer';
+import { PressureSeries } from './pressureSeries';
 import type { RecordingFile } from './recordingFile';
 import { runIsolated } from './runIsolated';
 
 // Five minutes: the last thermal, at a drawing cost that does not grow with the flight.
 const TRAIL_FIX_COUNT = 300;
-// An iPhone's barometer reports about once a second, and a fix arrives up to 2 s late.
-const MAX_PRESSURE_AGE_MS = 3000;
 
 export interface TrailPoint extends LatLon {
   varioMps: number;
@@ -52,7 +50,7 @@ export class Recording {
   readonly scorer = new FlightScorer();
   private readonly filter = new TrackFilter();
   private readonly detector = new FlightDetector();
-  private pressure?: { source: AltitudeSource; timeMs: number; altitudeM: number };
+  private readonly pressureSeries = new PressureSeries();
   private lastWrittenMs?: number;
   private lastPoint?: TrackPoint;
   private trail: TrailPoint[] = [];
@@ -77,7 +75,7 @@ export class Recording {
 
   addPressure(timeMs: number, pressurePa: number): void {
     if (Number.isFinite(pressurePa) && pressurePa > 0) {
-      this.setFilePressure('barometer', timeMs, getPressureAltitudeM(pressurePa));
+      this.pressureSeries.addSample('barometer', timeMs, getPressureAltitudeM(pressurePa));
       this.instruments.addBarometerPressure(timeMs, pressurePa);
     }
   }
@@ -85,7 +83,7 @@ export class Recording {
   addVarioSentence(timeMs: number, sentence: VarioSentence): void {
     const altitudeM = getSentenceAltitudeM(sentence);
     if (altitudeM !== undefined) {
-      this.setFilePressure('bluetooth', timeMs, altitudeM);
+      this.pressureSeries.addSample('bluetooth', timeMs, altitudeM);
       this.instruments.addVarioSentence(timeMs, sentence);
     }
   }
@@ -112,16 +110,7 @@ export class Recording {
     return acceptedPoints;
   }
 
-  /** The file keeps to its first sensor: two differ by tens of metres, which would read as a climb. */
-  private setFilePressure(source: AltitudeSource, timeMs: number, altitudeM: number): void {
-    if (!this.pressure || this.pressure.source === source) {
-      this.pressure = { source, timeMs, altitudeM };
-    }
-  }
-
   private createPoint({ timeMs, lat, lon, gpsAltM }: GpsFix): TrackPoint {
-    const { pressure } = this;
-    const hasPressure = pressure && Math.abs(pressure.timeMs - timeMs) <= MAX_PRESSURE_AGE_MS;
     return roundToIgcPrecision({
       // Fix times scatter around the whole second, so truncating would put two in the same one.
       timeMs: Math.round(timeMs / SECOND_MS) * SECOND_MS,
@@ -129,7 +118,7 @@ export class Recording {
       lon,
       // IGC writes a missing altitude as 0.
       gpsAltM: gpsAltM ?? 0,
-      baroAltM: hasPressure ? pressure.altitudeM : undefined,
+      baroAltM: this.pressureSeries.getAltitudeM(timeMs),
     });
   }
 

@@ -3,6 +3,7 @@ import {
   formatIgcFix,
   formatIgcHeader,
   HOUR_MS,
+  MAX_IGC_SIZE_BYTES,
   MIN_FIX_COUNT,
   parseIgc,
   type TrackPoint,
@@ -21,9 +22,9 @@ interface FileContent {
   points: TrackPoint[];
 }
 
-/** Returns the non-empty lines, each with a line break. */
+/** Returns the non-empty lines, each with a line break, without the NUL bytes of a power loss. */
 function splitLines(text: string): string[] {
-  return (text.match(/.+/g) ?? []).map((line) => line + LINE_BREAK);
+  return (text.match(/[ -~]+/g) ?? []).map((line) => line + LINE_BREAK);
 }
 
 function isFixLine(line: string): boolean {
@@ -51,12 +52,18 @@ export class RecordingFile {
   private readonly pendingLines: string[] = [];
   private isCreated: boolean;
   private mayEndMidLine = true;
+  private fixCount = 0;
 
   constructor(
     private readonly fileStore: FileStore,
     readonly path: string,
   ) {
     this.isCreated = fileStore.hasFile(path);
+  }
+
+  /** True after three days of fixes: half of the largest file that can be saved. */
+  get isNearSizeLimit(): boolean {
+    return this.fixCount * FIX_LINE_LENGTH >= MAX_IGC_SIZE_BYTES / 2;
   }
 
   /** Throws if the write fails. The fix then stays in memory and is written with the next one. */
@@ -68,6 +75,12 @@ export class RecordingFile {
       this.pendingLines.push(...headerLines.filter((line) => line.startsWith('HFDTE')));
     }
     this.pendingLines.push(formatIgcFix(point));
+    this.fixCount++;
+    this.writePendingLines();
+  }
+
+  /** Throws if the disk is full. */
+  writePendingLines(): void {
     while (this.pendingLines.length > 0) {
       this.writeText(this.pendingLines.slice(0, MAX_LINES_PER_WRITE).join(''));
       this.pendingLines.splice(0, MAX_LINES_PER_WRITE);
@@ -85,7 +98,11 @@ export class RecordingFile {
   async reopenFile(): Promise<FileContent> {
     const text = await this.readText();
     this.mayEndMidLine = !text.endsWith(LINE_BREAK);
-    return parseLines(splitLines(text));
+    const lines = splitLines(text);
+    this.fixCount = lines.filter(isFixLine).length;
+    // A power loss can empty a new file. The next fix then replaces it, with a complete header.
+    this.isCreated = this.fixCount > 0;
+    return parseLines(lines);
   }
 
   private async readText(): Promise<string> {

@@ -115,11 +115,37 @@ test.each([0, 20])(
   },
 );
 
+test('Stop on a full disk keeps recording, so that a kill after space is freed loses nothing', async () => {
+  const phone = await startRecordingPhone();
+  phone.services.fileStore.isDiskFull = true;
+  await phone.playTrack(TRACK.slice(0, -1));
+  await expect(phone.stopRecording()).rejects.toThrow('Still recording');
+
+  phone.services.fileStore.isDiskFull = false;
+  await phone.playTrack(TRACK.slice(-1));
+  phone.restart();
+
+  expect(await stopAndReadFiles(phone)).toEqual([formatIgc(TRACK)]);
+});
+
+test.each([
+  ['empty', 0],
+  ['full of NUL bytes', 512],
+])('a recording continues in a file that a power loss left %s', async (_, byteCount) => {
+  const phone = await startRecordingPhone();
+  phone.services.fileStore.writeBytes(phone.recording.file.path, new Uint8Array(byteCount));
+
+  phone.restart();
+  await phone.playTrack(TRACK);
+
+  expect(await stopAndReadFiles(phone)).toEqual([formatIgc(TRACK)]);
+});
+
 test('a save that fails on a full disk can be repeated with every fix', async () => {
   const phone = await startRecordingPhone();
   const { recorder } = phone.runtime;
-  phone.services.fileStore.isDiskFull = true;
   await phone.playTrack(TRACK);
+  phone.services.fileStore.isDiskFull = true;
   await expect(phone.stopRecording()).rejects.toThrow('ENOSPC');
   phone.services.fileStore.isDiskFull = false;
 
@@ -137,6 +163,16 @@ test('fixes after a night with no GPS keep their date', async () => {
   const [text] = await stopAndReadFiles(phone);
 
   expect(parseIgc(text).points.at(-1).timeMs).toBe(Date.parse('2026-05-03T08:05:00Z'));
+});
+
+test('fixes after 13 hours with no GPS on the same UTC day keep their date', async () => {
+  const phone = await startRecordingPhone();
+  const eveningTrack = TRACK.map((point) => ({ ...point, timeMs: point.timeMs + 13 * HOUR_MS }));
+  await phone.playTrack([...TRACK, ...eveningTrack]);
+
+  const [text] = await stopAndReadFiles(phone);
+
+  expect(parseIgc(text).points.at(-1).timeMs).toBe(Date.parse('2026-05-02T23:05:00Z'));
 });
 
 test('a recording continues through a sign-out and a restart', async () => {

@@ -15,9 +15,10 @@ import { runIsolated } from './runIsolated';
 
 /** Connects a recording to the pressure sensors and the speaker. It needs no timer. */
 export class VarioConnection {
-  private readonly sensorClock = new ClockMapping();
   private readonly toneModel = new VarioToneModel();
   private readonly subscriptions: (() => void)[];
+  private sensorClock?: ClockMapping;
+  private unsubscribeBarometer?: () => void;
 
   constructor(
     private readonly runtime: BaseRuntime,
@@ -28,16 +29,17 @@ export class VarioConnection {
     this.subscriptions = [
       recording.store.subscribe(() => this.updateTone()),
       preferences.subscribe(() => this.updateTone()),
-    ];
-    void runIsolated(runtime.log, 'Start barometer', () =>
-      this.subscriptions.push(
-        runtime.services.barometer.subscribe((sample) => this.addSample(sample)),
+      // Android ends the subscription for good when the app is swiped away during a recording.
+      runtime.services.appState.subscribe(
+        ({ isForeground }) => isForeground && this.startBarometer(),
       ),
-    );
+    ];
+    this.startBarometer();
   }
 
   async disconnect(): Promise<void> {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.unsubscribeBarometer?.();
     await this.runtime.services.varioAudio.releaseOutput();
   }
 
@@ -48,9 +50,19 @@ export class VarioConnection {
     this.updateTone();
   }
 
+  private startBarometer(): void {
+    const { log, services } = this.runtime;
+    void runIsolated(log, 'Start barometer', () => {
+      this.unsubscribeBarometer?.();
+      this.unsubscribeBarometer = services.barometer.subscribe((sample) => this.addSample(sample));
+    });
+  }
+
   private addSample({ sensorTimeMs, pressurePa }: PressureSample): void {
     void runIsolated(this.runtime.log, 'Add pressure', () => {
-      this.sensorClock.addObservation(sensorTimeMs, this.location.getTimeMs());
+      const nowMs = this.location.getTimeMs();
+      this.sensorClock ??= new ClockMapping(nowMs - sensorTimeMs);
+      this.sensorClock.addObservation(sensorTimeMs, nowMs);
       this.recording.addPressure(this.sensorClock.convertTimeMs(sensorTimeMs), pressurePa);
     });
     this.updateTone();
