@@ -47,6 +47,7 @@ export class FakeBattery implements Battery {
 export class FakeVarioAudio implements VarioAudio {
   tone?: VarioTone;
   chimeCount = 0;
+  alarmCount = 0;
 
   async setTone(tone: VarioTone | undefined): Promise<void> {
     this.tone = tone;
@@ -54,6 +55,10 @@ export class FakeVarioAudio implements VarioAudio {
 
   playChime(): void {
     this.chimeCount++;
+  }
+
+  async playAlarm(): Promise<void> {
+    this.alarmCount++;
   }
 
   async releaseOutput(): Promise<void> {

@@ -9,6 +9,8 @@ const TONE_TIMEOUT_S = 3;
 const TONE_GAIN = 0.45;
 const CHIME_FREQUENCIES_HZ = [1047, 1319, 1568, 2093];
 const CHIME_NOTE_DURATION_S = 0.16;
+const ALARM_FREQUENCIES_HZ = [2800, 2000, 2800, 2000, 2800, 2000];
+const ALARM_NOTE_DURATION_S = 0.1;
 
 /** An audible oscillator whose gain a second, square one switches on and off. */
 interface Voice {
@@ -40,6 +42,24 @@ function startVoice(context: AudioContext, kind: VarioTone['kind']): Voice {
   return { kind, carrier, modulator, amplifier, endTimeS: Infinity };
 }
 
+function playNotes(context: AudioContext, frequenciesHz: number[], noteDurationS: number): void {
+  frequenciesHz.forEach((frequencyHz, noteIndex) => {
+    const startTimeS = context.currentTime + noteIndex * noteDurationS;
+    const oscillator = context.createOscillator();
+    oscillator.frequency.value = frequencyHz;
+    oscillator.connect(context.destination);
+    oscillator.start(startTimeS);
+    oscillator.stop(startTimeS + noteDurationS);
+  });
+}
+
+/** A phone call can leave the output suspended. */
+async function resumeOutput(context: AudioContext): Promise<void> {
+  if (context.state === 'suspended') {
+    await context.resume();
+  }
+}
+
 /** Synthesises the beeps on the audio thread, since Android freezes timers in the background. */
 export class NativeVarioAudio implements VarioAudio {
   private context?: AudioContext;
@@ -62,22 +82,17 @@ export class NativeVarioAudio implements VarioAudio {
     voice.endTimeS = context.currentTime + TONE_TIMEOUT_S;
     voice.carrier.stop(voice.endTimeS);
     voice.modulator.stop(voice.endTimeS);
-    // A phone call can leave the output suspended.
-    if (context.state === 'suspended') {
-      await context.resume();
-    }
+    await resumeOutput(context);
   }
 
   playChime(): void {
+    playNotes(this.getContext(), CHIME_FREQUENCIES_HZ, CHIME_NOTE_DURATION_S);
+  }
+
+  async playAlarm(): Promise<void> {
     const context = this.getContext();
-    CHIME_FREQUENCIES_HZ.forEach((frequencyHz, noteIndex) => {
-      const startTimeS = context.currentTime + noteIndex * CHIME_NOTE_DURATION_S;
-      const oscillator = context.createOscillator();
-      oscillator.frequency.value = frequencyHz;
-      oscillator.connect(context.destination);
-      oscillator.start(startTimeS);
-      oscillator.stop(startTimeS + CHIME_NOTE_DURATION_S);
-    });
+    playNotes(context, ALARM_FREQUENCIES_HZ, ALARM_NOTE_DURATION_S);
+    await resumeOutput(context);
   }
 
   async releaseOutput(): Promise<void> {

@@ -24,6 +24,8 @@ export interface VarioAudio {
   setTone(tone: VarioTone | undefined): Promise<void>;
   /** Plays a short melody that cannot be mistaken for the vario. */
   playChime(): void;
+  /** Plays a short two-tone alarm, also when the vario's sound is off. */
+  playAlarm(): Promise<void>;
   /** Turns the audio hardware off until the next sound. */
   releaseOutput(): Promise<void>;
 }
