@@ -33,7 +33,7 @@ function projectPosition({ lat, lon }: LatLon, zoom: number): { x: number; y: nu
   };
 }
 
-function getTileIndex(position: LatLon, zoom: number): TileIndex {
+export function getTileIndex(position: LatLon, zoom: number): TileIndex {
   const { x, y } = projectPosition(position, zoom);
   return { z: zoom, x: Math.floor(x), y: Math.floor(y) };
 }
