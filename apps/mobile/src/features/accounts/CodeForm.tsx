@@ -20,6 +20,8 @@ interface CodeFormProps {
   password?: string;
   submitLabel: string;
   requestCode(): Promise<void>;
+  /** Returns to the first step. */
+  onChangeEmail(): void;
 }
 
 /** The second step of sign-up and of a password reset. */
@@ -29,20 +31,25 @@ export function CodeForm({
   password,
   submitLabel,
   requestCode,
+  onChangeEmail,
 }: CodeFormProps): ReactNode {
   const { publicApi } = useRuntime();
   const startSession = useStartSession();
   const [isResent, setIsResent] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, resetField } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email, password: password ?? '', code: '' },
   });
   const submit = useAction(
-    handleSubmit(async (body) => startSession(email, await publicApi.request(route, { body }))),
+    handleSubmit(async (body) => {
+      setIsResent(false);
+      startSession(email, await publicApi.request(route, { body }));
+    }),
   );
   const resend = useAction(async () => {
     setIsResent(false);
     await requestCode();
+    resetField('code');
     setIsResent(true);
   });
 
@@ -61,10 +68,14 @@ export function CodeForm({
           name="password"
           {...NEW_PASSWORD_FIELD}
           label="New password"
+          onSubmitEditing={() => submit.run()}
         />
       )}
-      <ErrorNotice error={resend.error ?? submit.error} />
-      {isResent && <Notice tone="success" message="A new email is on its way." />}
+      {isResent ? (
+        <Notice tone="success" message="A new email is on its way." />
+      ) : (
+        <ErrorNotice error={submit.error} />
+      )}
       <Button label={submitLabel} onPress={submit.run} isPending={submit.isPending} />
       <Button
         label="Send a new code"
@@ -72,6 +83,8 @@ export function CodeForm({
         onPress={resend.run}
         isPending={resend.isPending}
       />
+      <ErrorNotice error={resend.error} />
+      <Button label="Change email" variant="plain" onPress={onChangeEmail} />
     </Screen>
   );
 }

@@ -35,6 +35,7 @@ export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: strin
         route={routes.resetPassword}
         submitLabel="Set password"
         requestCode={() => requestCode({ email: submittedEmail })}
+        onChangeEmail={() => setSubmittedEmail(undefined)}
       />
     );
   }
@@ -44,7 +45,12 @@ export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: strin
         If your email has an account, we send it a code. Setting a new password signs out your other
         devices.
       </Text>
-      <FormTextField control={control} name="email" {...EMAIL_FIELD} />
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD}
+        onSubmitEditing={() => submit.run()}
+      />
       <ErrorNotice error={submit.error} />
       <Button label="Send code" onPress={submit.run} isPending={submit.isPending} />
     </Screen>

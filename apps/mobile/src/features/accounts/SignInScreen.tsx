@@ -15,6 +15,7 @@ import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
+import { SignedOutRecordingNotice } from '../recording/SignedOutRecordingNotice';
 import { EMAIL_FIELD, PASSWORD_FIELD } from './credentialFields';
 import { useStartSession } from './useStartSession';
 
@@ -22,7 +23,7 @@ export function SignInScreen(): ReactNode {
   const { publicApi, session } = useRuntime();
   const navigation = useNavigation();
   const startSession = useStartSession();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(signInRequestSchema),
     defaultValues: { email: session.store.getState().email, password: '' },
   });
@@ -34,6 +35,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Screen>
+      <SignedOutRecordingNotice />
       <Column gap="s" style={styles.brand}>
         <Image source={appIcon} style={styles.icon} />
         <Text role="heading" variant="largeTitle">
@@ -41,7 +43,13 @@ export function SignInScreen(): ReactNode {
         </Text>
         <Text color="textSecondary">Plan, fly and relive every flight.</Text>
       </Column>
-      <FormTextField control={control} name="email" {...EMAIL_FIELD} />
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
       <FormTextField
         control={control}
         name="password"

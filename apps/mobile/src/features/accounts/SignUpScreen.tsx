@@ -17,7 +17,7 @@ import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from './credentialFields';
 export function SignUpScreen({ route }: StaticScreenProps<{ email: string }>): ReactNode {
   const { publicApi } = useRuntime();
   const [credentials, setCredentials] = useState<{ email: string; password: string }>();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signUpRequestSchema),
     defaultValues: { email: route.params.email, password: '' },
   });
@@ -35,6 +35,7 @@ export function SignUpScreen({ route }: StaticScreenProps<{ email: string }>): R
         route={routes.verifyEmail}
         submitLabel="Confirm email"
         requestCode={() => publicApi.request(routes.signUp, { body: credentials })}
+        onChangeEmail={() => setCredentials(undefined)}
       />
     );
   }
@@ -43,8 +44,19 @@ export function SignUpScreen({ route }: StaticScreenProps<{ email: string }>): R
       <Text color="textSecondary">
         Your flights stay private, and live sharing stays off, until you choose otherwise.
       </Text>
-      <FormTextField control={control} name="email" {...EMAIL_FIELD} />
-      <FormTextField control={control} name="password" {...NEW_PASSWORD_FIELD} />
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        {...NEW_PASSWORD_FIELD}
+        onSubmitEditing={() => signUp.run()}
+      />
       <ErrorNotice error={signUp.error} />
       <Button label="Create account" onPress={signUp.run} isPending={signUp.isPending} />
     </Screen>

@@ -16,18 +16,52 @@ import {
   TEST_PASSWORD,
 } from '../../../../../test/support/pilots';
 
-test('sign-up with the mailed code leads to Home and its profile prompt', async () => {
-  const email = createEmail();
-  renderApp(await createPhone());
-
+async function submitSignUpForm(email) {
   await pressButton('Create an account');
   await enterText('Email', email);
   await enterText('Password', TEST_PASSWORD);
   await pressButton('Create account');
+  await screen.findByText('Check your email');
+}
+
+test('sign-up with the mailed code leads to Home and its profile prompt', async () => {
+  const email = createEmail();
+  renderApp(await createPhone());
+
+  await submitSignUpForm(email);
   await enterText('Six-digit code', await takeCode(await getServer(), email));
   await pressButton('Confirm email');
 
   expect(await screen.findByText('Set up your profile')).toBeVisible();
+});
+
+test('a mistyped email is corrected without entering the password again', async () => {
+  const email = createEmail();
+  renderApp(await createPhone());
+  await submitSignUpForm(createEmail());
+
+  await pressButton('Change email');
+  await enterText('Email', email);
+  await pressButton('Create account');
+
+  expect(await screen.findByText(`message to ${email}`, { exact: false })).toBeVisible();
+});
+
+test('a wrong code shows its own error after a failed request for a new code', async () => {
+  const email = createEmail();
+  const phone = await createPhone();
+  renderApp(phone);
+  await submitSignUpForm(email);
+  const code = await takeCode(await getServer(), email);
+  phone.services.network.setOnline(false);
+  await pressButton('Send a new code');
+  await screen.findByText(/No connection/);
+  phone.services.network.setOnline(true);
+
+  await enterText('Six-digit code', code === '000000' ? '111111' : '000000');
+  await pressButton('Confirm email');
+
+  expect(await screen.findByText(/That code is wrong/)).toBeVisible();
 });
 
 test('a password reset with the mailed code leads to Home', async () => {
