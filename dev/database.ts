@@ -7,19 +7,20 @@ import { SetupError } from '../apps/server/src/config';
 import { connectClient } from '../apps/server/src/db/database';
 
 const DEFAULT_DATABASE_URL = 'postgresql:///flight_logger_dev';
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 /** Returns the development database's address, or that of another database on the same server. */
 export function getDatabaseUrl(databaseName?: string): string {
   dotenv.config({ quiet: true });
   // Like psql, default to the operating system's user; pg alone needs USER to be set.
   process.env.PGUSER ??= userInfo().username;
-  const address = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-  if (!URL.canParse(address)) {
+  const url = URL.parse(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  if (!url?.protocol.startsWith('postgres') || url.pathname.length <= 1) {
     throw new SetupError(
-      'DATABASE_URL must look like postgresql://USER:PASSWORD@HOST:PORT/DATABASE',
+      'DATABASE_URL must look like postgresql://USER:PASSWORD@HOST:PORT/DATABASE, ' +
+        'with symbols in the password percent-encoded (%23 for #).',
     );
   }
-  const url = new URL(address);
   if (databaseName) {
     url.pathname = `/${databaseName}`;
   }
@@ -38,6 +39,14 @@ export async function runMaintenanceQuery(
   const client = await connectClient(getDatabaseUrl('postgres'));
   try {
     return await client.query(text, values);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_CODE) {
+      throw new SetupError(
+        `PostgreSQL role ${client.user}: ${error.message}\n` +
+          `As a superuser, run: alter role "${client.user}" createdb;`,
+      );
+    }
+    throw error;
   } finally {
     await client.end();
   }

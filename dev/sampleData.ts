@@ -1,11 +1,16 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const SAMPLE_DATA_DIRECTORY = path.resolve(process.env.SAMPLE_DATA_DIRECTORY ?? '../shared/data');
+import dotenv from 'dotenv';
+
+function getSampleDataDirectory(): string {
+  dotenv.config({ quiet: true });
+  return path.resolve(process.env.SAMPLE_DATA_DIRECTORY || '../shared/data');
+}
 
 /** Returns the path of an optional third-party sample file, or undefined if it is absent. */
 export function findSamplePath(relativePath: string): string | undefined {
-  const samplePath = path.join(SAMPLE_DATA_DIRECTORY, relativePath);
+  const samplePath = path.join(getSampleDataDirectory(), relativePath);
   return existsSync(samplePath) ? samplePath : undefined;
 }
 
@@ -14,7 +19,7 @@ export function getSamplePath(relativePath: string): string {
   const samplePath = findSamplePath(relativePath);
   if (!samplePath) {
     throw new Error(
-      `${relativePath} not found in ${SAMPLE_DATA_DIRECTORY}; set SAMPLE_DATA_DIRECTORY`,
+      `${relativePath} not found in ${getSampleDataDirectory()}; set SAMPLE_DATA_DIRECTORY`,
     );
   }
   return samplePath;
