@@ -1,0 +1,32 @@
+import { routes } from '@flight-logger/contract';
+import { getTerrainTileCenter, type LatLon } from '@flight-logger/core';
+
+import type { ServerContext, ServerFeature } from '../../context';
+import { handlePublicRoute } from '../../http/handler';
+import { getTileIndex } from '../maps/elevationReader';
+import type { TileArchive } from '../maps/tileArchive';
+
+// The zoom at which a phone shows a cross-country flight.
+const DETAIL_ZOOM = 9;
+
+async function hasDetailedTile(archive: TileArchive, position: LatLon): Promise<boolean> {
+  const { maxZoom } = await archive.readInfo();
+  const index = getTileIndex(position, Math.min(DETAIL_ZOOM, maxZoom));
+  const isInProjection = index.y >= 0 && index.y < 2 ** index.z;
+  return isInProjection && (await archive.readTile(index)) !== undefined;
+}
+
+export function createMapCoverageFeature({ maps }: ServerContext): ServerFeature {
+  return {
+    routes: [
+      handlePublicRoute(routes.getMapCoverage, async ({ params: tile }) => {
+        const center = getTerrainTileCenter(tile);
+        const [elevationM] = await maps.getElevationsM([center]);
+        return {
+          hasBasemap: maps.basemap !== undefined && (await hasDetailedTile(maps.basemap, center)),
+          hasTerrain: elevationM !== null,
+        };
+      }),
+    ],
+  };
+}
