@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 import { createNotFoundError } from '../../http/errors';
 import type { EntityKey } from '../sync/repository';
 import { addToClusters, lockSites, removeFromClusters } from './clusters';
+import { enqueueSiteAssignments } from './earlierFlights';
 import { getSite, getSiteDetail } from './queries';
 import { siteConfirmations, sites } from './tables';
 
@@ -29,6 +30,7 @@ export function putSite(database: Database, key: EntityKey, fields: SiteFields):
       throw createNotFoundError('Editable site');
     }
     await addToClusters(transaction, id);
+    await enqueueSiteAssignments(transaction, id);
   });
 }
 
@@ -56,5 +58,8 @@ export function confirmSite(database: Database, { pilotId, id }: EntityKey): Pro
     const status = confirmations >= REQUIRED_CONFIRMATION_COUNT ? 'confirmed' : 'pending';
     await transaction.insert(siteConfirmations).values({ siteId: id, pilotId });
     await transaction.update(sites).set({ confirmations, status }).where(eq(sites.id, id));
+    if (status === 'confirmed') {
+      await enqueueSiteAssignments(transaction, id);
+    }
   });
 }

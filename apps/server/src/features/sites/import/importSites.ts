@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../../db/database';
 import { lockSites, rebuildClusters } from '../clusters';
+import { enqueueSiteAssignments } from '../earlierFlights';
 import { siteClusters, sites } from '../tables';
 import { getIdentityKey, matchSites } from './matchSites';
 import type { ImportedSite } from './siteFile';
@@ -92,6 +93,7 @@ export function importSites(
     if (changedRows.length > 0) {
       await rebuildClusters(transaction);
       await transaction.execute(sql`analyze ${sites}, ${siteClusters}`);
+      await enqueueSiteAssignments(transaction);
     }
     onProgress?.(records.length);
 
