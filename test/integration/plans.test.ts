@@ -3,9 +3,10 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { getTaskFields } from '../../apps/mobile/src/features/plans/planCollection';
 import { removeTurnpoint, updateTurnpoint } from '../../apps/mobile/src/features/plans/taskEdits';
+import { getTaskFinalGlide } from '../../apps/mobile/src/features/taskNavigation/finalGlide';
 import { playTrack } from '../../dev/fakes/playTrack';
 import { createStraightTrack } from '../../dev/simulator';
-import { createPosition } from '../../packages/core/src/tasks/testFactories';
+import { createPosition, createRaceSettings } from '../../packages/core/src/tasks/testFactories';
 import { createPhone } from '../support/createPhone';
 import { createPilot } from '../support/pilots';
 import { PLAN_DETAILS, STRAIGHT_TASK } from '../support/plans';
@@ -167,6 +168,20 @@ describe('navigation', () => {
       name: expectedName,
       radiusM: 100,
     });
+  });
+
+  test('aims the final glide at the finish height of an elevated goal', async () => {
+    const { phone, planId } = await startTask();
+    const race = createRaceSettings({ finishHeightM: 300 });
+    const task = updateTurnpoint({ ...STRAIGHT_TASK, race }, 2, { altitudeM: 500 });
+    phone.account.data.plans.update(planId, getTaskFields(task));
+    const { recording } = phone.runtime.recorder.store.getState();
+    const aircraft = { position: createPosition(0, 0), altitudeM: 2760 };
+
+    const finalGlide = getTaskFinalGlide(phone.runtime, recording, getLoadedTask(phone), aircraft);
+
+    // 19,600 m with 1,960 m of height.
+    expect(finalGlide.requiredGlideRatio).toBeCloseTo(10, 1);
   });
 
   test('unloads a plan that is deleted', async () => {

@@ -29,7 +29,6 @@ export interface ReachedTurnpoint {
   turnpoint: Turnpoint;
   /** The time of the crossing, interpolated between the two fixes. */
   timeMs: number;
-  isGoal: boolean;
 }
 
 interface FixSegment {
@@ -119,7 +118,7 @@ export function findReachedTurnpoints(
       break;
     }
     const timeMs = Math.round(segment.from.timeMs + fraction * durationMs);
-    reachedTurnpoints.push({ index, turnpoint, timeMs, isGoal: index === turnpoints.length - 1 });
+    reachedTurnpoints.push({ index, turnpoint, timeMs });
     minFraction = fraction;
   }
   return reachedTurnpoints;

@@ -9,7 +9,6 @@ const FULL_UPDATE_DISTANCE_M = 1000;
 const PARTIAL_UPDATE_CYLINDER_COUNT = 2;
 // The closer the touch point, the more a move changes the bearing to it.
 const PARTIAL_UPDATE_LEG_FRACTION = 0.1;
-const MIN_PARTIAL_UPDATE_DISTANCE_M = 25;
 
 /** The optimised route through the remaining cylinders, cached while the pilot moves. */
 export class RemainingRouteCache {
@@ -32,10 +31,7 @@ export class RemainingRouteCache {
       this.cached = { route, fullUpdatePosition: position };
     }
     const { route } = this.cached;
-    const updateDistanceM = Math.max(
-      MIN_PARTIAL_UPDATE_DISTANCE_M,
-      PARTIAL_UPDATE_LEG_FRACTION * route.legDistancesM[0],
-    );
+    const updateDistanceM = PARTIAL_UPDATE_LEG_FRACTION * route.legDistancesM[0];
     if (getGreatCircleDistanceM(route.touchPoints[0], position) > updateDistanceM) {
       this.cached.route = this.optimiseFirstLegs(route, position);
     }

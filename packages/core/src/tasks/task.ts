@@ -25,13 +25,16 @@ export const TASK_LIMITS = {
 
 const utcTimeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d:[0-5]\dZ$/);
 const altitudeSchema = z.number().min(-1000).max(10_000);
+// PostgreSQL's jsonb rejects null characters and unpaired surrogates.
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+const textSchema = z.string().overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''));
 
 export const turnpointSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
   radiusM: z.number().min(0).max(TASK_LIMITS.maxRadiusM),
-  name: z.string().max(TASK_LIMITS.maxNameLength),
-  description: z.string().max(TASK_LIMITS.maxDescriptionLength).optional(),
+  name: textSchema.max(TASK_LIMITS.maxNameLength),
+  description: textSchema.max(TASK_LIMITS.maxDescriptionLength).optional(),
   /** Ground elevation above mean sea level. */
   altitudeM: altitudeSchema.optional(),
   /** The speed section of a race runs from `start` to `speed_section_end`. */

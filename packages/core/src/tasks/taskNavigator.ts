@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { LatLon } from '../geo';
 import { getCourseTurnpoints } from './course';
 import type { Cylinder } from './cylinderEdge';
@@ -14,12 +12,11 @@ import {
 import { RemainingRouteCache } from './remainingRouteCache';
 import type { Task, Turnpoint } from './task';
 
-export const taskProgressSchema = z.object({
+export interface TaskProgress {
   /** An index into getCourseTurnpoints(task), or that array's length once the task is complete. */
-  nextIndex: z.int().min(0),
-  lastFix: z.object({ lat: z.number(), lon: z.number(), timeMs: z.number() }).optional(),
-});
-export type TaskProgress = z.infer<typeof taskProgressSchema>;
+  nextIndex: number;
+  lastFix?: NavigationFix;
+}
 
 export interface TaskGuidance {
   nextIndex: number;

@@ -14,7 +14,7 @@ import { Row } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { RADIUS, useTheme, type ColorName } from '../../ui/theme';
 
-const ROW_LABELS = ['', 'From', 'Wind', 'Gusts', 'Cloud %', 'Rain %'];
+const ROW_LABELS = ['Hour', '', 'From', 'Wind', 'Gusts', 'Cloud %', 'Rain %'];
 const FIRST_VISIBLE_TIME = '10:00';
 const MIN_COLUMN_WIDTH_PT = 32;
 const CELL_HEIGHT_PT = 34;
@@ -107,11 +107,8 @@ export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNod
         style={[styles.column, { width }]}
       >
         <Cell text={getTimeOfDay(hour).replace(':00', '')} />
-        {hour.wind_dir ? (
-          <WindArrow windDir={hour.wind_dir} isMatch={isMatch} />
-        ) : (
-          <Cell text="–" />
-        )}
+        {hour.wind_dir ? <WindArrow windDir={hour.wind_dir} isMatch={isMatch} /> : <Cell text="" />}
+        <Cell text={hour.wind_dir ?? '–'} />
         <Cell text={formatValue(hour.wind_kph)} isBold />
         <Cell text={formatValue(hour.gust_kph)} color={gustColor} isBold={gustColor !== 'text'} />
         <Cell text={formatValue(hour.cloud)} />

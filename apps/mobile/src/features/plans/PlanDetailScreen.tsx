@@ -37,10 +37,10 @@ function PlanDetail({ plan, isJustSaved }: { plan: Plan; isJustSaved?: boolean }
   const confirm = useConfirm();
   const today = useToday();
   const task = useMemo(() => createTask(plan), [plan]);
-  const { touchPoints } = useMemo(() => optimiseTask(task), [task]);
+  const route = useMemo(() => optimiseTask(task), [task]);
   const [isSharing, setIsSharing] = useState(false);
   const dateLabel = plan.date ? formatPlanDate(plan.date, today) : 'No date';
-  const areaOffer = <AreaOffer name={plan.name} positions={touchPoints} />;
+  const areaOffer = <AreaOffer name={plan.name} positions={route.touchPoints} />;
 
   const setPublished = useAction((published: boolean) => plans.update(plan.id, { published }));
   const deletePlan = useAction(async () => {
@@ -77,6 +77,7 @@ function PlanDetail({ plan, isJustSaved }: { plan: Plan; isJustSaved?: boolean }
       />
       <TaskOverview
         task={task}
+        route={route}
         date={plan.date}
         header={isJustSaved && areaOffer}
         footer={<LoadPlanButtons planId={plan.id} />}

@@ -6,8 +6,15 @@ import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Row } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
-import { canAddTurnpoint, getTaskErrorMessage, reorderTurnpoint } from './taskEdits';
+import { useToday } from '../../ui/useToday';
 import { LABEL_BY_TASK_TYPE } from './labels';
+import { RaceTimeFields } from './RaceTimeFields';
+import {
+  canAddTurnpoint,
+  getTaskErrorMessage,
+  isCompetitionTask,
+  reorderTurnpoint,
+} from './taskEdits';
 import { TurnpointList } from './TurnpointList';
 import type { TaskHistory } from './useTaskHistory';
 
@@ -16,6 +23,7 @@ const TYPE_OPTIONS = TASK_TYPES.map((value) => ({ value, label: LABEL_BY_TASK_TY
 interface PlannerControlsProps {
   history: TaskHistory;
   route: OptimisedRoute;
+  planDate: string | null;
   onSelect(index: number): void;
   onAddSite(): void;
   onPublish(): void;
@@ -24,16 +32,25 @@ interface PlannerControlsProps {
 
 export function PlannerControls(props: PlannerControlsProps): ReactNode {
   const { task, setTask } = props.history;
+  const today = useToday();
   const errorMessage = getTaskErrorMessage(task);
   const isInvalid = errorMessage !== undefined;
   return (
     <>
-      <SegmentedControl
-        label="Task type"
-        options={TYPE_OPTIONS}
-        value={task.type}
-        onChange={(type) => setTask({ ...task, type })}
-      />
+      {isCompetitionTask(task) ? (
+        <RaceTimeFields
+          task={task}
+          date={props.planDate ?? today}
+          onChange={(race) => setTask({ ...task, race }, 'race-times')}
+        />
+      ) : (
+        <SegmentedControl
+          label="Task type"
+          options={TYPE_OPTIONS}
+          value={task.type}
+          onChange={(type) => setTask({ ...task, type })}
+        />
+      )}
       <TurnpointList
         turnpoints={task.turnpoints}
         route={props.route}

@@ -7,12 +7,15 @@ import { HeaderTitle } from '../../navigation/HeaderTitle';
 import { ScreenHeader } from '../../navigation/screenOptions';
 import { IconButton } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
-import { canAddTurnpoint } from './taskEdits';
+import { canAddTurnpoint, isCompetitionTask } from './taskEdits';
 import type { TaskHistory } from './useTaskHistory';
 
 function getMapHint(task: Task, selectedIndex: number | undefined): string {
   if (selectedIndex !== undefined) {
     return 'Tap the map to move it';
+  }
+  if (isCompetitionTask(task)) {
+    return 'Check it against the board';
   }
   return canAddTurnpoint(task)
     ? 'Tap to add a turnpoint'

@@ -114,6 +114,7 @@ export function PlannerScreen({ route: { params } }: StaticScreenProps<PlannerPa
           <PlannerControls
             history={history}
             route={route}
+            planDate={form.getValues('date')}
             onSelect={setSelectedIndex}
             onAddSite={() => setSheet('site')}
             onPublish={openPublishSheet}

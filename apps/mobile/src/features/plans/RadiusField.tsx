@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column } from '../../ui/Stack';
 import { useFormat } from '../profile/useFormat';
 import { formatRadiusInput, getRadiusErrorMessage, parseRadiusM } from './radiusInput';
+import { formatShortDistance } from './shortDistance';
 
 const COMMON_RADII_M = [400, 1000, 2000, 5000];
 
@@ -21,8 +22,7 @@ interface RadiusFieldProps {
 
 /** An imported radius outside the planner's limits stays as it is until a valid one replaces it. */
 export function RadiusField({ radiusM, onChange }: RadiusFieldProps): ReactNode {
-  const format = useFormat();
-  const { units } = format;
+  const { units } = useFormat();
   const [entry, setEntry] = useState<RadiusEntry>();
   const isInvalid = entry !== undefined && parseRadiusM(entry.text, units) === undefined;
 
@@ -40,7 +40,7 @@ export function RadiusField({ radiusM, onChange }: RadiusFieldProps): ReactNode 
   return (
     <Column gap="s">
       <TextField
-        label={`Radius (${format.altitude(radiusM).unit})`}
+        label={`Radius (${formatShortDistance(radiusM, units).unit})`}
         value={entry?.text ?? formatRadiusInput(radiusM, units)}
         errorMessage={isInvalid ? getRadiusErrorMessage(units) : undefined}
         inputMode="numeric"
@@ -50,7 +50,10 @@ export function RadiusField({ radiusM, onChange }: RadiusFieldProps): ReactNode 
       />
       <SegmentedControl
         label="Common radii"
-        options={COMMON_RADII_M.map((value) => ({ value, label: format.altitude(value).text }))}
+        options={COMMON_RADII_M.map((value) => ({
+          value,
+          label: formatShortDistance(value, units).text,
+        }))}
         value={radiusM}
         onChange={selectRadius}
       />

@@ -1,5 +1,5 @@
 import type { SharedRoute } from '@flight-logger/contract';
-import { createTask } from '@flight-logger/core';
+import { createTask, optimiseTask } from '@flight-logger/core';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import { useMemo, type ReactNode } from 'react';
@@ -20,6 +20,7 @@ function RouteDetail({ sharedRoute }: { sharedRoute: SharedRoute }): ReactNode {
   const { plans } = useAccount().data;
   const navigation = useNavigation();
   const task = useMemo(() => createTask(sharedRoute), [sharedRoute]);
+  const route = useMemo(() => optimiseTask(task), [task]);
   const subtitle = `${LABEL_BY_TASK_TYPE[type]} · ${getAuthorLabel(sharedRoute)}`;
 
   const copyRoute = useAction(() => {
@@ -32,6 +33,7 @@ function RouteDetail({ sharedRoute }: { sharedRoute: SharedRoute }): ReactNode {
       <ScreenHeader headerTitle={() => <HeaderTitle title={name} subtitle={subtitle} />} />
       <TaskOverview
         task={task}
+        route={route}
         footer={
           <>
             <ErrorNotice error={copyRoute.error} />

@@ -1,5 +1,5 @@
-import { getCourseTurnpoints, optimiseTask, type Task } from '@flight-logger/core';
-import { useMemo, type ReactNode } from 'react';
+import { getCourseTurnpoints, type OptimisedRoute, type Task } from '@flight-logger/core';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { RowGroup } from '../../ui/Card';
@@ -8,6 +8,7 @@ import { Section } from '../../ui/Section';
 import { Column } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { useToday } from '../../ui/useToday';
+import { useFormat } from '../profile/useFormat';
 import { getRaceDetails } from './raceDetails';
 import { TaskMap } from './TaskMap';
 import { TaskPanel } from './TaskPanel';
@@ -16,6 +17,7 @@ import { TurnpointRow } from './TurnpointRow';
 
 interface TaskOverviewProps {
   task: Task;
+  route: OptimisedRoute;
   /** The day whose UTC offset applies to the race times. The default is today. */
   date?: string | null;
   /** Scrolls above the turnpoints. */
@@ -29,13 +31,14 @@ interface TaskOverviewProps {
 /** The body of a plan's or a route's screen. */
 export function TaskOverview({
   task,
+  route,
   date,
   header,
   children,
   footer,
 }: TaskOverviewProps): ReactNode {
   const today = useToday();
-  const route = useMemo(() => optimiseTask(task), [task]);
+  const { units } = useFormat();
   return (
     <>
       <TaskMap task={task} route={route} camera={{ bounds: getTaskBounds(task) }} />
@@ -56,7 +59,7 @@ export function TaskOverview({
             {task.race && (
               <Section title="Race" trailing={<Caption>local time</Caption>}>
                 <RowGroup>
-                  {getRaceDetails(task, date ?? today).map((detail) => (
+                  {getRaceDetails(task, date ?? today, units).map((detail) => (
                     <ListRow key={detail.title} {...detail} />
                   ))}
                 </RowGroup>

@@ -31,7 +31,7 @@ export function TurnpointList(props: TurnpointListProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [rowHeightPt, setRowHeightPt] = useState(MIN_TOUCH_SIZE);
   const [drag, setDrag] = useState<Drag>();
-  const [initialCount] = useState(turnpoints.length);
+  const previousCount = useRef(turnpoints.length);
 
   function getDropIndex({ index, offsetY }: Drag): number {
     const dropIndex = index + Math.round(offsetY / rowHeightPt);
@@ -76,9 +76,10 @@ export function TurnpointList(props: TurnpointListProps): ReactNode {
   }
 
   function revealAddedTurnpoint(): void {
-    if (turnpoints.length > initialCount) {
+    if (turnpoints.length === previousCount.current + 1) {
       scrollRef.current?.scrollToEnd();
     }
+    previousCount.current = turnpoints.length;
   }
 
   return (

@@ -6,11 +6,12 @@ import { Column, Row } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useFormat } from '../profile/useFormat';
+import { formatShortDistance } from './shortDistance';
 
 const LABEL_BY_ROLE = {
   takeoff: 'Takeoff',
   start: 'Start',
-  speed_section_end: 'End of speed section',
+  speed_section_end: 'ESS',
 };
 
 interface TurnpointRowProps {
@@ -22,9 +23,11 @@ interface TurnpointRowProps {
 
 export function TurnpointRow({ turnpoint, index, legDistanceM }: TurnpointRowProps): ReactNode {
   const format = useFormat();
+  const radiusText = formatShortDistance(turnpoint.radiusM, format.units).text;
   const details = [
     turnpoint.role && LABEL_BY_ROLE[turnpoint.role],
     legDistanceM !== undefined && `${format.distance(legDistanceM).text} leg`,
+    turnpoint.description,
   ].filter(Boolean);
   return (
     <Row gap="s" style={styles.row}>
@@ -37,9 +40,7 @@ export function TurnpointRow({ turnpoint, index, legDistanceM }: TurnpointRowPro
         </Text>
         {details.length > 0 && <Caption numberOfLines={1}>{details.join(' · ')}</Caption>}
       </Column>
-      <Caption aria-label={`Radius ${format.altitude(turnpoint.radiusM).text}`}>
-        {format.altitude(turnpoint.radiusM).text}
-      </Caption>
+      <Caption aria-label={`Radius ${radiusText}`}>{radiusText}</Caption>
     </Row>
   );
 }

@@ -6,6 +6,8 @@ import {
   type TaskType,
 } from '@flight-logger/core';
 
+import { isCompetitionTask } from './taskEdits';
+
 export const LABEL_BY_TASK_TYPE: Record<TaskType, string> = {
   open: 'Open',
   out_return: 'Out & return',
@@ -22,7 +24,7 @@ export function getTriangleLabel(task: Task): string | undefined {
 }
 
 export function getDefaultPlanName(task: Task): string {
-  return task.race ? 'Competition task' : `${LABEL_BY_TASK_TYPE[task.type]} task`;
+  return isCompetitionTask(task) ? 'Competition task' : `${LABEL_BY_TASK_TYPE[task.type]} task`;
 }
 
 export function getAuthorLabel({ authorName }: SharedRoute): string {

@@ -190,6 +190,34 @@ describe('XCTrack tasks', () => {
     expect(await savePlan(phone)).toMatchObject(RACE_TASK);
   });
 
+  test("loads today's race in place of the loaded plan", async () => {
+    const phone = await openImport();
+    const { pilotId, data } = phone.account;
+    const navigation = phone.runtime.taskNavigation.getPilotNavigation(pilotId);
+    act(() => navigation.loadPlan(data.plans.createPlan(PLAN_DETAILS, STRAIGHT_TASK)));
+    await enterText('Scanned text', writeCompressedXctskQr(RACE_TASK));
+
+    await savePlan(phone);
+
+    expect(navigation.store.getState().loadedTask.task).toEqual(RACE_TASK);
+  });
+
+  test('postpones every gate with the first', async () => {
+    const phone = await openImport();
+    // Colombia is at UTC-5 all year.
+    const turnpoints = RACE_TASK.turnpoints.map((turnpoint) => ({
+      ...turnpoint,
+      lat: turnpoint.lat - 41,
+      lon: -76,
+    }));
+    const race = { ...RACE_TASK.race, gateTimes: ['17:00:00Z', '17:15:00Z'] };
+    await enterText('Scanned text', writeCompressedXctskQr({ ...RACE_TASK, turnpoints, race }));
+
+    await enterText('Start gate', '12:20');
+
+    expect((await savePlan(phone)).race.gateTimes).toEqual(['17:20:00Z', '17:35:00Z']);
+  });
+
   test('explains a QR code that is not a task', async () => {
     await openImport();
 
@@ -247,6 +275,21 @@ describe('flight computer', () => {
     await loadAtTakeoff(RACE_TASK);
 
     expect(await screen.findByLabelText('Start opens in: 0:15:00')).toBeOnTheScreen();
+  });
+
+  test('shows the remaining distance before the start gate opens', async () => {
+    await loadAtTakeoff(RACE_TASK);
+
+    // The route runs straight south, over 0.15° of latitude.
+    expect(await screen.findByLabelText('Remaining: 16.7 km')).toBeOnTheScreen();
+  });
+
+  test('shows the time until the deadline', async () => {
+    await loadAtTakeoff({ ...RACE_TASK, race: { ...RACE_TASK.race, deadlineTime: '16:00:00Z' } });
+
+    await pressButton('Task');
+
+    expect(await screen.findByText('Deadline in 5 h 15')).toBeOnTheScreen();
   });
 
   test('steps to the next turnpoint', async () => {

@@ -1,4 +1,6 @@
-import { formatLocalTime, getTimeZone, getUtcOffsetMinutes, type Task } from '@flight-logger/core';
+import { formatAltitude, type Task, type Units } from '@flight-logger/core';
+
+import { formatRaceTime } from './raceTimes';
 
 interface RaceDetail {
   title: string;
@@ -6,18 +8,14 @@ interface RaceDetail {
 }
 
 /** Lists a race's settings. Times are local to its first turnpoint on date, YYYY-MM-DD. */
-export function getRaceDetails({ race, turnpoints }: Task, date: string): RaceDetail[] {
+export function getRaceDetails(task: Task, date: string, units: Units): RaceDetail[] {
+  const { race } = task;
   if (!race) {
     return [];
   }
-  const timeZone = getTimeZone(turnpoints[0]);
 
   function formatTime(utcTimeOfDay: string | undefined): string {
-    if (!utcTimeOfDay) {
-      return '';
-    }
-    const timeMs = Date.parse(`${date}T${utcTimeOfDay}`);
-    return formatLocalTime(timeMs, getUtcOffsetMinutes(timeMs, timeZone));
+    return utcTimeOfDay ? formatRaceTime(task, date, utcTimeOfDay) : '';
   }
 
   const details = [
@@ -30,6 +28,10 @@ export function getRaceDetails({ race, turnpoints }: Task, date: string): RaceDe
     })),
     { title: 'Deadline', value: formatTime(race.deadlineTime) },
     { title: 'Goal', value: race.goalType === 'line' ? 'Line' : 'Cylinder' },
+    {
+      title: 'Finish height',
+      value: race.finishHeightM ? formatAltitude(race.finishHeightM, units).text : '',
+    },
   ];
   return details.filter(({ value }) => value !== '');
 }

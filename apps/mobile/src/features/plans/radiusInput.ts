@@ -1,10 +1,12 @@
 import { ALTITUDE_UNITS, parseDecimal, PLANNER_LIMITS, type Units } from '@flight-logger/core';
 
+import { getShortDistanceUnit } from './shortDistance';
+
 const { minRadiusM, maxRadiusM } = PLANNER_LIMITS;
 
 /** Has no thousands separator, which parseDecimal rejects as ambiguous. */
 export function formatRadiusInput(radiusM: number, units: Units): string {
-  return String(Math.round(radiusM / ALTITUDE_UNITS[units.altitude].size));
+  return String(Math.round(radiusM / ALTITUDE_UNITS[getShortDistanceUnit(units)].size));
 }
 
 /** Returns whole metres, or undefined unless text is a radius within the planner's limits. */
@@ -13,11 +15,11 @@ export function parseRadiusM(text: string, units: Units): number | undefined {
   if (radius === undefined) {
     return undefined;
   }
-  const radiusM = Math.round(radius * ALTITUDE_UNITS[units.altitude].size);
+  const radiusM = Math.round(radius * ALTITUDE_UNITS[getShortDistanceUnit(units)].size);
   return radiusM >= minRadiusM && radiusM <= maxRadiusM ? radiusM : undefined;
 }
 
 export function getRadiusErrorMessage(units: Units): string {
   const range = `${formatRadiusInput(minRadiusM, units)} to ${formatRadiusInput(maxRadiusM, units)}`;
-  return `Enter ${range} ${ALTITUDE_UNITS[units.altitude].symbol}.`;
+  return `Enter ${range} ${ALTITUDE_UNITS[getShortDistanceUnit(units)].symbol}.`;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { RACE_TASK } from '../../../../../test/support/plans';
 import {
   addTurnpoint,
   EMPTY_TASK,
@@ -22,6 +23,10 @@ function getNames(task) {
 
 test('adds at most 20 turnpoints', () => {
   expect(createTask(21).turnpoints).toHaveLength(20);
+});
+
+test('adds no turnpoint after the goal of a competition task', () => {
+  expect(addTurnpoint(RACE_TASK, POSITION)).toBe(RACE_TASK);
 });
 
 test('gives a new turnpoint a name that no other has', () => {

@@ -3,6 +3,7 @@ import {
   PLANNER_LIMITS,
   taskSchema,
   type LatLon,
+  type RaceSettings,
   type Task,
   type Turnpoint,
 } from '@flight-logger/core';
@@ -12,6 +13,7 @@ export const EMPTY_TASK: Task = { type: 'open', turnpoints: [] };
 // Letters, because a number in a name would contradict the order after reordering.
 const DEFAULT_NAMES = Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ', (letter) => `Point ${letter}`);
 
+export type CompetitionTask = Task & { race: RaceSettings };
 type TurnpointPosition = LatLon & Partial<Pick<Turnpoint, 'name' | 'altitudeM'>>;
 
 function getUnusedName({ turnpoints }: Task): string {
@@ -19,11 +21,16 @@ function getUnusedName({ turnpoints }: Task): string {
   return DEFAULT_NAMES.find((name) => !usedNames.has(name)) ?? 'Point';
 }
 
-export function canAddTurnpoint(task: Task): boolean {
-  return task.turnpoints.length < PLANNER_LIMITS.maxTurnpointCount;
+export function isCompetitionTask(task: Task): task is CompetitionTask {
+  return task.turnpoints.length > 0 && task.race !== undefined && task.race.gateTimes.length > 0;
 }
 
-/** Returns the same task if it has reached the planner's turnpoint limit. */
+/** In a competition task, a turnpoint added by a stray tap would replace the goal. */
+export function canAddTurnpoint(task: Task): boolean {
+  return !isCompetitionTask(task) && task.turnpoints.length < PLANNER_LIMITS.maxTurnpointCount;
+}
+
+/** Returns the same task unless canAddTurnpoint(task). */
 export function addTurnpoint(task: Task, position: TurnpointPosition): Task {
   if (!canAddTurnpoint(task)) {
     return task;

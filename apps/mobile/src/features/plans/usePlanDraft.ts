@@ -7,9 +7,10 @@ import { useAccount } from '../../RuntimeContext';
 import { getChangedFields } from '../../sync/getChangedFields';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { useToday } from '../../ui/useToday';
+import { usePilotNavigation } from '../taskNavigation/hooks';
 import { getTaskFields, type PlanDetails } from './planCollection';
 import { usePlanDetailsForm } from './SavePlanSheet';
-import { EMPTY_TASK } from './taskEdits';
+import { EMPTY_TASK, isCompetitionTask } from './taskEdits';
 import { useTaskHistory, type TaskHistory } from './useTaskHistory';
 
 export type PlanDraftSource = {
@@ -31,6 +32,7 @@ export function usePlanDraft(source: PlanDraftSource = {}): PlanDraft {
   const { planId } = source;
   const { plans } = useAccount().data;
   const navigation = useNavigation();
+  const pilotNavigation = usePilotNavigation();
   const today = useToday();
   const [initialPlan] = useState(() => (planId ? plans.get(planId) : undefined));
   const { name = source.name ?? '', date = today, published = false } = initialPlan ?? {};
@@ -43,10 +45,19 @@ export function usePlanDraft(source: PlanDraftSource = {}): PlanDraft {
   const { isDirty } = form.formState;
   const disableDiscardGuard = useDiscardGuard(history.canUndo || isDirty);
 
+  function createPlan(details: PlanDetails): string {
+    const newPlanId = plans.createPlan(details, history.task);
+    // Otherwise Record would guide along yesterday's task, which is still loaded.
+    if (isCompetitionTask(history.task) && details.date === today) {
+      pilotNavigation.loadPlan(newPlanId);
+    }
+    return newPlanId;
+  }
+
   function storePlan(details: PlanDetails): string {
     // If another device has deleted the plan meanwhile, the pilot's work becomes a new plan.
     if (!planId || !plans.get(planId)) {
-      return plans.createPlan(details, history.task);
+      return createPlan(details);
     }
     const taskChanges = history.canUndo ? getTaskFields(history.task) : {};
     plans.update(planId, { ...getChangedFields(initialDetails, details), ...taskChanges });

@@ -15,6 +15,7 @@ import { Caption } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useConfirm } from '../../ui/useConfirm';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
+import { formatShortDistance } from '../plans/shortDistance';
 import { useFormat } from '../profile/useFormat';
 import { refreshSites } from './queries';
 import { createSiteFormSchema, getSiteFormValues } from './siteForm';
@@ -49,7 +50,7 @@ export function EditSiteScreen({
     }
     return confirm({
       title: 'Is this takeoff already listed?',
-      message: `${neighbour.name} is only ${format.altitude(distanceM).text} away.`,
+      message: `${neighbour.name} is only ${formatShortDistance(distanceM, format.units).text} away.`,
       confirmLabel: 'Save anyway',
     });
   }

@@ -17,7 +17,7 @@ export function HomeSiteField({ siteId, onChange }: HomeSiteFieldProps): ReactNo
   const { site = selectedSite, query } = useSite(siteId);
   const missingNameLabel = query.isLoading ? 'Loading…' : 'Name unavailable';
 
-  function selectSite(nextSite?: Site): void {
+  function selectSite(nextSite: Site | undefined): void {
     setSelectedSite(nextSite);
     onChange(nextSite?.id ?? null);
     setIsOpen(false);
@@ -35,7 +35,13 @@ export function HomeSiteField({ siteId, onChange }: HomeSiteFieldProps): ReactNo
         <SitePickerSheet
           title="Home site"
           renderAlternatives={() =>
-            siteId && <Button label="No home site" variant="secondary" onPress={selectSite} />
+            siteId && (
+              <Button
+                label="No home site"
+                variant="secondary"
+                onPress={() => selectSite(undefined)}
+              />
+            )
           }
           onSelect={selectSite}
           onClose={() => setIsOpen(false)}

@@ -1,3 +1,4 @@
+import { formatDuration } from '@flight-logger/core';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
@@ -33,12 +34,20 @@ export function TaskSheet({ onClose }: { onClose(): void }): ReactNode {
     );
   }
   const turnpointLabel = getTurnpointLabel(loadedTask.task, loadedTask.progress.nextIndex);
+  const timeUntilDeadlineMs = loadedTask.guidance?.timeUntilDeadlineMs;
   return (
     <Sheet title="Task" onClose={onClose}>
       <Screen>
         <Text variant="figure">
           {turnpointLabel ? `Flying to ${turnpointLabel}` : 'Task complete'}
         </Text>
+        {timeUntilDeadlineMs !== undefined && (
+          <Text variant="heading">
+            {timeUntilDeadlineMs > 0
+              ? `Deadline in ${formatDuration(timeUntilDeadlineMs)}`
+              : 'The deadline has passed'}
+          </Text>
+        )}
         <Button
           label="Next turnpoint"
           icon={SkipForward}

@@ -11,6 +11,7 @@ import type { FlightReadings } from '../flightComputer/flightReadings';
 import { SlotTiles } from '../flightComputer/InstrumentRow';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { Tile, TileRow } from '../flightComputer/Tile';
+import { formatShortDistance } from '../plans/shortDistance';
 import { useFormat, type Format } from '../profile/useFormat';
 import type { LoadedTask } from './pilotNavigation';
 import { getTimeUntilGateMs, getTurnpointLabel } from './taskReadings';
@@ -18,10 +19,11 @@ import { getTimeUntilGateMs, getTurnpointLabel } from './taskReadings';
 // Close to an edge, a tenth of a kilometre is too coarse to turn by.
 const SHORT_DISTANCE_M = 1000;
 const TURNPOINT_TILE_WEIGHT = 1.7;
+const COUNTDOWN_TILE_WEIGHT = 1.2;
 
 function formatEdgeDistance(distanceM: number | undefined, format: Format): FormattedQuantity {
   const isShort = distanceM !== undefined && distanceM < SHORT_DISTANCE_M;
-  return isShort ? format.altitude(distanceM) : format.distance(distanceM);
+  return isShort ? formatShortDistance(distanceM, format.units) : format.distance(distanceM);
 }
 
 interface TurnpointArrowProps {
@@ -83,12 +85,19 @@ export function TaskTiles({ loadedTask, readings, onHold }: TaskTilesProps): Rea
       {timeUntilGateMs === undefined ? (
         <SlotTiles rowId="task" readings={readings} />
       ) : (
-        <Tile
-          label={loadedTask.guidance?.isStartOpen ? 'Start open · next gate' : 'Start opens in'}
-          quantity={createQuantity(formatElapsedTime(timeUntilGateMs), '')}
-          weight={TURNPOINT_TILE_WEIGHT}
-          holdAction={holdAction}
-        />
+        <>
+          <Tile
+            label="Remaining"
+            quantity={format.distance(guidance?.remainingDistanceM)}
+            holdAction={holdAction}
+          />
+          <Tile
+            label={loadedTask.guidance?.isStartOpen ? 'Open · next gate' : 'Start opens in'}
+            quantity={createQuantity(formatElapsedTime(timeUntilGateMs), '')}
+            weight={COUNTDOWN_TILE_WEIGHT}
+            holdAction={holdAction}
+          />
+        </>
       )}
     </TileRow>
   );

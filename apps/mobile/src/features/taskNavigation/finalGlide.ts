@@ -18,7 +18,10 @@ export function getFinalGlideWingId(runtime: AppRuntime, recording: Recording): 
     : getLastUsedEquipment(runtime.getPilotData(recording.pilotId)).equipmentId;
 }
 
-/** Returns undefined if there is no route ahead, or if the goal's elevation is unknown. */
+/**
+ * The goal is at a race's finish height, or else on the ground. Returns undefined if there is no
+ * route ahead, or if the goal's elevation is unknown.
+ */
 export function getTaskFinalGlide(
   runtime: AppRuntime,
   recording: Recording,
@@ -26,10 +29,11 @@ export function getTaskFinalGlide(
   aircraft: Pick<FinalGlideInput, 'position' | 'altitudeM' | 'wind'>,
 ): FinalGlide | undefined {
   const goal = getCourseTurnpoints(task).at(-1);
-  const goalAltitudeM = goal && (goal.altitudeM ?? runtime.terrain.getElevationM(goal));
-  if (!guidance || goalAltitudeM === undefined) {
+  const goalElevationM = goal && (goal.altitudeM ?? runtime.terrain.getElevationM(goal));
+  if (!guidance || goalElevationM === undefined) {
     return undefined;
   }
+  const goalAltitudeM = goalElevationM + (task.race?.finishHeightM ?? 0);
   const data = runtime.getPilotData(recording.pilotId);
   const wing = getWingPerformance(data, getFinalGlideWingId(runtime, recording));
   return computeFinalGlide({ ...aircraft, route: guidance.touchPoints, goalAltitudeM, wing });

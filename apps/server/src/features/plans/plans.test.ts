@@ -58,6 +58,18 @@ describe('plans', () => {
     expect(await pullPlan(planId)).toMatchObject({ race: RACE_TASK.race, turnpoints });
   });
 
+  test.each([
+    ['a null character', 'Peak\0', 'Peak'],
+    ['half an emoji', 'Peak\ud83e', 'Peak'],
+    ['an emoji', 'Peak 🪂', 'Peak 🪂'],
+  ])('stores a turnpoint name with %s', async (_, name, expectedName) => {
+    const turnpoints = SHORT_TURNPOINTS.map((turnpoint) => ({ ...turnpoint, name }));
+
+    const planId = await createPlan(owner, { turnpoints });
+
+    expect((await pullPlan(planId)).turnpoints[0].name).toBe(expectedName);
+  });
+
   test('rejects a patch that leaves a triangle with two turnpoints', async () => {
     const planId = await createPlan(owner, { turnpoints: SHORT_TURNPOINTS });
 

@@ -48,8 +48,10 @@ export const planRepository: CollectionRepository<Plan, PlanFields> = {
 
   async update(transaction, { id }, changes) {
     const [stored] = await transaction.select().from(plans).where(eq(plans.id, id));
-    const fields = { ...stored, ...changes };
-    const plan = { ...fields, optimisedDistanceM: computeDistanceM(fields) };
+    const plan = { ...stored, ...changes };
+    if (Object.keys(taskSchema.shape).some((fieldName) => fieldName in changes)) {
+      plan.optimisedDistanceM = computeDistanceM(plan);
+    }
     await transaction.update(plans).set(plan).where(eq(plans.id, id));
     await updateSharedRoute(transaction, plan);
   },

@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { decodeQrCoordinates, encodeQrCoordinates } from './qrCoordinates';
+import {
+  decodeQrCoordinates,
+  encodedCoordinatesSchema,
+  encodeQrCoordinates,
+} from './qrCoordinates';
 
 const COORDINATES = { lon: -120.2, lat: 38.5, altitudeM: -1, radiusM: 16 };
 const ENCODED_COORDINATES = '~ps|U_p~iF@_@';
@@ -14,5 +18,5 @@ test('encodes four integers without subtracting deltas', () => {
 });
 
 test.each(['', '??', '?????', '???_', '? ??', '~~~~~~~???'])('rejects %j', (text) => {
-  expect(() => decodeQrCoordinates(text)).toThrow('Expected 3 or 4 polyline integers');
+  expect(() => encodedCoordinatesSchema.parse(text)).toThrow('Expected 3 or 4 polyline integers');
 });

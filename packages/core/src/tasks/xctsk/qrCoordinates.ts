@@ -1,4 +1,4 @@
-import { XctskParseError } from './xctskParseError';
+import { z } from 'zod';
 
 // The `z` field holds longitude, latitude, altitude and radius as the integers of Google's polyline
 // encoding, but without its deltas. A waypoint route omits the radius.
@@ -10,6 +10,10 @@ const UNITS_PER_DEGREE = 1e5;
 const DIGIT_BASE = 32;
 const FINAL_DIGIT_OFFSET = 63;
 const CONTINUED_DIGIT_OFFSET = FINAL_DIGIT_OFFSET + DIGIT_BASE;
+
+export const encodedCoordinatesSchema = z
+  .string()
+  .regex(ENCODED_COORDINATES, 'Expected 3 or 4 polyline integers');
 
 interface QrCoordinates {
   lat: number;
@@ -37,10 +41,8 @@ function encodeInteger(value: number): string {
   return text + String.fromCharCode(FINAL_DIGIT_OFFSET + zigzagValue);
 }
 
+/** Requires text that encodedCoordinatesSchema accepts. */
 export function decodeQrCoordinates(text: string): QrCoordinates {
-  if (!ENCODED_COORDINATES.test(text)) {
-    throw new XctskParseError('invalid_field', 'Expected 3 or 4 polyline integers in field z');
-  }
   const values = Array.from(text.matchAll(ENCODED_INTEGER), ([match]) => decodeInteger(match));
   const [lonUnits, latUnits, altitudeM, radiusM] = values;
   return { lat: latUnits / UNITS_PER_DEGREE, lon: lonUnits / UNITS_PER_DEGREE, altitudeM, radiusM };

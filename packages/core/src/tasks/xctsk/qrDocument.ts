@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { DEFAULT_TURNPOINT_RADIUS_M } from '../task';
 import type { FileDocument, FileTurnpoint } from './fileDocument';
-import { decodeQrCoordinates, encodeQrCoordinates } from './qrCoordinates';
+import {
+  decodeQrCoordinates,
+  encodedCoordinatesSchema,
+  encodeQrCoordinates,
+} from './qrCoordinates';
 
 const TURNPOINT_TYPE_BY_CODE = { 1: 'TAKEOFF', 2: 'SSS', 3: 'ESS' } as const;
 // XCTrack writes no code for the takeoff.
@@ -16,7 +20,7 @@ const qrTurnpointSchema = z.object({
   n: z.string(),
   d: z.string().nullish(),
   t: z.literal([0, 1, 2, 3]).nullish(),
-  z: z.string(),
+  z: encodedCoordinatesSchema,
 });
 type QrTurnpoint = z.infer<typeof qrTurnpointSchema>;
 

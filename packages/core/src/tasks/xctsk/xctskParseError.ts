@@ -13,10 +13,17 @@ export type XctskParseErrorCode =
 export class XctskParseError extends Error {
   override readonly name = 'XctskParseError';
   readonly code: XctskParseErrorCode;
+  /** For `invalid_field`: a path in the file, the QR code or the Task, such as `turnpoints.2.lat`. */
+  readonly fieldPath?: string;
 
-  constructor(code: XctskParseErrorCode, message: string, options?: ErrorOptions) {
+  constructor(
+    code: XctskParseErrorCode,
+    message: string,
+    options?: ErrorOptions & { fieldPath?: string },
+  ) {
     super(message, options);
     this.code = code;
+    this.fieldPath = options?.fieldPath;
   }
 }
 
@@ -25,7 +32,8 @@ export function validateFields<Output>(schema: z.ZodType<Output>, value: unknown
   const result = schema.safeParse(value);
   if (!result.success) {
     const [{ path, message }] = result.error.issues;
-    throw new XctskParseError('invalid_field', `${path.join('.')}: ${message}`);
+    const fieldPath = path.join('.');
+    throw new XctskParseError('invalid_field', `${fieldPath}: ${message}`, { fieldPath });
   }
   return result.data;
 }
