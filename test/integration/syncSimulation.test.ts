@@ -6,7 +6,7 @@ import { createTestServer } from '../support/testServer';
 const server = await createTestServer();
 
 test('three phones converge on what the pilot did, under every kind of fault', async () => {
-  const result = await simulateSync(server, { seed: 1, operationCount: 300 });
+  const result = await simulateSync(server, { seed: 1, operationCount: 400 });
 
   expect(result).toMatchObject({ lostFlightCount: 0, extraFlightCount: 0, staleFlightCount: 0 });
   expect([result.flightCount, ...Object.values(result.faultCounts)]).not.toContain(0);

@@ -2,6 +2,7 @@ import type { Transport } from '../../../dev/fakes/fakeNetwork';
 import type { Random } from '../../../dev/simulator/random';
 
 const FAULT_PROBABILITY = 0.06;
+const REPEAT_COUNT = 5;
 
 /** Loses requests, loses and delays responses, and repeats writes long after they were sent. */
 export class FaultyTransport implements Transport {
@@ -46,8 +47,9 @@ export class FaultyTransport implements Transport {
     this.delayedResponses.splice(0).forEach((deliverResponse) => deliverResponse());
   }
 
-  repeatRecentWrites(writeCount: number): void {
-    for (const { url, init } of this.repeatableWrites.splice(0).slice(-writeCount)) {
+  /** Repeats older writes without the newest ones, which they must not undo. */
+  repeatOlderWrites(): void {
+    for (const { url, init } of this.repeatableWrites.slice(-2 * REPEAT_COUNT, -REPEAT_COUNT)) {
       this.faultCounts.repeatedRequest++;
       void this.sendToServer(url, { ...init, signal: undefined });
     }

@@ -5,6 +5,7 @@ import type { Random } from '../../../dev/simulator/random';
 import type { TestPhone } from '../phone';
 import type { FaultyTransport } from './faultyTransport';
 import type { LogbookModel, ModelFields } from './logbookModel';
+import { restartApp } from './restartApp';
 
 interface OperationContext {
   phone: TestPhone;
@@ -18,7 +19,7 @@ type Operation = (context: OperationContext) => unknown;
 
 const FIRST_TAKEOFF_MS = Date.parse('2020-01-01T11:00:00Z');
 // Edits go to the newest few flights, so that phones often edit the same field.
-const EDITED_FLIGHT_COUNT = 3;
+const EDITED_FLIGHT_COUNT = 2;
 const MAX_CLOCK_CHANGE_MS = 100 * DAY_MS;
 
 export function pickItem<Item>(random: Random, items: readonly Item[]): Item {
@@ -78,9 +79,9 @@ const WEIGHTED_OPERATIONS: [number, Operation][] = [
   [1, deleteFlight],
   [3, changeConnectivity],
   [1, changeClock],
-  [1, ({ phone }) => phone.restart()],
+  [1, ({ phone }) => restartApp(phone)],
   [5, ({ transport }) => transport.deliverDelayedResponses()],
-  [2, ({ transport }) => transport.repeatRecentWrites(4)],
+  [4, ({ transport }) => transport.repeatOlderWrites()],
 ];
 
 const OPERATIONS = WEIGHTED_OPERATIONS.flatMap(([weight, operation]) =>

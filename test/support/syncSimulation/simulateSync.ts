@@ -9,6 +9,7 @@ import { createPilot, signInPilot, type ServerUnderTest } from '../pilots';
 import { FaultyTransport } from './faultyTransport';
 import { LogbookModel, type Discrepancies } from './logbookModel';
 import { pickItem, runRandomOperation } from './operations';
+import { restartApp } from './restartApp';
 
 const PHONE_COUNT = 3;
 // Access tokens therefore expire every 15 operations.
@@ -16,6 +17,8 @@ const OPERATION_INTERVAL_MS = MINUTE_MS;
 
 interface SimulationResult extends Discrepancies {
   flightCount: number;
+  /** Why a phone's last sync failed, which explains any discrepancy. */
+  syncErrors: string[];
   faultCounts: FaultyTransport['faultCounts'];
 }
 
@@ -54,6 +57,7 @@ export async function simulateSync(
   const model = new LogbookModel();
   try {
     for (const phone of phones) {
+      restartApp(phone);
       await phone.signIn(pilot);
       phone.services.network.transport = transport;
     }
@@ -69,7 +73,11 @@ export async function simulateSync(
       String((await client.get(`/flights/${id}/file`)).bytes),
     );
     const { faultCounts } = transport;
-    return { ...discrepancies, flightCount: model.flightById.size, faultCounts };
+    const syncErrors = phones
+      .flatMap(({ account }) => [account.sync.task, account.tracks.uploadTask])
+      .flatMap((task) => task.status.getState().error ?? [])
+      .map(String);
+    return { ...discrepancies, flightCount: model.flightById.size, syncErrors, faultCounts };
   } finally {
     phones.forEach((phone) => phone.runtime.stop());
   }
