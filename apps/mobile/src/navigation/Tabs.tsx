@@ -10,10 +10,12 @@ import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 
+import { AirspaceWarningBar } from '../features/airspace/AirspaceWarningBar';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { LogbookScreen } from '../features/logbook/LogbookScreen';
 import { PilotsScreen } from '../features/pilots/PilotsScreen';
+import { useFriendRequestCount } from '../features/pilots/queries';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { RecordingBar } from '../features/recording/RecordingBar';
 import { SosBars } from '../features/safety/SosBars';
@@ -38,6 +40,7 @@ export const Tabs = createBottomTabNavigator({
   tabBar: (props) => (
     <>
       <SosBars />
+      <AirspaceWarningBar />
       <RecordingBar />
       <BottomTabBar {...props} />
     </>
@@ -49,4 +52,9 @@ export const Tabs = createBottomTabNavigator({
     Pilots: { screen: PilotsScreen, options: createTabOptions('Pilots', Users) },
     Profile: { screen: ProfileScreen, options: createTabOptions('Profile', CircleUser) },
   },
+}).with(function BadgedTabs({ Navigator }) {
+  const tabBarBadge = useFriendRequestCount() || undefined;
+  return (
+    <Navigator screenOptions={({ route }) => (route.name === 'Pilots' ? { tabBarBadge } : {})} />
+  );
 });

@@ -25,6 +25,7 @@ import { profileRepository, settingsRepository } from './profile/repository';
 import { createSyncFeature } from './sync/routes';
 import { createTrackersFeature } from './trackers/routes';
 import { createTerrainFeature } from './terrain/routes';
+import { createMapCoverageFeature } from './mapCoverage/routes';
 
 export function createFeatures(context: ServerContext): ServerFeature[] {
   return [
@@ -44,6 +45,7 @@ export function createFeatures(context: ServerContext): ServerFeature[] {
     createMapsFeature(context),
     createAirspaceFeature(context),
     createTerrainFeature(context),
+    createMapCoverageFeature(context),
     createOperationsFeature(context),
     createPlansFeature(context),
     createReplayFeature(context),
