@@ -53,7 +53,7 @@ function readOpenAirFile(filePath: string): OpenAirFile {
 
 async function runImport(
   filePath: string,
-  { source, date }: { source: string; date: string },
+  { source, date, allowSkipped }: { source: string; date: string; allowSkipped?: boolean },
 ): Promise<void> {
   const { airspaces, warnings } = readOpenAirFile(filePath);
   for (const { lineNumber, airspaceName, isSkipped, message } of warnings) {
@@ -64,10 +64,15 @@ async function runImport(
   if (airspaces.length === 0) {
     throw new SetupError('The file has no valid airspace');
   }
+  const skippedCount = warnings.filter((warning) => warning.isSkipped).length;
+  if (skippedCount > 0 && !allowSkipped) {
+    throw new SetupError(
+      `Nothing was imported: pilots would get no warning for ${skippedCount} skipped airspace(s). Correct the file, or pass --allow-skipped`,
+    );
+  }
   await withDatabase((database) =>
     importAirspaceSource(database, { name: source, date, airspaces }),
   );
-  const skippedCount = warnings.filter((warning) => warning.isSkipped).length;
   console.log(`${source}: ${airspaces.length} imported, ${skippedCount} skipped`);
 }
 
@@ -96,6 +101,7 @@ export const airspaceCommands = [
     .argument('<file>')
     .requiredOption('--source <name>', 'the name that pilots see, such as France', parseSourceName)
     .requiredOption('--date <YYYY-MM-DD>', 'the day on which the data was published', parseDate)
+    .option('--allow-skipped', 'import the rest when some airspaces cannot be read')
     .action(runImport),
   new Command('list-airspace').description('List the airspace sources').action(runList),
   new Command('remove-airspace')

@@ -27,10 +27,18 @@ async function runCommand(commandName, ...args) {
   return lines;
 }
 
-function importText(text, source = 'Testland') {
+function importText(text, source = 'Testland', ...options) {
   const filePath = path.join(DATA_DIRECTORY, 'airspace.txt');
   writeFileSync(filePath, text);
-  return runCommand('import-airspace', filePath, '--source', source, '--date', '2026-04-16');
+  return runCommand(
+    'import-airspace',
+    filePath,
+    '--source',
+    source,
+    '--date',
+    '2026-04-16',
+    ...options,
+  );
 }
 
 async function listNames(cellPath = '45/6') {
@@ -59,7 +67,9 @@ describe('import-airspace', () => {
   });
 
   test('reports a bad block with its line number', async () => {
-    const lines = await importText(formatZone() + formatZone({ name: 'Bad', floor: 'low' }));
+    const text = formatZone() + formatZone({ name: 'Bad', floor: 'low' });
+
+    const lines = await importText(text, 'Testland', '--allow-skipped');
 
     expect(lines).toEqual([
       expect.stringMatching(/^Line 11, skipped "Bad"/),
@@ -70,6 +80,7 @@ describe('import-airspace', () => {
   test.each([
     ['another format', '<kml/>', 'Expected at least 1 AC record'],
     ['no valid block', formatZone({ floor: 'low' }), 'no valid airspace'],
+    ['one bad block', formatZone({ name: 'New' }) + formatZone({ floor: 'low' }), '1 skipped'],
   ])('keeps the source when the new file has %s', async (_description, text, expectedMessage) => {
     await importText(formatZone());
 
