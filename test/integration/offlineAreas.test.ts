@@ -2,6 +2,7 @@ import { DAY_MS, getTerrainTile, MINUTE_MS } from '@flight-logger/core';
 import { describe, expect, test } from 'vitest';
 
 import { checkTrack } from '../../apps/mobile/src/features/airspace/checkTrack';
+import { getAirspaceCells } from '../../apps/mobile/src/features/offlineAreas/areaOutline';
 import { playTrack } from '../../dev/fakes/playTrack';
 import { createStraightTrack } from '../../dev/simulator';
 import { DEFAULT_TAKEOFF } from '../../dev/simulator/defaults';
@@ -60,6 +61,14 @@ describe('an offline area', () => {
     expect(phone.account.sites.findSite(planfait.id)).toBeDefined();
   });
 
+  test('holds the airspace just beyond its edge', async () => {
+    const phone = await createNewPilotPhone();
+
+    await addArea(phone);
+
+    expect(phone.runtime.airspace.cells.getDatasets({ south: 46, west: 5 })).toBeDefined();
+  });
+
   test('holds the map styles of both themes', async () => {
     const phone = await createNewPilotPhone();
 
@@ -107,7 +116,7 @@ describe('an offline area', () => {
 
   test('does not store a Wi-Fi login page as terrain', async () => {
     const phone = await createNewPilotPhone();
-    await phone.runtime.airspace.cells.downloadCells([ANNECY_CELL]);
+    await phone.runtime.airspace.cells.downloadCells(getAirspaceCells(ANNECY));
     phone.services.network.transport.fetch = async () => new Response('<html>Log in</html>');
 
     await addArea(phone);
@@ -199,6 +208,12 @@ describe('a recording with no offline area', () => {
     const northEastRequests = await collectRequests({ lat: 45.99, lon: 6.24, altM: 1000 });
 
     expect(southWestRequests).toEqual(northEastRequests);
+  });
+
+  test("requests the pilot's own cell first", async () => {
+    const requests = await collectRequests(DEFAULT_TAKEOFF);
+
+    expect(requests[0].path).toBe('/maps/airspace/45/6');
   });
 
   test('sends no access token with them', async () => {

@@ -78,15 +78,17 @@ export function encodeBoundary(vertices: LatLon[]): Airspace['boundary'] {
 }
 
 /**
- * Returns false only when the published times exclude the whole interval. An airspace that is
- * activated by announcement counts as active, because announcements are not available here.
+ * Returns false only when the published times exclude the whole interval. They say nothing about
+ * the time after the last period, or about an airspace that is activated by announcement.
  */
-export function canBeActive(airspace: Airspace, startMs: number, endMs = startMs): boolean {
-  const { activations } = airspace;
-  if (activations === undefined || activations.length === 0) {
-    return true;
-  }
-  return activations.some(
-    (period) => (period.startMs ?? -Infinity) <= endMs && startMs <= (period.endMs ?? Infinity),
+export function canBeActive(
+  { activations = [] }: Airspace,
+  startMs: number,
+  endMs = startMs,
+): boolean {
+  const remainingPeriods = activations.filter((period) => startMs <= (period.endMs ?? Infinity));
+  return (
+    remainingPeriods.length === 0 ||
+    remainingPeriods.some((period) => (period.startMs ?? -Infinity) <= endMs)
   );
 }

@@ -6,6 +6,7 @@ import { getContainment, HORIZONTAL_MARGIN_M, type AirspaceContainment } from '.
 import { getBoundsDistanceM, getEnclosingBounds, getLocalScale } from './planar';
 import { IndexedPolygon } from './polygon';
 import {
+  getHeightAboveFloorM,
   getVerticalPosition,
   requiresTerrain,
   type Altitudes,
@@ -23,6 +24,8 @@ export interface AirspaceProximity {
   boundaryBearingDeg: number;
   /** Limits above ground use the terrain at the airspace's nearest point. */
   vertical: VerticalPosition;
+  /** Set when inside, if descending through the floor is quicker than reaching the boundary. */
+  exitDescentM: number | undefined;
 }
 
 interface NearestOptions {
@@ -119,6 +122,11 @@ export class AirspaceIndex {
     const nearestPosition = isInside ? fix : boundaryPoint.position;
     const terrainM = requiresTerrain(airspace) ? getTerrainM?.(nearestPosition) : undefined;
     const vertical = getVerticalPosition(airspace, fix, terrainM);
+    const descentM = getHeightAboveFloorM(airspace, fix, terrainM);
+    const isExitBelow =
+      isInside &&
+      vertical.relation === 'within' &&
+      VERTICAL_DISTANCE_WEIGHT * descentM < boundaryPoint.distanceM;
     return {
       airspace,
       containment: getContainment({ isInside, isNearBoundary }, vertical),
@@ -126,6 +134,7 @@ export class AirspaceIndex {
       boundaryDistanceM: boundaryPoint.distanceM,
       boundaryBearingDeg: boundaryPoint.bearingDeg,
       vertical,
+      exitDescentM: isExitBelow ? descentM : undefined,
     };
   }
 

@@ -90,6 +90,21 @@ describe('warnings', () => {
     ]);
   });
 
+  test('warns of an airspace whose published times have run out', () => {
+    const activation = '2026-05-31T08:00Z/2026-05-31T16:00Z';
+    const monitor = createMonitor([createRectangle({ activation })]);
+
+    expect(monitor.addFix(createInsideFix(0)).warnings).toMatchObject([{ level: 'inside' }]);
+  });
+
+  test('warns of a flight level when the barometer is stuck 1,000 m lower', () => {
+    const monitor = createMonitor([createRectangle({ floor: 'FL70' })]);
+
+    expect(monitor.addFix({ ...createInsideFix(0), baroAltM: 1000 }).warnings).toMatchObject([
+      { level: 'possiblyInside', vertical: { method: 'gpsForPressure' } },
+    ]);
+  });
+
   test('lists the most severe warning first', () => {
     const monitor = createMonitor([createRectangle({ westM: 1050 }), AIRSPACE]);
 
@@ -164,7 +179,11 @@ describe('muting', () => {
 describe('filters and data', () => {
   test.each([
     ['class E', { airspaceClass: 'E' }],
-    ['inactive airspace', { activation: 'NONE/2026-06-01T11:00Z' }],
+    ['airspace that is not yet active', { activation: '2026-06-01T13:00Z/NONE' }],
+    [
+      'airspace between two activations',
+      { activation: 'NONE/2026-06-01T11:00Z\nAA 2026-06-01T13:00Z/NONE' },
+    ],
   ])('ignores %s by default', (_description, options) => {
     expect(createMonitor([createRectangle(options)]).addFix(createInsideFix(0))).toMatchObject({
       nearest: undefined,
@@ -189,7 +208,6 @@ describe('filters and data', () => {
     expect(createMonitor(airspaces).addFix(createInsideFix(0))).toMatchObject({
       hasAirspaceData: false,
       hasTerrainData: false,
-      hasPressureAltitude: false,
     });
   });
 });

@@ -30,7 +30,6 @@ export interface AirspaceStatus {
   /** False when no loaded airspace, of any category, is within about 50 km. */
   hasAirspaceData: boolean;
   hasTerrainData: boolean;
-  hasPressureAltitude: boolean;
 }
 
 interface MonitorOptions {
@@ -41,6 +40,13 @@ interface MonitorOptions {
 export const AIRSPACE_MUTE_DURATION_MS = 5 * MINUTE_MS;
 const MAX_MUTE_DURATION_MS = 60 * MINUTE_MS;
 const DATA_COVERAGE_RANGE_M = 50_000;
+// Weather rarely separates the two altitudes by more; a stuck or miscalibrated sensor does.
+const MAX_PRESSURE_OFFSET_M = 500;
+
+function removeImplausiblePressure(fix: TrackPoint): TrackPoint {
+  const offsetM = (fix.baroAltM ?? fix.gpsAltM) - fix.gpsAltM;
+  return Math.abs(offsetM) > MAX_PRESSURE_OFFSET_M ? { ...fix, baroAltM: undefined } : fix;
+}
 
 function compareWarnings(first: AirspaceWarning, second: AirspaceWarning): number {
   return (
@@ -81,7 +87,8 @@ export class AirspaceMonitor {
     return endMs;
   }
 
-  addFix(fix: TrackPoint): AirspaceStatus {
+  addFix(point: TrackPoint): AirspaceStatus {
+    const fix = removeImplausiblePressure(point);
     // After a backward clock step, stored times would extend mutes and delay announcements.
     if (fix.timeMs < this.latestTimeMs - MINUTE_MS) {
       this.warningStates.clear();
@@ -99,7 +106,6 @@ export class AirspaceMonitor {
         nearest !== undefined ||
         this.index.findInBounds(getEnclosingBounds([fix], DATA_COVERAGE_RANGE_M)).length > 0,
       hasTerrainData: this.getTerrainM?.(fix) !== undefined,
-      hasPressureAltitude: fix.baroAltM !== undefined,
     };
   }
 

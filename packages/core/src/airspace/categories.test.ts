@@ -12,8 +12,10 @@ test.each([
   ['D', 'GSEC', 'controlled'],
   ['E', 'TMZ', 'radioOrTransponder'],
   ['G', 'GSEC', 'airSport'],
-  ['E', 'TMA', 'classEToG'],
-  ['G', undefined, 'classEToG'],
+  ['E', 'TMA', 'classE'],
+  ['E', undefined, 'classE'],
+  ['F', undefined, 'other'],
+  ['G', undefined, 'other'],
   ['G', 'ATZ', 'other'],
   ['UNC', undefined, 'other'],
 ])('files class %s with type %s as %s', (airspaceClass, type, expectedCategory) => {

@@ -8,14 +8,14 @@ export const AIRSPACE_CATEGORIES = [
   'controlled',
   'radioOrTransponder',
   'airSport',
-  'classEToG',
+  'classE',
   'other',
 ] as const;
 export type AirspaceCategory = (typeof AIRSPACE_CATEGORIES)[number];
 
-/** Visual flight needs no clearance in classes E, F and G. */
+/** Visual flight needs no clearance in class E, which covers whole countries at thermal height. */
 export const DEFAULT_WARNING_CATEGORIES: readonly AirspaceCategory[] = AIRSPACE_CATEGORIES.filter(
-  (category) => category !== 'classEToG',
+  (category) => category !== 'classE',
 );
 
 const CODES_BY_CATEGORY: Partial<Record<AirspaceCategory, string[]>> = {
@@ -26,7 +26,6 @@ const CODES_BY_CATEGORY: Partial<Record<AirspaceCategory, string[]>> = {
   radioOrTransponder: ['RMZ', 'TMZ'],
   airSport: ['GSEC', 'ASRA', 'W'],
 };
-const CLASSES_WITHOUT_CLEARANCE = ['E', 'F', 'G'];
 const CONTROL_AREA_TYPES = ['TMA', 'CTA', 'AWY'];
 
 export function getAirspaceCategory({
@@ -41,12 +40,9 @@ export function getAirspaceCategory({
     return namedCategory;
   }
   const isControlArea = CONTROL_AREA_TYPES.includes(type);
-  // Any other type may restrict flight whatever the class, so it must not be filed as class E to G.
-  if (
-    CLASSES_WITHOUT_CLEARANCE.includes(airspaceClass) &&
-    (isControlArea || type === airspaceClass)
-  ) {
-    return 'classEToG';
+  // Any other type may restrict flight. Files use classes F and G for airfields and drop zones.
+  if (airspaceClass === 'E' && (isControlArea || type === airspaceClass)) {
+    return 'classE';
   }
   return isControlArea ? 'controlled' : 'other';
 }

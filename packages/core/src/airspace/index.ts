@@ -4,6 +4,7 @@ export * from './airspaceIndex';
 export * from './airspaceMonitor';
 export * from './categories';
 export { HORIZONTAL_MARGIN_M, type AirspaceContainment } from './containment';
+export * from './dataEdge';
 export { formatAirspaceLimit } from './formatLimit';
 export { OpenAirParseError, type OpenAirWarning } from './openair/errors';
 export * from './openair/parseOpenAir';

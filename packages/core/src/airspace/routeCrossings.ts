@@ -21,7 +21,7 @@ const MAX_SEGMENT_LENGTH_M = 5000;
 // The resolution of a boundary.
 const MAX_CROSSING_GAP_M = 1;
 
-function subdivideRoute(route: readonly LatLon[]): LatLon[] {
+export function subdivideRoute(route: readonly LatLon[]): LatLon[] {
   const positions = route.slice(0, 1);
   for (let endIndex = 1; endIndex < route.length; endIndex++) {
     const from = route[endIndex - 1];

@@ -80,6 +80,23 @@ function getLimitOffset(
   }
 }
 
+function getFloorOffset(
+  { floor }: Airspace,
+  altitudes: Altitudes,
+  terrainM: number | undefined,
+): LimitOffset | undefined {
+  return isSurfaceLimit(floor) ? ABOVE_SURFACE : getLimitOffset(floor, altitudes, terrainM);
+}
+
+/** Returns Infinity if the floor is the surface, or is above unknown terrain. */
+export function getHeightAboveFloorM(
+  airspace: Airspace,
+  altitudes: Altitudes,
+  terrainM: number | undefined,
+): number {
+  return getFloorOffset(airspace, altitudes, terrainM)?.offsetM ?? Infinity;
+}
+
 function getDistanceBeyondMarginM({ offsetM, method }: LimitOffset): number {
   return Math.abs(offsetM) - VERTICAL_MARGINS_M[method];
 }
@@ -101,9 +118,7 @@ export function getVerticalPosition(
   altitudes: Altitudes,
   terrainM?: number,
 ): VerticalPosition {
-  const floor = isSurfaceLimit(airspace.floor)
-    ? ABOVE_SURFACE
-    : getLimitOffset(airspace.floor, altitudes, terrainM);
+  const floor = getFloorOffset(airspace, altitudes, terrainM);
   if (floor && floor.offsetM < 0) {
     return createPosition('below', floor);
   }

@@ -14,7 +14,7 @@ import { InstrumentText } from '../flightComputer/InstrumentText';
 import { useFormat, type Format } from '../profile/useFormat';
 import type { AirspaceRegion } from './airspaceRegion';
 import { formatSourceNames } from './labels';
-import { formatProximity } from './proximityLabels';
+import { CHECK_PROBLEM_LABELS, formatProximity, type CheckProblem } from './proximityLabels';
 import { getUnmutedWarnings, useAirspaceStatus } from './useAirspaceStatus';
 
 const PREFIX_BY_CONTAINMENT = {
@@ -27,32 +27,34 @@ interface Readout {
   text: string;
   color: ColorName;
   name?: string;
+  note?: string;
 }
 
 function getReadout(
   status: AirspaceStatus | undefined,
+  problem: CheckProblem | undefined,
   region: AirspaceRegion,
   format: Format,
 ): Readout {
   if (!status) {
     return { text: 'No airspace check without GPS', color: 'warning' };
   }
-  if (!status.hasAirspaceData) {
-    return { text: 'No airspace data here', color: 'warning' };
+  if (problem === 'noData' || problem === 'noAltitude') {
+    return { text: CHECK_PROBLEM_LABELS[problem], color: 'warning' };
   }
   if (!status.nearest) {
+    const name = formatSourceNames(region.sources);
     const range = format.distance(NEAREST_AIRSPACE_RANGE_M).text;
-    return {
-      text: `Known airspace over ${range} away`,
-      color: 'text',
-      name: formatSourceNames(region.sources),
-    };
+    return problem
+      ? { text: CHECK_PROBLEM_LABELS[problem], color: 'warning', name }
+      : { text: `Known warning areas over ${range} away`, color: 'text', name };
   }
   const { airspace, containment } = status.nearest;
   return {
     text: PREFIX_BY_CONTAINMENT[containment] + formatProximity(status.nearest, format.units),
     color: containment === 'outside' ? 'text' : 'danger',
     name: airspace.name,
+    note: problem && `${CHECK_PROBLEM_LABELS[problem]} · ${formatSourceNames(region.sources)}`,
   };
 }
 
@@ -61,8 +63,9 @@ export function AirspaceReadout(): ReactNode {
   const status = useAirspaceStatus();
   const runtime = useRuntime();
   const region = useStore(runtime.flightAirspace.store, (state) => state.region);
+  const problem = useStore(runtime.flightAirspace.store, (state) => state.problem);
   const { warningCategories } = useStore(runtime.airspace.preferences);
-  const { text, color, name = 'Airspace' } = getReadout(status, region, useFormat());
+  const { text, color, name = 'Airspace', note } = getReadout(status, problem, region, useFormat());
   if (getUnmutedWarnings(status).length > 0) {
     return null;
   }
@@ -72,8 +75,9 @@ export function AirspaceReadout(): ReactNode {
   const missingData =
     status?.hasTerrainData === false ? 'No terrain or NOTAM data' : 'No NOTAM data';
   const caveat = isFiltered ? `Filtered · ${missingData}` : missingData;
+  const label = [`${name}: ${text}`, note, caveat].filter(Boolean).join('. ');
   return (
-    <View accessible aria-label={`${name}: ${text}. ${caveat}`} style={styles.readout}>
+    <View accessible aria-label={label} style={styles.readout}>
       <Row gap="s">
         <InstrumentText variant="captionBold" numberOfLines={1} style={[styles.small, styles.name]}>
           {name}
@@ -85,6 +89,16 @@ export function AirspaceReadout(): ReactNode {
       <InstrumentText color={color} numberOfLines={1} adjustsFontSizeToFit>
         {text}
       </InstrumentText>
+      {note !== undefined && (
+        <InstrumentText
+          variant="captionBold"
+          color="warning"
+          numberOfLines={1}
+          style={styles.small}
+        >
+          {note}
+        </InstrumentText>
+      )}
     </View>
   );
 }

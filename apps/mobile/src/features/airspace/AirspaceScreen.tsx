@@ -18,13 +18,24 @@ import { ImportedFilesSection } from './ImportedFilesSection';
 import { NOTAM_CAVEAT } from './labels';
 
 export function AirspaceScreen(): ReactNode {
-  const { airspace, services } = useRuntime();
+  const { airspace, recorder, services } = useRuntime();
   const format = useFormat();
   const { isSpeechEnabled } = useStore(airspace.preferences);
   const setSpeech = useAction((isOn: boolean) =>
     airspace.preferences.setState({ isSpeechEnabled: isOn }),
   );
-  const testVoice = useAction(() => services.speech.speak('This is how airspace warnings sound.'));
+  // A recording releases the audio output when it ends. Without one, it would stay on.
+  const releaseIdleOutput = async (): Promise<void> => {
+    if (!recorder.store.getState().recording) {
+      await services.varioAudio.releaseOutput();
+    }
+  };
+  const testVoice = useAction(() =>
+    Promise.all([
+      services.varioAudio.playAlarm(),
+      services.speech.speak('This is how airspace warnings sound.'),
+    ]).finally(releaseIdleOutput),
+  );
   return (
     <Screen>
       <Notice
@@ -36,7 +47,7 @@ export function AirspaceScreen(): ReactNode {
         <RowGroup>
           <SwitchRow
             title="Speak warnings"
-            subtitle="Also with the screen off"
+            subtitle="An alarm sounds either way"
             isOn={isSpeechEnabled}
             onChange={setSpeech.run}
           />
@@ -45,7 +56,7 @@ export function AirspaceScreen(): ReactNode {
         {testVoice.error !== undefined && (
           <Notice
             tone="danger"
-            message="The phone could not speak. Check its text-to-speech settings."
+            message="The phone could not speak. Restart it, and check its text-to-speech settings."
           />
         )}
         <Button label="Test the voice" variant="secondary" icon={Volume2} onPress={testVoice.run} />

@@ -14,6 +14,8 @@ import { CATEGORY_LABELS } from './labels';
 
 const CATEGORY_DESCRIPTIONS: Partial<Record<AirspaceCategory, string>> = {
   controlled: 'Classes A to D and control zones',
+  classE: 'Visual flight needs no clearance',
+  other: 'Includes classes F and G',
 };
 
 export function CategorySwitches({

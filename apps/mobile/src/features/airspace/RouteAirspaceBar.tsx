@@ -2,15 +2,12 @@ import { findRouteCrossings, getAirspaceCategory, type LatLon } from '@flight-lo
 import { useMemo, type ReactNode } from 'react';
 
 import { formatCount } from '../../ui/formatCount';
-import { getBounds } from '../maps/geometry';
 import { useFormat } from '../profile/useFormat';
 import { AirspaceBar } from './AirspaceBar';
 import { groupByAirspace } from './AirspaceDetails';
-import { useAirspaceRegion, type LoadedRegion } from './useAirspaceRegion';
+import { formatHiddenCount } from './labels';
+import { usePathRegion, type LoadedRegion } from './useAirspaceRegion';
 import { useRelevantCategories } from './useRelevantCategories';
-
-// A leg follows a great circle, which bulges out of the box around its ends.
-const ROUTE_MARGIN_M = 5000;
 
 interface RouteAirspaceBarProps {
   route: readonly LatLon[];
@@ -18,9 +15,18 @@ interface RouteAirspaceBarProps {
   trailing?: ReactNode;
 }
 
-function formatSummary(airspaceCount: number, { coverage }: LoadedRegion): string {
-  if (airspaceCount > 0) {
-    return `Crosses ${formatCount(airspaceCount, 'airspace')}`;
+function formatSummary(
+  listedCount: number,
+  hiddenCount: number,
+  { coverage }: LoadedRegion,
+): string {
+  const crossedCount = listedCount + hiddenCount;
+  if (crossedCount > 0) {
+    const parts = [
+      `Crosses ${formatCount(crossedCount, 'airspace')}`,
+      formatHiddenCount(hiddenCount),
+    ];
+    return parts.filter(Boolean).join(' · ');
   }
   return coverage === 'full' ? 'No crossing in the airspace data' : 'Airspace not fully checked';
 }
@@ -29,17 +35,20 @@ function formatSummary(airspaceCount: number, { coverage }: LoadedRegion): strin
 export function RouteAirspaceBar({ route, ...barProps }: RouteAirspaceBarProps): ReactNode {
   const { distance } = useFormat();
   const categories = useRelevantCategories();
-  const loadedRegion = useAirspaceRegion(getBounds(route, ROUTE_MARGIN_M));
+  const loadedRegion = usePathRegion(route);
   const { index } = loadedRegion.region;
   const crossings = useMemo(() => findRouteCrossings(index, route), [index, route]);
-  const items = groupByAirspace(
-    crossings.filter(({ airspace }) => categories.includes(getAirspaceCategory(airspace))),
+  const allItems = groupByAirspace(
+    crossings,
     ({ startDistanceM, endDistanceM }) =>
       `From ${distance(startDistanceM).value} to ${distance(endDistanceM).text} along the route`,
   );
+  const items = allItems.filter(({ airspace }) =>
+    categories.includes(getAirspaceCategory(airspace)),
+  );
   const list = {
     ...loadedRegion,
-    summary: formatSummary(items.length, loadedRegion),
+    summary: formatSummary(items.length, allItems.length - items.length, loadedRegion),
     introduction: 'What the optimised route crosses, at any height and time.',
     items,
   };

@@ -12,13 +12,15 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../RuntimeContext';
 import { ListRow } from '../../ui/ListRow';
-import { getBounds } from '../maps/geometry';
 import { groupByAirspace } from './AirspaceDetails';
 import { AirspaceSheet } from './AirspaceSheet';
 import { checkTrack } from './checkTrack';
-import { COVERAGE_PROBLEMS } from './labels';
-import { useAirspaceRegion } from './useAirspaceRegion';
+import { COVERAGE_PROBLEMS, formatHiddenCount } from './labels';
+import { usePathRegion } from './useAirspaceRegion';
 import { useRelevantCategories } from './useRelevantCategories';
+
+// The edge of the data is known only to a few kilometres.
+const FIX_COUNT_PER_COVERAGE_SAMPLE = 60;
 
 const CERTAINTY_LABELS: Record<AirspaceEntry['certainty'], string> = {
   certain: 'inside',
@@ -43,12 +45,17 @@ function countAirspaces(entries: readonly AirspaceEntry[]): number {
   return new Set(entries.map(({ airspace }) => airspace.id)).size;
 }
 
-function formatSummary(entries: readonly AirspaceEntry[], problem: string | undefined): string {
+function formatSummary(
+  entries: readonly AirspaceEntry[],
+  hiddenCount: number,
+  problem: string | undefined,
+): string {
   const certainCount = countAirspaces(entries.filter(({ certainty }) => certainty === 'certain'));
   const possibleCount = countAirspaces(entries) - certainCount;
   const parts = [
     certainCount > 0 && `${certainCount} entered`,
     possibleCount > 0 && `${possibleCount} possibly entered`,
+    formatHiddenCount(hiddenCount),
     problem,
   ];
   return parts.filter(Boolean).join(' · ') || 'No entry found in the available data';
@@ -58,7 +65,14 @@ function CheckedTrackRow({ flight, points }: TrackAirspaceRowProps): ReactNode {
   const runtime = useRuntime();
   const categories = useRelevantCategories();
   const [isOpen, setIsOpen] = useState(false);
-  const { region, coverage } = useAirspaceRegion(useMemo(() => getBounds(points), [points]));
+  const path = useMemo(
+    () =>
+      points
+        .filter((_point, index) => index % FIX_COUNT_PER_COVERAGE_SAMPLE === 0)
+        .concat(points.slice(-1)),
+    [points],
+  );
+  const { region, coverage } = usePathRegion(path);
   const query = useQuery({
     queryKey: [
       'airspaceEntries',
@@ -80,7 +94,8 @@ function CheckedTrackRow({ flight, points }: TrackAirspaceRowProps): ReactNode {
   const entries = query.data.filter(({ airspace }) =>
     categories.includes(getAirspaceCategory(airspace)),
   );
-  const summary = formatSummary(entries, COVERAGE_PROBLEMS[coverage]);
+  const hiddenCount = countAirspaces(query.data) - countAirspaces(entries);
+  const summary = formatSummary(entries, hiddenCount, COVERAGE_PROBLEMS[coverage]);
   return (
     <>
       <ListRow icon={Layers} title="Airspace" subtitle={summary} onPress={() => setIsOpen(true)} />

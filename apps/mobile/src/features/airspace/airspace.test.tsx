@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@flight-logger/core';
+import { MINUTE_MS, SECOND_MS } from '@flight-logger/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createExternalFile } from '../../../../../dev/fakes/fakeExternalFiles';
@@ -86,6 +86,24 @@ describe('the planner', () => {
     expect(getDrawnAirspace()).toEqual([]);
   });
 
+  test('counts a crossing that the filters hide', async () => {
+    const { phone } = await launchApp();
+    phone.runtime.airspace.preferences.setState({ mapCategories: [], warningCategories: [] });
+
+    await drawRoute();
+
+    expect(await screen.findByText('Crosses 1 airspace · 1 hidden by filters')).toBeVisible();
+  });
+
+  test("does not pass a route that has only a neighbour's data in its cell", async () => {
+    await launchApp();
+
+    await drawRoute(6.55);
+
+    expect(await screen.findByText('Airspace data may not cover all of this')).toBeVisible();
+    expect(screen.getByText('Airspace not fully checked')).toBeVisible();
+  });
+
   test.each([
     [true, 'No airspace data here'],
     [false, 'Airspace here is not fully downloaded'],
@@ -168,8 +186,9 @@ describe('an OpenAir import', () => {
 });
 
 describe('the flight computer', () => {
-  async function recordOffline() {
+  async function recordOffline(...datasets) {
     const { phone } = await launchApp();
+    datasets.forEach((dataset) => phone.runtime.airspace.imports.addFile(dataset));
     act(() => phone.services.network.setOnline(false));
     await recordTrack(phone, []);
     const points = createStraightTrack({ durationMs: MINUTE_MS, speedKmh: 36 });
@@ -185,42 +204,25 @@ describe('the flight computer', () => {
     ).toBeVisible();
   });
 
+  test('names its source at the edge of the data', async () => {
+    await recordOffline(buildDataset({ east: 6.15 }));
+
+    expect(screen.getByText('Airspace data may end here · Testland only')).toBeVisible();
+  });
+
+  test('leaves its warning over the tabs when it is closed', async () => {
+    await recordOffline(buildDataset({}));
+
+    await pressButton('Leave and keep recording');
+
+    expect(screen.getByRole('button', { name: 'Mute Test CTR for 5 minutes' })).toBeVisible();
+  });
+
   test('withdraws its airspace readout when GPS is lost', async () => {
     const phone = await recordOffline();
 
-    phone.services.clock.advanceTime(MINUTE_MS);
+    phone.services.clock.advanceTime(6 * SECOND_MS);
 
     expect(await screen.findByText('No airspace check without GPS')).toBeVisible();
-  });
-});
-
-describe('the list of offline areas', () => {
-  async function addInterruptedArea() {
-    const { phone } = await launchApp();
-    phone.services.offlineMaps.onHalfway = jest.fn().mockRejectedValueOnce(new Error('Disk full'));
-    await openTab('Profile');
-    await pressButton('Offline areas');
-    await pressButton('Add an area');
-    await pressButton(/Planfait/);
-    await pressButton('10.0 km', 'radio');
-    await pressButton('Download');
-    await screen.findByText('Interrupted, not complete');
-  }
-
-  test('resumes an interrupted download', async () => {
-    await addInterruptedArea();
-
-    await pressButton('Resume Planfait');
-
-    expect(await screen.findByText('Downloaded · 9 MB')).toBeVisible();
-  });
-
-  test('deletes an area', async () => {
-    await addInterruptedArea();
-
-    await pressButton('Delete Planfait');
-    await pressButton('Delete');
-
-    expect(await screen.findByText('No offline areas')).toBeVisible();
   });
 });

@@ -1,5 +1,13 @@
 import type { AirspaceDataset, AirspaceSource } from '@flight-logger/contract';
-import { AirspaceIndex, type Airspace, type LatLon, type SiteCell } from '@flight-logger/core';
+import {
+  AirspaceIndex,
+  getCellBounds,
+  getEnclosingBounds,
+  hasBoundsOverlap,
+  type Airspace,
+  type LatLon,
+  type SiteCell,
+} from '@flight-logger/core';
 
 interface RegionCell {
   cell: SiteCell;
@@ -25,10 +33,9 @@ export class AirspaceRegion {
     return this.sourceByAirspaceId.get(airspace.id);
   }
 
-  isInEmptyCell({ lat, lon }: LatLon): boolean {
-    return this.emptyCells.some(
-      ({ south, west }) => south === Math.floor(lat) && west === Math.floor(lon),
-    );
+  hasEmptyCellWithin(position: LatLon, distanceM: number): boolean {
+    const bounds = getEnclosingBounds([position], distanceM);
+    return this.emptyCells.some((cell) => hasBoundsOverlap(getCellBounds(cell), bounds));
   }
 
   private addDataset({ airspaces, ...source }: AirspaceDataset): void {

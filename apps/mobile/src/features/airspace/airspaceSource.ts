@@ -21,7 +21,7 @@ export const CATEGORY_COLORS: Record<AirspaceCategory, ColorName> = {
   controlled: 'accent',
   radioOrTransponder: 'textSecondary',
   airSport: 'success',
-  classEToG: 'success',
+  classE: 'success',
   other: 'textSecondary',
 };
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@flight-logger/core';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
+import { createRawFix } from '../../../../../dev/fakes/playTrack';
 import { createStraightTrack } from '../../../../../dev/simulator';
 import { buildDataset } from '../../../../../test/support/airspace';
 import { PILOT_ID, startRecordingPhone } from '../../../../../test/support/recordingPhone';
@@ -17,6 +18,7 @@ async function startPhone(dataset = DATASET) {
 }
 
 const getStatus = (phone) => phone.runtime.flightAirspace.store.getState().status;
+const getProblem = (phone) => phone.runtime.flightAirspace.store.getState().problem;
 
 test('speaks at least 30 s before an entry, with the screen off', async () => {
   const phone = await startPhone();
@@ -97,13 +99,60 @@ test('turning speech off keeps the visual warning', async () => {
   expect(getStatus(phone).warnings).toHaveLength(1);
 });
 
+test('sounds the alarm when the speech engine does not respond', async () => {
+  const phone = await startPhone();
+  vi.spyOn(phone.services.speech, 'speak').mockReturnValue(new Promise(() => {}));
+
+  await phone.playTrack(NORTHBOUND.slice(0, 70));
+
+  expect(phone.services.varioAudio.alarmCount).toBe(1);
+});
+
+describe('a flight among airspaces that end 3 km north of the takeoff', () => {
+  const dataset = buildDataset(
+    ...[45.7, 45.88].flatMap((south) =>
+      [6.1, 6.4].map((west) => ({ south, north: south + 0.001, west, east: west + 0.001 })),
+    ),
+  );
+
+  test('has no problem before their end', async () => {
+    const phone = await startPhone(dataset);
+
+    await phone.playTrack(NORTHBOUND.slice(0, 200));
+
+    expect(getProblem(phone)).toBeUndefined();
+  });
+
+  test('hears once that the data may end', async () => {
+    const phone = await startPhone(dataset);
+
+    await phone.playTrack(NORTHBOUND);
+
+    expect(phone.services.speech.spokenTexts).toEqual(['Airspace data may end here']);
+  });
+
+  test('hears when its fixes lose their altitude', async () => {
+    const phone = await startPhone(dataset);
+    await phone.playTrack(NORTHBOUND.slice(0, 100));
+
+    for (const point of NORTHBOUND.slice(100, 130)) {
+      phone.services.clock.setTime(point.timeMs);
+      await phone.services.location.emitFixes([
+        { ...createRawFix(point), ellipsoidAltM: undefined },
+      ]);
+    }
+
+    expect(phone.services.speech.spokenTexts).toEqual(['No altitude for the airspace check']);
+  });
+});
+
 test('reports no data in a cell that has none, even with airspace 10 km away', async () => {
   const phone = await startPhone();
   const start = { lat: 45.9, lon: 5.97, altM: 1000 };
 
   await phone.playTrack(createStraightTrack({ start, durationMs: 20 * SECOND_MS, speedKmh: 0 }));
 
-  expect(getStatus(phone).hasAirspaceData).toBe(false);
+  expect(getProblem(phone)).toBe('noData');
 });
 
 test('a file that cannot be stored leaves the one that it would replace in use', async () => {

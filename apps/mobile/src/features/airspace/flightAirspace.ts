@@ -1,21 +1,21 @@
 import {
   AirspaceMonitor,
   getTerrainTile,
+  isAtDataEdge,
   type AirspaceStatus,
-  type AirspaceWarning,
   type TrackPoint,
 } from '@flight-logger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BaseRuntime } from '../../baseRuntime';
-import { getUnits } from '../profile/useFormat';
 import type { FlightRecorder } from '../recording/flightRecorder';
 import type { Recording } from '../recording/recording';
 import { runIsolated } from '../recording/runIsolated';
 import type { TerrainStore } from '../terrain/terrainStore';
+import { AirspaceAnnouncer } from './airspaceAnnouncer';
 import type { AirspaceLibrary, AirspaceReader } from './airspaceLibrary';
 import { AirspaceRegion } from './airspaceRegion';
-import { formatAnnouncement } from './proximityLabels';
+import type { CheckProblem } from './proximityLabels';
 import {
   getSurroundings,
   isNearCenterTile,
@@ -27,22 +27,38 @@ interface FlightAirspaceState {
   region: AirspaceRegion;
   /** As of the latest fix; undefined before the first. */
   status?: AirspaceStatus;
-  /** When that fix arrived, on the phone's clock. */
-  receivedAtMs?: number;
+  problem?: CheckProblem;
+  fixTimeMs?: number;
 }
 
 const EMPTY_REGION = new AirspaceRegion([]);
+// A few minutes of glide.
+const EMPTY_CELL_NOTICE_M = 3000;
 
-function getWarningKey({ airspace, level }: AirspaceWarning): string {
-  return `${airspace.id} ${level}`;
+function findCheckProblem(
+  point: TrackPoint,
+  { instruments }: Recording,
+  region: AirspaceRegion,
+  status: AirspaceStatus,
+): CheckProblem | undefined {
+  // Airspace of a neighbouring cell says nothing about one that was never downloaded.
+  if (!status.hasAirspaceData || region.hasEmptyCellWithin(point, 0)) {
+    return 'noData';
+  }
+  // During a dropout, point repeats the last known altitude.
+  if (!instruments.getAltimeterReading(point.timeMs)) {
+    return 'noAltitude';
+  }
+  const isNearEmptyCell = region.hasEmptyCellWithin(point, EMPTY_CELL_NOTICE_M);
+  return isNearEmptyCell || isAtDataEdge(region.index, point) ? 'dataEdge' : undefined;
 }
 
 /** Checks each recorded fix against the airspace and speaks the warnings, with or without a screen. */
 export class FlightAirspace {
   readonly store: StoreApi<FlightAirspaceState> = createStore(() => ({ region: EMPTY_REGION }));
   private readonly subscriptions: (() => void)[];
-  private readonly announcedKeys = new Set<string>();
   private monitor: AirspaceMonitor;
+  private announcer?: AirspaceAnnouncer;
   private download?: SurroundingsDownload;
   private regionReader?: AirspaceReader;
 
@@ -99,7 +115,7 @@ export class FlightAirspace {
     this.download?.abort();
     this.download = undefined;
     this.monitor = this.createMonitor();
-    this.announcedKeys.clear();
+    this.announcer = undefined;
     this.store.setState({ region: EMPTY_REGION }, true);
   }
 
@@ -108,11 +124,15 @@ export class FlightAirspace {
     const region = this.updateRegion(download.surroundings);
     this.monitor.setCategories(this.library.preferences.getState().warningCategories);
     const status = this.monitor.addFix(point);
-    // Airspace of a neighbouring cell says nothing about one that was never downloaded.
-    const hasAirspaceData = status.hasAirspaceData && !region.isInEmptyCell(point);
-    const receivedAtMs = this.runtime.services.clock.getTimeMs();
-    this.store.setState({ region, status: { ...status, hasAirspaceData }, receivedAtMs });
-    this.announceWarnings(status.warnings, recording);
+    const problem = findCheckProblem(point, recording, region, status);
+    this.announcer ??= new AirspaceAnnouncer(
+      this.runtime,
+      recording,
+      () => this.library.preferences.getState().isSpeechEnabled,
+    );
+    this.announcer.announceWarnings(status.warnings);
+    this.announcer.announceProblem(problem, point.timeMs);
+    this.store.setState({ region, status, problem, fixTimeMs: point.timeMs });
     download.startIfDue(point.timeMs);
   }
 
@@ -137,25 +157,5 @@ export class FlightAirspace {
     this.monitor.setIndex(region.index);
     this.regionReader = reader;
     return region;
-  }
-
-  private announceWarnings(warnings: AirspaceWarning[], recording: Recording): void {
-    const { log, services } = this.runtime;
-    const isFlying = recording.store.getState().flight.status === 'flying';
-    // A pilot who waits at a takeoff beside an airspace hears of it once.
-    const dueWarnings = warnings
-      .filter((warning) => warning.isAnnouncementDue)
-      .filter((warning) => isFlying || !this.announcedKeys.has(getWarningKey(warning)));
-    if (dueWarnings.length === 0) {
-      return;
-    }
-    dueWarnings.forEach((warning) => this.announcedKeys.add(getWarningKey(warning)));
-    if (this.library.preferences.getState().isSpeechEnabled) {
-      const units = getUnits(this.runtime.getPilotData(recording.pilotId).settings.get());
-      void runIsolated(log, 'Speak warning', () =>
-        services.speech.speak(formatAnnouncement(dueWarnings, units)),
-      );
-    }
-    services.system.playHaptic('warning');
   }
 }

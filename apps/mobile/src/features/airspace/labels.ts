@@ -25,7 +25,7 @@ export const CATEGORY_LABELS: Record<AirspaceCategory, string> = {
   controlled: 'Controlled',
   radioOrTransponder: 'Radio or transponder zone',
   airSport: 'Gliding and air sport',
-  classEToG: 'Class E to G',
+  classE: 'Class E',
   other: 'Other',
 };
 
@@ -33,8 +33,8 @@ export const CATEGORY_LABELS: Record<AirspaceCategory, string> = {
 export function formatAirspaceKind(airspace: Airspace): string {
   const { airspaceClass, type } = airspace;
   const category = getAirspaceCategory(airspace);
-  if (category === 'classEToG') {
-    return `Class ${airspaceClass}`;
+  if (category === 'classE') {
+    return CATEGORY_LABELS.classE;
   }
   const icaoClass = /^[A-G]$/.test(airspaceClass) ? [`class ${airspaceClass}`] : [];
   // The category already names a code of one letter, and UNC means unclassified.
@@ -57,6 +57,7 @@ export const COVERAGE_PROBLEMS: Record<LoadedRegion['coverage'], string | undefi
   missing: 'Airspace here is not fully downloaded',
   none: 'No airspace data here',
   partial: 'No airspace data for part of this area',
+  edge: 'Airspace data may not cover all of this',
   full: undefined,
 };
 
@@ -83,7 +84,7 @@ export function formatActivations({ activations }: Airspace, nowMs: number): str
     .sort((first, second) => (first.startMs ?? 0) - (second.startMs ?? 0))
     .map(formatActivation);
   if (lines.length === 0) {
-    return ['Its published times are over, so it gives no warning. Check for new ones.'];
+    return ['Its published times are over, and newer ones may exist. Treated as active.'];
   }
   const omittedCount = lines.length - MAX_LISTED_ACTIVATION_COUNT;
   return omittedCount > 0
@@ -100,7 +101,12 @@ export function formatDataCaveat(sources: readonly AirspaceSource[]): string {
     : NOTAM_CAVEAT;
 }
 
-/** Formats "France only". Near a border, one country's data makes the whole area look covered. */
+/** Formats "2 hidden by filters", or returns undefined if the pilot's filters hide nothing. */
+export function formatHiddenCount(hiddenCount: number): string | undefined {
+  return hiddenCount > 0 ? `${hiddenCount} hidden by filters` : undefined;
+}
+
+/** Formats "France only". */
 export function formatSourceNames(sources: readonly AirspaceSource[]): string {
   return `${[...new Set(sources.map(({ name }) => name))].join(', ')} only`;
 }

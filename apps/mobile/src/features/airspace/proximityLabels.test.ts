@@ -20,6 +20,9 @@ test.each([
   [{ floor: '2500 m' }, { lat: 45.858 }, '222 m N · 500 m above you'],
   [{ ceiling: '1500 m' }, {}, '500 m below you'],
   [{}, {}, 'Exit 1.1 km S'],
+  [{ floor: '1940 m' }, {}, 'Exit 60 m down'],
+  [{ floor: '1000 m' }, {}, 'Exit 1.1 km S'],
+  [{ floor: 'FL60' }, {}, 'Exit 171 m down ±300 m'],
   [{ floor: 'FL75' }, { baroAltM: 2100 }, '186 m above you'],
   [{ floor: 'FL75' }, {}, '286 m above you ±300 m'],
   [{ ceiling: '300 m AGL' }, {}, 'Exit 1.1 km S · height unknown'],
@@ -34,5 +37,13 @@ test("an announcement rounds distances down, in the pilot's unit", () => {
 
   expect(formatAnnouncement([warning], { ...METRIC_UNITS, altitude: 'ft' })).toBe(
     'Nearing airspace, 720 feet north, 320 feet above you. Test CTR.',
+  );
+});
+
+test('an announcement rounds the descent to a floor up', () => {
+  const warning = { ...getProximity({ floor: '1959 m' }), level: 'inside' };
+
+  expect(formatAnnouncement([warning], METRIC_UNITS)).toBe(
+    'Inside airspace, exit 50 metres down. Test CTR.',
   );
 });

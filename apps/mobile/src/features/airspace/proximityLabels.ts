@@ -23,6 +23,14 @@ export const WARNING_TITLES: Record<AirspaceWarningLevel, string> = {
   inside: 'Inside airspace',
 };
 
+/** The reasons for which the check in flight can miss an airspace. */
+export const CHECK_PROBLEM_LABELS = {
+  noData: 'No airspace data here',
+  noAltitude: 'No altitude for the airspace check',
+  dataEdge: 'Airspace data may end here',
+};
+export type CheckProblem = keyof typeof CHECK_PROBLEM_LABELS;
+
 /** Where the airspace is, given where the pilot is in relation to it. */
 const DIRECTION_BY_RELATION = { below: 'above you', above: 'below you' };
 const SPOKEN_UNITS: Record<Units['altitude'], string> = { m: 'metres', ft: 'feet' };
@@ -43,14 +51,17 @@ function formatBoundary(proximity: AirspaceProximity, units: Units): string {
   return `${formatLength(boundaryDistanceM, units).text} ${getCompassPoint(boundaryBearingDeg)}`;
 }
 
+function formatMargin({ method }: VerticalPosition, units: Units): string {
+  return method === 'gpsForPressure'
+    ? ` ±${formatAltitude(VERTICAL_MARGINS_M.gpsForPressure, units).text}`
+    : '';
+}
+
 function formatVertical(vertical: VerticalPosition, units: Units): string {
   if (vertical.relation === 'unknownTerrain') {
     return 'height unknown';
   }
-  const margin =
-    vertical.method === 'gpsForPressure'
-      ? ` ±${formatAltitude(VERTICAL_MARGINS_M.gpsForPressure, units).text}`
-      : '';
+  const margin = formatMargin(vertical, units);
   if (vertical.relation === 'within') {
     return `your level${vertical.isCertain ? '' : margin}`;
   }
@@ -58,8 +69,12 @@ function formatVertical(vertical: VerticalPosition, units: Units): string {
   return `${distance} ${DIRECTION_BY_RELATION[vertical.relation]}${margin}`;
 }
 
-/** Formats "1.2 km NE · your level", "300 m above you" or "Exit 250 m W". */
+/** Formats "1.2 km NE · your level", "300 m above you", "Exit 250 m W" or "Exit 60 m down". */
 export function formatProximity(proximity: AirspaceProximity, units: Units): string {
+  if (proximity.exitDescentM !== undefined) {
+    const descent = formatAltitude(proximity.exitDescentM, units).text;
+    return `Exit ${descent} down${formatMargin(proximity.vertical, units)}`;
+  }
   const boundary = formatBoundary(proximity, units);
   const vertical = formatVertical(proximity.vertical, units);
   if (proximity.horizontalDistanceM > 0) {
@@ -72,21 +87,28 @@ export function formatProximity(proximity: AirspaceProximity, units: Units): str
   return isCertain ? `Exit ${boundary}` : `Exit ${boundary} · ${vertical}`;
 }
 
-/** Rounds down, so that the airspace is never nearer than announced. */
-function formatSpokenLength(lengthM: number, { altitude: unit }: Units): string {
-  const stepCount = Math.floor(lengthM / ALTITUDE_UNITS[unit].size / SPOKEN_ROUNDING_STEP);
+function formatSpokenLength(
+  lengthM: number,
+  { altitude: unit }: Units,
+  roundSteps: (stepCount: number) => number,
+): string {
+  const stepCount = roundSteps(lengthM / ALTITUDE_UNITS[unit].size / SPOKEN_ROUNDING_STEP);
   return `${stepCount * SPOKEN_ROUNDING_STEP} ${SPOKEN_UNITS[unit]}`;
 }
 
+/** Rounds so that an airspace is never nearer, and an exit never farther, than announced. */
 function formatSpokenPosition(proximity: AirspaceProximity, units: Units): string {
-  const { horizontalDistanceM, boundaryBearingDeg, vertical } = proximity;
+  const { horizontalDistanceM, boundaryBearingDeg, vertical, exitDescentM } = proximity;
+  if (exitDescentM !== undefined) {
+    return `exit ${formatSpokenLength(exitDescentM, units, Math.ceil)} down`;
+  }
   const direction = SPOKEN_COMPASS_POINTS[getCompassPoint(boundaryBearingDeg)];
   const parts: string[] = [];
   if (horizontalDistanceM > 0) {
-    parts.push(`${formatSpokenLength(horizontalDistanceM, units)} ${direction}`);
+    parts.push(`${formatSpokenLength(horizontalDistanceM, units, Math.floor)} ${direction}`);
   }
   if (vertical.relation === 'below' || vertical.relation === 'above') {
-    const distance = formatSpokenLength(vertical.distanceM, units);
+    const distance = formatSpokenLength(vertical.distanceM, units, Math.floor);
     parts.push(`${distance} ${DIRECTION_BY_RELATION[vertical.relation]}`);
   }
   return parts.length > 0 ? parts.join(', ') : `exit ${direction}`;

@@ -34,8 +34,11 @@ export function getSurroundings(tile: TerrainTile): Surroundings {
   const center = getTerrainTileCenter(tile);
   return {
     centerTile: tile,
-    cells: getSiteCells(getCircleBounds(center, AIRSPACE_RADIUS_M)),
-    // On a weak signal, the ground under the pilot arrives first.
+    // On a weak signal, the pilot's own cell and tile arrive first.
+    cells: [
+      ...getSiteCells(getCircleBounds(center, 0)),
+      ...getSiteCells(getCircleBounds(center, AIRSPACE_RADIUS_M)),
+    ],
     tiles: [tile, ...getTerrainTiles(getCircleBounds(center, TERRAIN_RADIUS_M))],
   };
 }

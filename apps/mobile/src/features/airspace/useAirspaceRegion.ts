@@ -1,10 +1,11 @@
-import { getSiteCells } from '@flight-logger/core';
+import { DATA_EDGE_RANGE_M, getSiteCells, reachesDataEdge, type LatLon } from '@flight-logger/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../RuntimeContext';
 import type { MapBounds } from '../../services/mapView';
+import { getBounds } from '../maps/geometry';
 import type { AirspaceRegion } from './airspaceRegion';
 
 // About 450 by 650 km in the Alps.
@@ -15,8 +16,9 @@ export interface LoadedRegion {
   /**
    * tooLarge: nothing was loaded. missing: the server was not reached for some cell.
    * partial and none: the sources have no airspace in some or in all of the cells.
+   * edge: a path reaches the edge of the data, as it does across a border.
    */
-  coverage: 'tooLarge' | 'loading' | 'missing' | 'none' | 'partial' | 'full';
+  coverage: 'tooLarge' | 'loading' | 'missing' | 'none' | 'partial' | 'edge' | 'full';
 }
 
 /** Returns bounds that select the same cells, and that change only when those do. */
@@ -59,4 +61,18 @@ export function useAirspaceRegion(bounds: MapBounds): LoadedRegion {
   }
 
   return { region, coverage: getCoverage() };
+}
+
+/** Returns the airspace around a route, a track or an outline. Memoize path. */
+export function usePathRegion(path: readonly LatLon[]): LoadedRegion {
+  const { region, coverage } = useAirspaceRegion(getBounds(path, DATA_EDGE_RANGE_M));
+  const hasData = coverage === 'partial' || coverage === 'full';
+  const isAtEdge = useMemo(
+    () => hasData && reachesDataEdge(region.index, path),
+    [hasData, region, path],
+  );
+  if (!hasData) {
+    return { region, coverage };
+  }
+  return { region, coverage: isAtEdge ? 'edge' : 'full' };
 }

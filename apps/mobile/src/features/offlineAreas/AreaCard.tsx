@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { useAccount, useRuntime } from '../../RuntimeContext';
 import { Button, IconButton } from '../../ui/Button';
@@ -11,12 +11,14 @@ import { Caption, Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useConfirm } from '../../ui/useConfirm';
 import { COVERAGE_PROBLEMS, formatAirspaceSource } from '../airspace/labels';
-import { useAirspaceRegion } from '../airspace/useAirspaceRegion';
+import { usePathRegion } from '../airspace/useAirspaceRegion';
 import type { OfflineArea } from './areaData';
+import { getAreaOutline } from './areaOutline';
 import { useAreaProgress } from './hooks';
 
 function AreaCoverage({ area }: { area: OfflineArea }): ReactNode {
-  const { region, coverage } = useAirspaceRegion(area.bounds);
+  const outline = useMemo(() => getAreaOutline(area.bounds), [area.bounds]);
+  const { region, coverage } = usePathRegion(outline);
   const problem = COVERAGE_PROBLEMS[coverage];
   return (
     <Column gap="none">

@@ -17,6 +17,7 @@ import { useAction } from '../../ui/useAction';
 import { BaseMap } from '../maps/BaseMap';
 import { createFeatureCollection, createPolygonFeature, getBounds } from '../maps/geometry';
 import { useFormat } from '../profile/useFormat';
+import { getAreaOutline } from './areaOutline';
 import { estimateAreaBytes, formatMegabytes, isAreaTooLarge } from './areaSize';
 
 const MARGINS_M = [10_000, 25_000, 50_000, 100_000];
@@ -28,16 +29,10 @@ export type AreaSubject = {
   positions: readonly LatLon[];
 };
 
-function createOutlineSource({ west, south, east, north }: MapBounds, color: string): MapSource {
-  const corners = [
-    { lat: south, lon: west },
-    { lat: south, lon: east },
-    { lat: north, lon: east },
-    { lat: north, lon: west },
-  ];
+function createOutlineSource(bounds: MapBounds, color: string): MapSource {
   return {
     id: 'area',
-    data: createFeatureCollection([createPolygonFeature(corners)]),
+    data: createFeatureCollection([createPolygonFeature(getAreaOutline(bounds))]),
     layers: [{ id: 'area-outline', type: 'line', paint: { 'line-color': color, 'line-width': 3 } }],
   };
 }

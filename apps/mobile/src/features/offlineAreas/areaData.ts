@@ -1,15 +1,11 @@
 import { getMapStyleUrl, type MapTheme } from '@flight-logger/contract';
-import {
-  getSiteCells,
-  getTerrainTileId,
-  getTerrainTiles,
-  TERRAIN_TILE_BYTES,
-} from '@flight-logger/core';
+import { getTerrainTileId, getTerrainTiles, TERRAIN_TILE_BYTES } from '@flight-logger/core';
 
 import type { Account } from '../../account';
 import type { AppRuntime } from '../../runtime';
 import type { MapBounds } from '../../services/mapView';
 import type { MapPackProgress } from '../../services/offlineMaps';
+import { getAirspaceCells } from './areaOutline';
 import { MAX_OFFLINE_ZOOM } from './areaSize';
 
 // The share of the progress bar that is filled when the map's download starts.
@@ -77,7 +73,7 @@ export async function downloadAreaData(
   options: DownloadOptions,
 ): Promise<AreaContent> {
   const { airspace, terrain } = runtime;
-  await airspace.cells.downloadCells(getSiteCells(area.bounds), options.signal);
+  await airspace.cells.downloadCells(getAirspaceCells(area.bounds), options.signal);
 
   const tiles = getTerrainTiles(area.bounds);
   for (const [tileIndex, tile] of tiles.entries()) {
@@ -127,5 +123,5 @@ export function deleteCachedData(
 ): void {
   const keptTileIds = getTileIds(keptAreas);
   terrain.deleteTiles((tileId) => !keptTileIds.has(tileId));
-  airspace.cells.deleteCellsExcept(keptAreas.flatMap(({ bounds }) => getSiteCells(bounds)));
+  airspace.cells.deleteCellsExcept(keptAreas.flatMap(({ bounds }) => getAirspaceCells(bounds)));
 }

@@ -1,4 +1,3 @@
-import { getSiteCells } from '@flight-logger/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account } from '../../account';
@@ -7,6 +6,7 @@ import type { MapBounds } from '../../services/mapView';
 import { createPersistentStore, type PersistentStore } from '../../storage/storedValue';
 import { runIsolated } from '../recording/runIsolated';
 import { deleteAreaData, deleteCachedData, downloadAreaData, type OfflineArea } from './areaData';
+import { getAirspaceCells } from './areaOutline';
 
 /** The latest attempt since the app started. */
 export interface AreaProgress {
@@ -116,7 +116,7 @@ export class OfflineAreas {
       .forEach((area) => void this.startDownload(account, area));
     const cells = areas
       .filter(({ content }) => content)
-      .flatMap(({ bounds }) => getSiteCells(bounds));
+      .flatMap(({ bounds }) => getAirspaceCells(bounds));
     void runIsolated(log, 'Refresh airspace', () => airspace.cells.downloadCells(cells));
   }
 

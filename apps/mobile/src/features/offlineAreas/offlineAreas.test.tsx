@@ -1,14 +1,20 @@
 import { getDestination, MINUTE_MS, SECOND_MS } from '@flight-logger/core';
 import { act, screen } from '@testing-library/react-native';
 
-import { playTrack } from '../../dev/fakes/playTrack';
-import { createStraightTrack } from '../../dev/simulator';
-import { DEFAULT_START_MS, DEFAULT_TAKEOFF } from '../../dev/simulator/defaults';
-import { buildDataset, loadServerAirspace } from '../support/airspace';
-import { getServer, launchApp, openTab, pressButton, renderApp } from '../support/app';
-import { createPilot } from '../support/pilots';
-import { recordTrack } from '../support/recording';
-import { createSite } from '../support/sites';
+import { playTrack } from '../../../../../dev/fakes/playTrack';
+import { createStraightTrack } from '../../../../../dev/simulator';
+import { DEFAULT_START_MS, DEFAULT_TAKEOFF } from '../../../../../dev/simulator/defaults';
+import { buildDataset, loadServerAirspace } from '../../../../../test/support/airspace';
+import {
+  getServer,
+  launchApp,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../../test/support/app';
+import { createPilot } from '../../../../../test/support/pilots';
+import { recordTrack } from '../../../../../test/support/recording';
+import { createSite } from '../../../../../test/support/sites';
 
 // Circles of 20 s in a west wind of 5 m/s, which end over the takeoff. The ground there is at 950 m.
 const CIRCLES = Array.from({ length: 121 }, (_, index) => {
@@ -79,4 +85,43 @@ test('a warning can be muted on the locked digits page', async () => {
 
   expect(screen.queryByText('Inside airspace')).toBeNull();
   expect(screen.getByText(/^Inside · Exit/)).toBeVisible();
+});
+
+describe('the list of offline areas', () => {
+  async function addInterruptedArea() {
+    const { phone } = await launchApp();
+    phone.services.offlineMaps.onHalfway = jest.fn().mockRejectedValueOnce(new Error('Disk full'));
+    await openTab('Profile');
+    await pressButton('Offline areas');
+    await pressButton('Add an area');
+    await pressButton(/Planfait/);
+    await pressButton('10.0 km', 'radio');
+    await pressButton('Download');
+    await screen.findByText('Interrupted, not complete');
+  }
+
+  test('resumes an interrupted download', async () => {
+    await addInterruptedArea();
+
+    await pressButton('Resume Planfait');
+
+    expect(await screen.findByText('Downloaded · 9 MB')).toBeVisible();
+  });
+
+  test('says when an area reaches the edge of the airspace data', async () => {
+    await addInterruptedArea();
+
+    await pressButton('Resume Planfait');
+
+    expect(await screen.findByText('Airspace data may not cover all of this')).toBeVisible();
+  });
+
+  test('deletes an area', async () => {
+    await addInterruptedArea();
+
+    await pressButton('Delete Planfait');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No offline areas')).toBeVisible();
+  });
 });
