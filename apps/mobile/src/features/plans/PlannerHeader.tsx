@@ -15,7 +15,7 @@ function getMapHint(task: Task, selectedIndex: number | undefined): string {
     return 'Tap the map to move it';
   }
   if (isCompetitionTask(task)) {
-    return 'Check it against the board';
+    return 'Check before saving';
   }
   return canAddTurnpoint(task)
     ? 'Tap to add a turnpoint'

@@ -7,15 +7,16 @@ import {
 
 import type { AppRuntime } from '../../runtime';
 import { getLastUsedEquipment, getWingPerformance } from '../equipment/equipment';
+import { getSelectedWingId } from '../recording/preferences';
 import type { Recording } from '../recording/recording';
 import type { LoadedTask } from './pilotNavigation';
 
 /** Returns the wing chosen for recording, or else the one that its pilot flew last. */
 export function getFinalGlideWingId(runtime: AppRuntime, recording: Recording): string | null {
-  const { selectedWing } = runtime.recorder.preferences.getState();
-  return selectedWing?.recordingId === recording.id
-    ? selectedWing.wingId
-    : getLastUsedEquipment(runtime.getPilotData(recording.pilotId)).equipmentId;
+  return (
+    getSelectedWingId(runtime.recorder.preferences, recording.id) ??
+    getLastUsedEquipment(runtime.getPilotData(recording.pilotId)).equipmentId
+  );
 }
 
 /**
