@@ -10,7 +10,8 @@ import { useFormat } from '../profile/useFormat';
 import { getTimeFraction } from './chartData';
 import { createChartModel, PLOT_INSETS_PT, type SeriesName } from './chartOption';
 import { ChartTouchArea, type ChartTouchHandlers } from './ChartTouchArea';
-import { useTerrain, type ChartTrack } from './chartTrack';
+import type { ChartTrack } from './chartTrack';
+import { useTerrain } from './useTerrain';
 
 const DOT_SIZE_PT = 11;
 // Centres a handle on the band's border.

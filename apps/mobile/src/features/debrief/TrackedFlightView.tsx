@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Tornado from 'lucide-react-native/icons/tornado';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isAwaitingUpload } from '../../sync/flightCollection';
 import { Card, RowGroup } from '../../ui/Card';
@@ -31,6 +31,7 @@ interface TrackedFlightViewProps {
   notices: ReactNode;
 }
 
+/** The map does not scroll, so that its marker is in view whenever the chart's cursor is. */
 export function TrackedFlightView({
   flight,
   ownFlight,
@@ -46,50 +47,48 @@ export function TrackedFlightView({
     [id, utcOffsetMinutes, points],
   );
   return (
-    <Screen isScrollEnabled={!isDragging}>
-      <View style={styles.map}>
-        <CursorMap flight={flight} track={track} isInteractive={false} />
-      </View>
-      {notices}
-      {ownFlight && isAwaitingUpload(ownFlight) && !query.isError && (
-        <Notice tone="warning" message="Saved on this phone, waiting to upload." />
-      )}
-      <SummaryCard flight={flight} />
-      <Card style={styles.chartCard}>
-        {track ? (
-          <CursorChart track={track} heightPt={CHART_HEIGHT_PT} onDragChange={setIsDragging} />
-        ) : (
-          <QueryState query={query}>
-            <Caption>Nothing was recorded between takeoff and landing.</Caption>
-          </QueryState>
+    <>
+      <CursorMap flight={flight} track={track} />
+      <Screen isScrollEnabled={!isDragging}>
+        {notices}
+        {ownFlight && isAwaitingUpload(ownFlight) && !query.isError && (
+          <Notice tone="warning" message="Saved on this phone, waiting to upload." />
         )}
-      </Card>
-      <FlightBestTags flightId={id} />
-      {points && (
-        <RowGroup>
-          <ListRow
-            icon={Tornado}
-            title="Thermals and glides"
-            subtitle="Climbs, glide ratios and wind"
-            onPress={() => navigate('FlightPhases', { flightId: id })}
-          />
-          {ownFlight && track && <TrackAirspaceRow flight={ownFlight} points={points} />}
-          {ownFlight && (
-            <ListRow
-              icon={Scissors}
-              title="Correct takeoff and landing"
-              onPress={() => navigate('CorrectFlightTimes', { flightId: id })}
-            />
+        <SummaryCard flight={flight} />
+        <Card style={styles.chartCard}>
+          {track ? (
+            <CursorChart track={track} heightPt={CHART_HEIGHT_PT} onDragChange={setIsDragging} />
+          ) : (
+            <QueryState query={query}>
+              <Caption>Nothing was recorded between takeoff and landing.</Caption>
+            </QueryState>
           )}
-        </RowGroup>
-      )}
-      <FlightFacts flight={flight} ownFlight={ownFlight} />
-    </Screen>
+        </Card>
+        <FlightBestTags flightId={id} />
+        {points && (
+          <RowGroup>
+            <ListRow
+              icon={Tornado}
+              title="Thermals and glides"
+              subtitle="Climbs, glide ratios and wind"
+              onPress={() => navigate('FlightPhases', { flightId: id })}
+            />
+            {ownFlight && track && <TrackAirspaceRow flight={ownFlight} points={points} />}
+            {ownFlight && (
+              <ListRow
+                icon={Scissors}
+                title="Correct takeoff and landing"
+                onPress={() => navigate('CorrectFlightTimes', { flightId: id })}
+              />
+            )}
+          </RowGroup>
+        )}
+        <FlightFacts flight={flight} ownFlight={ownFlight} />
+      </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Cancels the padding of Screen, so that the map reaches the edges.
-  map: { marginTop: -SPACING.m, marginHorizontal: -SPACING.l },
   chartCard: { padding: SPACING.m },
 });

@@ -12,7 +12,8 @@ import type { EChartsCoreOption } from 'echarts/core';
 
 import type { Colors } from '../../ui/theme';
 import { createValueAxis, getTimeTicksMs, getTrackTimeRange, selectPeakIndices } from './chartData';
-import type { ChartTrack, TerrainSample } from './chartTrack';
+import type { ChartTrack } from './chartTrack';
+import type { TerrainSample } from './useTerrain';
 
 export type SeriesName = keyof TrackSeries;
 

@@ -1,15 +1,18 @@
+import { encodeTerrainTile, getTerrainTile, getTerrainTilePositions } from '@flight-logger/core';
 import { describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { Path, Text as SvgText } from 'react-native-svg';
 
 import { simulateFlight } from '../../../../../dev/simulator';
-import { pressButton } from '../../../../../test/support/app';
+import { createPhone, getServer, pressButton, renderApp } from '../../../../../test/support/app';
 import {
   layOutChart,
   openFlightDetail,
   startChartTouch,
 } from '../../../../../test/support/debrief';
+import { createPilot } from '../../../../../test/support/pilots';
+import { createClimbingTrack } from '../../../../../test/support/replay';
 import { NativeChartView } from '../../device/NativeChartView';
 import { LIGHT_THEME } from '../../ui/theme';
 
@@ -47,6 +50,60 @@ describe("with the phone's chart renderer", () => {
 
     const line = paths.find(({ stroke }) => stroke === LIGHT_THEME.colors.accent);
     expect(line.d).toMatch(/^M42 113\.9.*L342 12\.\d+$/);
+  });
+});
+
+test('offline, the altitude chart shows the terrain that is stored on the phone', async () => {
+  const ChartView = jest.fn(() => null);
+  const points = createClimbingTrack();
+  const tile = getTerrainTile(points[0]);
+  const phone = await createPhone(await createPilot(await getServer()));
+  const elevationsM = getTerrainTilePositions(tile).map(() => 640);
+  phone.runtime.terrain.writeTile(tile, encodeTerrainTile(elevationsM));
+  phone.services.network.setOnline(false);
+  await phone.saveFlight({ siteName: 'Planfait' }, points);
+  renderApp(phone, { ChartView });
+
+  await pressButton(/Planfait/);
+  await layOutChart();
+
+  await waitFor(() => {
+    const [terrainSeries] = ChartView.mock.lastCall[0].option.series;
+    expect(terrainSeries.data[0]).toEqual([points[0].timeMs, 640]);
+  });
+});
+
+describe('the map', () => {
+  test('does not scroll away with the chart', async () => {
+    await openFlightDetail();
+    await screen.findByLabelText('Map of the flight');
+
+    const enclosingScrollViews = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .filter((scrollView) => within(scrollView).queryByLabelText('Map of the flight'));
+
+    expect(enclosingScrollViews).toHaveLength(0);
+  });
+
+  test('stays where the pilot moved it while the cursor moves', async () => {
+    await openFlightDetail();
+    await layOutChart();
+    fireEvent(screen.getByLabelText('Map of the flight'), 'gestureStart');
+
+    await startChartTouch(60, 142);
+
+    expect(getMapProps().camera).toBeUndefined();
+  });
+
+  test('returns to the whole flight with Show all', async () => {
+    await openFlightDetail();
+    await layOutChart();
+    const initialCamera = getMapProps().camera;
+    fireEvent(screen.getByLabelText('Map of the flight'), 'gestureStart');
+
+    await pressButton('Show all');
+
+    expect(getMapProps().camera.bounds).toEqual(initialCamera.bounds);
   });
 });
 
@@ -145,6 +202,16 @@ describe('thermals and glides', () => {
 
     const { east, west } = getMapProps().camera.bounds;
     expect(east - west).toBeLessThan((flightBounds.east - flightBounds.west) / 2);
+  });
+
+  test('a tap on a row brings back a map that the pilot has moved', async () => {
+    await openPhases();
+    const row = await findThermalRow();
+    fireEvent(screen.getByLabelText('Map of the flight'), 'gestureStart');
+
+    fireEvent.press(row);
+
+    expect(getMapProps().camera).toHaveProperty('bounds');
   });
 
   test('a tap on a row marks it on the chart', async () => {

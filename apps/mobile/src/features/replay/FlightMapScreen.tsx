@@ -1,7 +1,8 @@
+import { getTrackSeries } from '@flight-logger/core';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Scan from 'lucide-react-native/icons/scan';
 import Triangle from 'lucide-react-native/icons/triangle';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { AirspaceBar } from '../airspace/AirspaceBar';
 import { useAirspaceMap } from '../airspace/useAirspaceMap';
@@ -15,7 +16,8 @@ import { useFlightSources } from './useFlightSources';
 function FlightMap({ flight, points }: LoadedTrack): ReactNode {
   const [isRouteVisible, setIsRouteVisible] = useState(true);
   const [isFitted, setIsFitted] = useState(true);
-  const { bounds, trackSource, routeSource } = useFlightSources(flight, points);
+  const track = useMemo(() => ({ points, ...getTrackSeries(points) }), [points]);
+  const { bounds, trackSource, routeSource } = useFlightSources(flight, track);
   const airspace = useAirspaceMap(bounds);
 
   return (

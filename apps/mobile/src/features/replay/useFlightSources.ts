@@ -1,6 +1,5 @@
 import {
   decodeThumbnail,
-  getTrackSeries,
   type FlightSummary,
   type LatLon,
   type TrackPoint,
@@ -12,6 +11,12 @@ import { useTheme } from '../../ui/theme';
 import { createFeatureCollection, createLineFeature, getBounds } from '../maps/geometry';
 import { createTrackSource } from '../maps/trackSource';
 import { createXcRouteSource } from '../maps/xcRouteSource';
+
+export interface ColoredTrack {
+  points: TrackPoint[];
+  /** Has the indices of points. */
+  climbRatesMps: number[];
+}
 
 interface FlightSources {
   bounds: MapBounds;
@@ -27,20 +32,23 @@ function createThumbnailSource(positions: LatLon[], color: string): MapSource {
   };
 }
 
-/** Without points, trackSource draws the flight's thumbnail, which needs no download. */
+/** Without track, trackSource draws the flight's thumbnail, which needs no download. */
 export function useFlightSources(
   { thumbnail, xcRoute }: FlightSummary,
-  points?: TrackPoint[],
+  track?: ColoredTrack,
 ): FlightSources {
   const { colors } = useTheme();
-  const positions = useMemo(() => points ?? decodeThumbnail(thumbnail ?? ''), [points, thumbnail]);
+  const positions = useMemo(
+    () => track?.points ?? decodeThumbnail(thumbnail ?? ''),
+    [track, thumbnail],
+  );
   const bounds = useMemo(() => getBounds(positions), [positions]);
   const trackSource = useMemo(
     () =>
-      points
-        ? createTrackSource(points, getTrackSeries(points).climbRatesMps)
+      track
+        ? createTrackSource(track.points, track.climbRatesMps)
         : createThumbnailSource(positions, colors.accent),
-    [points, positions, colors.accent],
+    [track, positions, colors.accent],
   );
   const routeSource = useMemo(
     () => createXcRouteSource(xcRoute, colors.task),
