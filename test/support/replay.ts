@@ -15,12 +15,13 @@ export function createClimbingTrack(startAt = '2026-05-02T11:00:00Z'): TrackPoin
   });
 }
 
-/** Saves the climbing track and opens one of its views. The phone's clock then moves only on request. */
+/** Saves a flight and opens one of its views. The phone's clock then moves only on request. */
 export async function openFlightView(
   viewName: 'Map' | '3D' | 'Replay',
+  points = createClimbingTrack(),
 ): Promise<{ phone: TestPhone; advanceTime(durationMs: number): void }> {
   const phone = await createPhone(await createPilot(await getServer()));
-  await phone.saveFlight({ siteName: 'Planfait' }, createClimbingTrack());
+  await phone.saveFlight({ siteName: 'Planfait' }, points);
   await phone.account.synchronize();
   let timeMs = phone.services.clock.getTimeMs();
   phone.services.clock.getTimeMs = () => timeMs;

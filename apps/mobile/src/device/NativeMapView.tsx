@@ -22,7 +22,8 @@ import {
 } from '../services/mapView';
 import { getPressableLayerIds, renderSources } from './nativeMapSources';
 
-// MapLibre Native reports a failed tile only in its log, which all maps share.
+// MapLibre Native reports a failed tile only in its log, which all maps share. The text comes from
+// its RenderOrchestrator::onTileError.
 const tileErrorListeners = new Set<() => void>();
 LogManager.onLog(({ message }) => {
   const isTileError = message.includes('Failed to load tile');

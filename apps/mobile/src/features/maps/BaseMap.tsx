@@ -1,4 +1,5 @@
-import type { MapTheme } from '@flight-logger/contract';
+import type { MapCoverage, MapTheme } from '@flight-logger/contract';
+import { getTerrainTile, type TerrainTile } from '@flight-logger/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -8,7 +9,11 @@ import type { MapRegion, MapViewProps } from '../../services/mapView';
 import { useTheme } from '../../ui/theme';
 import { createGridSource, getGrid, type Grid } from './grid';
 import { MapFooter } from './MapFooter';
+import { useMapCoverage } from './useMapCoverage';
 import { useMapStyle } from './useMapStyle';
+
+// Regional archives hold the whole world at lower zooms.
+const MIN_DETAIL_ZOOM = 7;
 
 interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'onStyleLoad' | 'onLoadError'> {
   /** The default follows the app's theme. */
@@ -17,6 +22,15 @@ interface BaseMapProps extends Omit<MapViewProps, 'mapStyle' | 'onStyleLoad' | '
   style?: StyleProp<ViewStyle>;
   /** Controls drawn over the map. The attribution takes the bottom edge. */
   children?: ReactNode;
+}
+
+function getNotice(isDegraded: boolean, coverage: MapCoverage | undefined): string | undefined {
+  if (isDegraded) {
+    return 'Map unavailable: saved areas only';
+  }
+  return coverage && !coverage.hasBasemap && !coverage.hasTerrain
+    ? 'No map of this area'
+    : undefined;
 }
 
 /** The server's map under the given sources and markers. A grid shows where tiles are missing. */
@@ -34,14 +48,18 @@ export function BaseMap(props: BaseMapProps): ReactNode {
   const mapTheme = theme ?? appTheme;
   const { isDegraded, ...styleProps } = useMapStyle(mapTheme);
   const [grid, setGrid] = useState<Grid>();
+  const [centerTile, setCenterTile] = useState<TerrainTile>();
+  const notice = getNotice(isDegraded, useMapCoverage(centerTile));
   const gridSources = useMemo(
-    () => (isDegraded && grid ? [createGridSource(grid, mapTheme)] : []),
-    [isDegraded, grid, mapTheme],
+    () => (notice && grid ? [createGridSource(grid, mapTheme)] : []),
+    [notice, grid, mapTheme],
   );
 
   function handleRegionChange(region: MapRegion): void {
     const nextGrid = getGrid(region.bounds);
     setGrid((previousGrid) => (shallow(previousGrid, nextGrid) ? previousGrid : nextGrid));
+    const nextTile = region.zoom >= MIN_DETAIL_ZOOM ? getTerrainTile(region.center) : undefined;
+    setCenterTile((previousTile) => (shallow(previousTile, nextTile) ? previousTile : nextTile));
     onRegionChange?.(region);
   }
 
@@ -53,7 +71,7 @@ export function BaseMap(props: BaseMapProps): ReactNode {
         sources={[...gridSources, ...sources]}
         onRegionChange={handleRegionChange}
       />
-      <MapFooter notice={isDegraded ? 'Map unavailable: saved areas only' : undefined} />
+      <MapFooter notice={notice} />
       {children}
     </View>
   );

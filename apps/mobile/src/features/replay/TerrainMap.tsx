@@ -1,3 +1,4 @@
+import { getTerrainTile } from '@flight-logger/core';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { useEffect, useMemo, useReducer, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,9 +7,10 @@ import { useServices } from '../../RuntimeContext';
 import type { Playback, ReplayFlight, TerrainViewHandle } from '../../services/terrainView';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Column } from '../../ui/Stack';
-import { getBounds } from '../maps/geometry';
+import { getBounds, normalizePosition } from '../maps/geometry';
 import { createGridSource, getGrid } from '../maps/grid';
 import { MapFooter } from '../maps/MapFooter';
+import { useMapCoverage } from '../maps/useMapCoverage';
 import { useMapStyle } from '../maps/useMapStyle';
 import { getReplayTimeMs } from './playback';
 import { getPositions } from './replayFlight';
@@ -33,6 +35,9 @@ export function TerrainMap({ flights, playback, isFollowing = false }: TerrainMa
   const { isDegraded, ...styleProps } = useMapStyle(MAP_THEME, { isViewReady: startCount > 0 });
   const mainTrack = flights[0].track;
   const bounds = useMemo(() => getBounds(getPositions(mainTrack)), [mainTrack]);
+  const takeoff = normalizePosition([mainTrack.lons[0], mainTrack.lats[0]]);
+  const coverage = useMapCoverage(getTerrainTile(takeoff));
+  const isTerrainMissing = isDegraded || coverage?.hasTerrain === false;
 
   useEffect(() => {
     if (startCount > 0) {
@@ -69,12 +74,12 @@ export function TerrainMap({ flights, playback, isFollowing = false }: TerrainMa
         {...styleProps}
         ref={viewRef}
         bounds={bounds}
-        sources={isDegraded ? [createGridSource(getGrid(bounds), MAP_THEME)] : []}
+        sources={isTerrainMissing ? [createGridSource(getGrid(bounds), MAP_THEME)] : []}
         isFollowing={isFollowing}
         onReady={countStart}
         onRendererError={() => setHasRendererError(true)}
       />
-      <MapFooter notice={isDegraded ? 'Terrain unavailable' : undefined} />
+      <MapFooter notice={isTerrainMissing ? 'Terrain unavailable' : undefined} />
     </Column>
   );
 }

@@ -1,10 +1,14 @@
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createStraightTrack } from '../../../../../dev/simulator';
 import { getServer, pressButton, waitForTextRemoval } from '../../../../../test/support/app';
 import { createFlight } from '../../../../../test/support/flights';
 import { createPilot } from '../../../../../test/support/pilots';
 import { createClimbingTrack, openFlightView } from '../../../../../test/support/replay';
+import { getBounds } from '../maps/geometry';
+
+const QUIXADA = { lat: -4.97, lon: -39.02, altM: 500 };
 
 describe('full-screen map', () => {
   const findMap = () => screen.findByLabelText('Full-screen map of the flight');
@@ -22,6 +26,16 @@ describe('full-screen map', () => {
     expect(map.props.sources.map(({ id }) => id)).toEqual(
       expect.arrayContaining(['grid', 'track']),
     );
+  });
+
+  test('shows a grid and a notice where the server has no map', async () => {
+    await openFlightView('Map');
+    const map = await findMap();
+
+    fireEvent(map, 'regionChange', { bounds: getBounds([QUIXADA]), center: QUIXADA, zoom: 12 });
+
+    await screen.findByText('No map of this area');
+    expect(map.props.sources.map(({ id }) => id)).toContain('grid');
   });
 
   test("keeps the server's style offline, so that saved tiles still show", async () => {
@@ -158,6 +172,14 @@ describe('3D', () => {
 
     await screen.findByText('Terrain unavailable');
     expect(view.props.sources.map(({ id }) => id)).toEqual(['grid']);
+  });
+
+  test('shows a notice where the server has no terrain', async () => {
+    const points = createStraightTrack({ start: QUIXADA, durationMs: 600_000, speedKmh: 30 });
+
+    await openFlightView('3D', points);
+
+    expect(await screen.findByText('Terrain unavailable')).toBeTruthy();
   });
 
   test('points to the 2D map when the phone cannot start WebGL', async () => {
