@@ -238,6 +238,7 @@ const EXPECTATIONS = {
   getMapStyle: [send({ params: { theme: 'light' } }), EVERYONE],
   getTerrainTile: [send(TILE), EVERYONE],
   getElevationGrid: [send({ params: { row: 543, column: 744 } }), EVERYONE],
+  getMapCoverage: [send({ params: { row: 543, column: 744 } }), EVERYONE],
   listCellAirspace: [send({ params: AREA }), EVERYONE],
   getMapGlyphs: [send({ params: { font: 'Noto', range: '0-255.pbf' } }), EVERYONE],
   // These two are public, but this server has no such files.
