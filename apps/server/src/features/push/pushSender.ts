@@ -1,6 +1,11 @@
+import { SECOND_MS } from '@flight-logger/core';
 import { Expo } from 'expo-server-sdk';
+import { Agent } from 'undici';
 
 import type { Config } from '../../config';
+
+// The default of 5 min would let an outage at Expo occupy every job worker, and delay SOS mail.
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 export type PushSender = Pick<
   Expo,
@@ -8,5 +13,9 @@ export type PushSender = Pick<
 >;
 
 export function createExpoPushSender(config: Config): PushSender {
-  return new Expo({ accessToken: config.EXPO_ACCESS_TOKEN });
+  const httpAgent = new Agent({
+    headersTimeout: REQUEST_TIMEOUT_MS,
+    bodyTimeout: REQUEST_TIMEOUT_MS,
+  });
+  return new Expo({ accessToken: config.EXPO_ACCESS_TOKEN, httpAgent });
 }
