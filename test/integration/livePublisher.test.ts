@@ -265,7 +265,7 @@ describe('after landing', () => {
     const { phone } = await startFlight();
     await phone.standStill(300);
 
-    await phone.climbSteeply(90);
+    await phone.descendSteeply(90);
 
     expect(phone.sentPositions.at(-1).state).toBe('flying');
   });

@@ -194,6 +194,38 @@ describe('landing report', () => {
     expect((await fetchLivePilot(friend, pilot)).landingReport.status).toBe('ok');
   });
 
+  test('saying OK waits during an SOS, and is delivered after its cancellation', async () => {
+    const { phone, pilot, friend } = await createLandedGroup();
+    phone.failingPaths = ALL_PATHS;
+    phone.live.reportLanding('ok');
+    phone.live.raiseSos();
+    await phone.waitForResponses();
+    phone.failingPaths = undefined;
+    await phone.standStill(30);
+    expect(phone.live.reports.report.isDelivered).toBe(false);
+
+    phone.live.cancelSos();
+    await phone.standStill(15);
+
+    expect((await fetchLivePilot(friend, pilot)).landingReport.status).toBe('ok');
+  });
+
+  test.each([
+    { movement: 'moveLevel', expectedStatus: 'need_lift' },
+    { movement: 'descendSteeply', expectedStatus: undefined },
+  ])(
+    'asking for a lift is $expectedStatus after $movement in a new recording',
+    async ({ movement, expectedStatus }) => {
+      const { phone } = await createGroup('friends');
+      phone.live.reportLanding('need_lift');
+      await phone.startRecording();
+
+      await phone[movement](90);
+
+      expect(phone.live.reports.report?.status).toBe(expectedStatus);
+    },
+  );
+
   test('waits while a narrower audience is unsynced', async () => {
     const { phone, pilot, friend } = await createLandedGroup();
     phone.failingPaths = /^\/settings/;

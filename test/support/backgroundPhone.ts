@@ -74,8 +74,8 @@ class BackgroundPhone extends TestPhone {
   }
 
   /** Steep enough to be flight evidence. */
-  climbSteeply(durationS: number): Promise<void> {
-    return this.playLeg(durationS, 36, 2);
+  descendSteeply(durationS: number): Promise<void> {
+    return this.playLeg(durationS, 36, -2);
   }
 
   standStill(durationS: number): Promise<void> {

@@ -39,9 +39,10 @@ export function SharingCard(): ReactNode {
         {lastSent && (
           <Caption>Last position sent: {formatAge(nowMs - Date.parse(lastSent.t))}</Caption>
         )}
+        {!isWaiting && !lastSent && <Caption>No position sent yet.</Caption>}
         {hasLiftRequest && <Caption>Sharing continues while you need a lift.</Caption>}
       </Column>
-      {(isWaiting || hasLanded) && (
+      {(isWaiting || hasLanded) && !hasLiftRequest && (
         <Button
           label={isWaiting ? 'Share now' : 'I am flying again'}
           onPress={() => live.startSharing()}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTrackFromLegs } from '../../../../../dev/simulator';
 import {
@@ -210,6 +210,16 @@ describe('retrieve', () => {
     expect(await screen.findByText('Sent to 2 friends.')).toBeVisible();
   });
 
+  test('a pilot who lands with no signal is not promised an alert', async () => {
+    const { phone } = await launchGroup('pilot');
+    await waitUntil(() => phone.account.data.settings.get().liveShare === 'friends');
+    phone.services.network.setOnline(false);
+
+    await recordTrack(phone, createRecentTrack([FLIGHT_LEG, GROUND_LEG]));
+
+    expect(await screen.findByText(/Your position is not getting through/)).toBeVisible();
+  });
+
   test('a driver sees how far away the pilot is', async () => {
     await launchDriver();
 
@@ -240,6 +250,64 @@ describe('retrieve', () => {
 
     expect(await screen.findByText('Anna was picked up')).toBeVisible();
   });
+});
+
+describe('After landing', () => {
+  async function openAfterLanding() {
+    await openTab('Pilots');
+    await pressButton('I have landed');
+  }
+
+  test('asks for a lift with no recording, once an audience is chosen', async () => {
+    await launchGroup('pilot', 'off');
+    await openAfterLanding();
+
+    await pressButton('Retrieve only', 'radio');
+    await pressButton('I need a lift');
+
+    expect(await screen.findByText(/You asked for a lift. Sent to 1 friend/)).toBeVisible();
+  });
+
+  test('requests location access with a lift', async () => {
+    const { phone } = await launchGroup('pilot');
+    phone.services.location.access = 'undetermined';
+    await openAfterLanding();
+
+    await pressButton('I need a lift');
+
+    await waitFor(() => expect(phone.services.location.access).toBe('granted'));
+  });
+
+  test('does not claim to share a position before there is a fix', async () => {
+    await launchGroup('pilot');
+    await openAfterLanding();
+
+    await pressButton('I need a lift');
+
+    expect(await screen.findByText(/Your position is not getting through yet/)).toBeVisible();
+  });
+
+  test('does not offer "I\'m OK" during an SOS', async () => {
+    const { pilot } = await launchGroup('pilot');
+    await sendSos(pilot);
+
+    await openAfterLanding();
+
+    expect(await screen.findByText(/Your SOS is active/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: "I'm OK" })).toBeNull();
+  });
+});
+
+test.each([
+  { kind: 'sos_seen', expectedText: 'Send SMS' },
+  { kind: 'lift_offered', expectedText: 'Who can see you live' },
+])('a $kind push about the pilot opens their own screen', async ({ kind, expectedText }) => {
+  const { phone, pilot } = await launchGroup('pilot');
+  await screen.findByRole('button', { name: 'Record' });
+
+  act(() => phone.services.pushNotifications.openNotification({ kind, pilotId: pilot.id }));
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 describe('the live map', () => {

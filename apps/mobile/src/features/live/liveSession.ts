@@ -124,6 +124,10 @@ export class LiveSession {
     this.sharing.markLandingReported();
     this.publisher.skipInterval();
     this.poll();
+    if (status === 'need_lift') {
+      const { location, log } = this.runtime;
+      void runIsolated(log, 'Request location access', () => location.requestAccess());
+    }
   }
 
   /** Fetches the pilot's own status and the live pilots again. Never rejects. */
@@ -200,17 +204,17 @@ export class LiveSession {
     this.sos.poll(isFlying ? FLYING_POSITION_INTERVAL_MS : LANDED_POSITION_INTERVAL_MS);
     this.audience.poll();
     this.publisher.poll();
-    this.reports.poll();
+    this.reports.poll({ hasSos: !this.sos.isEmpty });
     this.status.poll();
     this.scheduleNextPoll();
   }
 
   private updateSharing(): void {
-    this.sharing.updateState();
+    this.sharing.updateState(this.reports);
     this.reports.deleteEndedReport(this.sharing.store.getState());
     const isOff = this.audience.liveShare === 'off';
     const hasSos = this.sos.store.getState().sos !== undefined;
-    const hasLiftRequest = this.reports.report?.status === 'need_lift';
+    const { hasLiftRequest } = this.reports;
     if (isOff || this.reports.report?.status === 'picked_up') {
       this.sharing.endLandedSharing();
     } else if (!hasSos) {

@@ -28,13 +28,13 @@ export class Sharing {
     }
   }
 
-  updateState(): void {
+  updateState({ hasLiftRequest }: { hasLiftRequest: boolean }): void {
     const nowMs = this.context.services.clock.getTimeMs();
     const { liveShare, autoShareOnTakeoff } = this.context.account.data.settings.get();
     const recording = this.getRecording();
     let state = applyRecordingChange(this.store.getState(), recording?.id, nowMs);
     if (recording) {
-      state = applyFlightState(state, recording.store.getState(), nowMs);
+      state = applyFlightState(state, recording.store.getState(), { hasLiftRequest }, nowMs);
     }
     if (state.isFlying && !state.choice && autoShareOnTakeoff && liveShare !== 'off') {
       state = { ...state, choice: 'started' };

@@ -45,10 +45,11 @@ export function applyRecordingChange(
   return { recordingId, isFlying: false, landing };
 }
 
-/** Follows the flight detector, except for a takeoff that may be the drive home. */
+/** Follows the flight detector, except for a takeoff that may be a walk out or the drive home. */
 export function applyFlightState(
   state: SharingState,
   { flight, hasFlightEvidence, lastPoint }: RecordingState,
+  { hasLiftRequest }: { hasLiftRequest: boolean },
   nowMs: number,
 ): SharingState {
   // A recording is also 'ground' while it is restored after a restart.
@@ -56,11 +57,12 @@ export function applyFlightState(
     return state;
   }
   const takeoffMs = flight.takeoff.timeMs;
+  const needsEvidence = state.takeoffMs !== undefined || hasLiftRequest;
   // The same takeoff again means that the wing was hovering, unless the pilot has said otherwise.
   const isPlausible =
     takeoffMs === state.takeoffMs
       ? !state.landing?.isReported
-      : state.takeoffMs === undefined || hasFlightEvidence;
+      : hasFlightEvidence || !needsEvidence;
   if (flight.status === 'flying' && isPlausible) {
     const isUnchanged = state.isFlying && takeoffMs === state.takeoffMs;
     return isUnchanged ? state : { ...state, isFlying: true, takeoffMs, landing: undefined };
@@ -76,7 +78,7 @@ export function getPositionIntervalMs(
   nowMs: number,
 ): number | undefined {
   if (isFlying) {
-    return choice === 'started' || hasLiftRequest ? FLYING_POSITION_INTERVAL_MS : undefined;
+    return choice === 'started' ? FLYING_POSITION_INTERVAL_MS : undefined;
   }
   const isStartedBeforeTakeoff = choice === 'started' && takeoffMs === undefined;
   const isLandingShared =

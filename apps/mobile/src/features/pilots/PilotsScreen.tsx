@@ -9,18 +9,25 @@ import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { CompetitionsView } from '../competitions/CompetitionsView';
 import { LiveView } from '../live/LiveView';
 import { FriendsView } from './FriendsView';
+import { useFriendRequestCount } from './queries';
 
 type PilotsSection = 'live' | 'friends' | 'competitions';
 type PilotsScreenProps = StaticScreenProps<{ section?: PilotsSection } | undefined>;
 
-const SECTION_OPTIONS: Option<PilotsSection>[] = [
-  { value: 'live', label: 'Live' },
-  { value: 'friends', label: 'Friends' },
-  { value: 'competitions', label: 'Competitions' },
-];
+function createSectionOptions(friendRequestCount: number): Option<PilotsSection>[] {
+  return [
+    { value: 'live', label: 'Live' },
+    {
+      value: 'friends',
+      label: friendRequestCount > 0 ? `Friends (${friendRequestCount} new)` : 'Friends',
+    },
+    { value: 'competitions', label: 'Competitions' },
+  ];
+}
 
 export function PilotsScreen({ route }: PilotsScreenProps): ReactNode {
   const { navigate } = useNavigation();
+  const friendRequestCount = useFriendRequestCount();
   const section = route.params?.section ?? 'live';
   return (
     <TabScreen
@@ -43,7 +50,7 @@ export function PilotsScreen({ route }: PilotsScreenProps): ReactNode {
       selector={
         <SegmentedControl
           label="Pilots section"
-          options={SECTION_OPTIONS}
+          options={createSectionOptions(friendRequestCount)}
           value={section}
           onChange={(value) => navigate('Tabs', { screen: 'Pilots', params: { section: value } })}
         />

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -19,7 +19,7 @@ async function openFriendRequest() {
   await createFlight(ben, { visibility: 'friends', siteName: 'Semnoz' });
   await ben.client.put(`/friendships/${pilot.id}`);
   await openTab('Pilots');
-  await pressButton('Friends', 'radio');
+  await pressButton('Friends (1 new)', 'radio');
   await screen.findByText('Friend requests');
   return phone;
 }
@@ -45,6 +45,15 @@ test('finds a pilot by name and sends a request', async () => {
   expect(
     await screen.findByRole('button', { name: 'Cancel request: Zoé Martin' }),
   ).toBeOnTheScreen();
+});
+
+test('a friend request puts a badge on the Pilots tab', async () => {
+  const { pilot } = await launchApp();
+  const ben = await createPilot(await getServer());
+
+  await ben.client.put(`/friendships/${pilot.id}`);
+
+  expect(await within(screen.getByLabelText('Pilots tab')).findByText('1')).toBeOnTheScreen();
 });
 
 test("accepting a request shows the friend's recent flights", async () => {

@@ -15,6 +15,11 @@ export function useRelatedPilots(): UseQueryResult<Pilot[]> {
   });
 }
 
+export function useFriendRequestCount(): number {
+  const pilots = useRelatedPilots().data ?? [];
+  return pilots.filter(({ relationship }) => relationship === 'request_received').length;
+}
+
 export function usePilot(pilotId: string): UseQueryResult<Pilot> {
   const { api } = useAccount();
   return useQuery({

@@ -27,9 +27,12 @@ export function useLandingView(): LandingView | undefined {
   const status = useOwnStatus();
   const sharing = useStore(live.sharing.store);
   const { report } = useStore(live.reports.store);
+  const { lastSent } = useStore(live.publisher.store);
+  const isFailing = useSharing().status === 'failing';
   const nowMs = useNowMs(MINUTE_MS);
   if (isResponseDue(sharing, nowMs)) {
-    return getQuestionView(Boolean(sharing.landing?.isShared && status.retrieveMemberCount));
+    const isAlertExpected = Boolean(sharing.landing?.isShared && status.retrieveMemberCount);
+    return getQuestionView({ isAlertExpected, isFailing });
   }
   if (!report) {
     const { landingReport } = status;
@@ -37,7 +40,8 @@ export function useLandingView(): LandingView | undefined {
   }
   const isRecent = nowMs - Date.parse(report.reportedAt) < LANDED_SHARING_DURATION_MS;
   const isOpen = report.status === 'need_lift' || !report.isDelivered;
-  return isRecent || isOpen ? getReportView(report, status) : undefined;
+  const isPositionSent = lastSent !== undefined && !isFailing;
+  return isRecent || isOpen ? getReportView(report, status, { isPositionSent }) : undefined;
 }
 
 export function LandingCard({ view }: { view: LandingView }): ReactNode {

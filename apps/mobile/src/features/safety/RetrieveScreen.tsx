@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -11,11 +12,23 @@ import { useSharing } from '../live/useSharing';
 import { ContactRow } from './ContactRow';
 import { LandingCard, useLandingView } from './LandingCard';
 import { getQuestionView } from './landingView';
+import { useSosStatus } from './useSosStatus';
 
 function ReportSection(): ReactNode {
   const { liveShare } = useSharing();
   const { isFlying } = useStore(useLive().sharing.store);
-  const view = useLandingView() ?? getQuestionView(false);
+  const view = useLandingView() ?? getQuestionView({ isAlertExpected: false, isFailing: false });
+  const hasSos = useSosStatus()?.pressedAt !== undefined;
+  const { navigate } = useNavigation();
+  if (hasSos) {
+    return (
+      <Notice
+        tone="danger"
+        message="Your SOS is active. If you are safe, cancel it first."
+        action={{ label: 'Open', onPress: () => navigate('Sos') }}
+      />
+    );
+  }
   if (liveShare === 'off') {
     return (
       <Notice message="To say that you are OK or need a lift, first choose who can see you." />

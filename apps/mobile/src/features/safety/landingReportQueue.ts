@@ -36,6 +36,10 @@ export class LandingReportQueue {
     return this.store.getState().report;
   }
 
+  get hasLiftRequest(): boolean {
+    return this.report?.status === 'need_lift';
+  }
+
   addReport(status: LandingStatus): void {
     const { clock, crypto } = this.context.services;
     const reportedAt = formatInstant(clock.getTimeMs());
@@ -44,21 +48,22 @@ export class LandingReportQueue {
     this.request.resetRetryInterval();
   }
 
-  /** A report ends after 24 h, when sharing is turned off and, unless it asks for a lift, in flight. */
+  /** A report ends in flight, after 24 h, and when sharing is turned off. */
   deleteEndedReport({ isFlying }: { isFlying: boolean }): void {
     const { report } = this;
     if (!report) {
       return;
     }
     const ageMs = this.context.services.clock.getTimeMs() - Date.parse(report.reportedAt);
-    const isEndedByFlight = isFlying && report.status !== 'need_lift';
-    if (isEndedByFlight || ageMs >= POSITION_RETENTION_MS || this.audience.liveShare === 'off') {
+    if (isFlying || ageMs >= POSITION_RETENTION_MS || this.audience.liveShare === 'off') {
       this.store.setState({ report: undefined });
     }
   }
 
-  poll(): void {
-    if (this.audience.canSend) {
+  /** An unsent "I'm OK" waits during an SOS, which it would contradict. */
+  poll({ hasSos }: { hasSos: boolean }): void {
+    const isContradicted = hasSos && this.report?.status === 'ok';
+    if (this.audience.canSend && !isContradicted) {
       this.request.poll(this.report?.isDelivered === false, (signal) => this.sendReport(signal));
     } else {
       this.request.abort();

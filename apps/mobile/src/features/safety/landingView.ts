@@ -34,11 +34,19 @@ const VIEW_BY_STATUS: Record<LandingStatus, Pick<LandingView, 'title' | 'choices
 };
 
 /** isAlertExpected is true after a shared flight of a pilot who has retrieve members. */
-export function getQuestionView(isAlertExpected: boolean): LandingView {
+export function getQuestionView({
+  isAlertExpected,
+  isFailing,
+}: Record<'isAlertExpected' | 'isFailing', boolean>): LandingView {
+  const view = { title: 'Landed safely?', choices: [OK, NEED_LIFT] };
+  if (isFailing) {
+    const message = 'Your position is not getting through. Your answer waits for a connection.';
+    return { ...view, message, isWarning: true };
+  }
   const message = isAlertExpected
-    ? `With no answer in ${NO_RESPONSE_TIMEOUT_MINUTES} min, your retrieve members are alerted.`
+    ? `With no answer ${NO_RESPONSE_TIMEOUT_MINUTES} min after landing, your retrieve members are alerted.`
     : 'Asking for a lift shares your position until you are picked up.';
-  return { title: 'Landed safely?', message, choices: [OK, NEED_LIFT] };
+  return { ...view, message };
 }
 
 /** For a lift request that the server holds but this phone sends no positions for. */
@@ -55,6 +63,7 @@ export function getRemoteLiftView({ drivers }: LandingReport): LandingView {
 export function getReportView(
   report: LocalReport,
   { landingReport, viewerCount }: Partial<OwnLiveView>,
+  { isPositionSent }: { isPositionSent: boolean },
 ): LandingView {
   const view = VIEW_BY_STATUS[report.status];
   if (!report.isDelivered) {
@@ -68,6 +77,7 @@ export function getReportView(
     return { ...view, message: sentText };
   }
   const drivers = landingReport?.id === report.id ? landingReport.drivers : [];
-  const message = `You asked for a lift. ${sentText} Your position is shared until pickup.`;
-  return { ...view, title: describeDrivers(drivers), message, drivers };
+  const positionText = isPositionSent ? 'is shared until pickup' : 'is not getting through yet';
+  const message = `You asked for a lift. ${sentText} Your position ${positionText}.`;
+  return { ...view, title: describeDrivers(drivers), message, isWarning: !isPositionSent, drivers };
 }

@@ -46,6 +46,12 @@ export class SosQueue {
     });
   }
 
+  /** False from the press until the server has acknowledged the cancellation. */
+  get isEmpty(): boolean {
+    const { sos, cancelledIds } = this.store.getState();
+    return sos === undefined && cancelledIds.length === 0;
+  }
+
   /** Does nothing if this phone's SOS is already active. */
   raiseSos(fix: LiveFix | null): void {
     if (!this.store.getState().sos) {
