@@ -16,13 +16,14 @@ import { formatProximity, WARNING_TITLES } from './proximityLabels';
 import { getUnmutedWarnings, useAirspaceStatus } from './useAirspaceStatus';
 
 const MUTE_MINUTES = AIRSPACE_MUTE_DURATION_MS / MINUTE_MS;
+const MAX_OTHER_WARNING_COUNT = 2;
 const COLOR_BY_LEVEL: Record<AirspaceWarningLevel, string> = {
   approaching: INSTRUMENT_COLORS.warning,
   possiblyInside: INSTRUMENT_COLORS.danger,
   inside: INSTRUMENT_COLORS.danger,
 };
 
-/** The most severe warning that is not muted. */
+/** The most severe unmuted warning. The next get a line each, so that it cannot hide an approach. */
 export function AirspaceWarningBanner(): ReactNode {
   const { flightAirspace } = useRuntime();
   const { units } = useFormat();
@@ -50,6 +51,16 @@ export function AirspaceWarningBanner(): ReactNode {
         <InstrumentText variant="captionBold" color="onFill" numberOfLines={1}>
           {warning.airspace.name}
         </InstrumentText>
+        {otherWarnings.slice(0, MAX_OTHER_WARNING_COUNT).map((other) => (
+          <InstrumentText
+            key={other.airspace.id}
+            variant="captionBold"
+            color="onFill"
+            numberOfLines={1}
+          >
+            + {formatProximity(other, units)}: {other.airspace.name}
+          </InstrumentText>
+        ))}
       </View>
       <Touchable
         aria-label={`Mute ${warning.airspace.name} for ${MUTE_MINUTES} minutes`}

@@ -210,6 +210,12 @@ describe('the flight computer', () => {
     expect(screen.getByText('Airspace data may end here · Testland only')).toBeVisible();
   });
 
+  test('shows an approach to one airspace while inside another', async () => {
+    await recordOffline(buildDataset({ south: 45.8 }, { name: 'Test TMA' }));
+
+    expect(screen.getByText('+ 405 m N · your level: Test TMA')).toBeVisible();
+  });
+
   test('leaves its warning over the tabs when it is closed', async () => {
     await recordOffline(buildDataset({}));
 

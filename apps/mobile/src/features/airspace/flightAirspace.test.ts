@@ -131,6 +131,15 @@ describe('a flight among airspaces that end 3 km north of the takeoff', () => {
     expect(phone.services.speech.spokenTexts).toEqual(['Airspace data may end here']);
   });
 
+  test('hears nothing when the jump filter releases older fixes', async () => {
+    const phone = await startPhone(dataset);
+    await phone.playTrack(NORTHBOUND.slice(0, 100));
+
+    await phone.playTrack(NORTHBOUND.slice(100, 140).map((point) => ({ ...point, lon: 6.35 })));
+
+    expect(phone.services.speech.spokenTexts).toEqual([]);
+  });
+
   test('hears when its fixes lose their altitude', async () => {
     const phone = await startPhone(dataset);
     await phone.playTrack(NORTHBOUND.slice(0, 100));

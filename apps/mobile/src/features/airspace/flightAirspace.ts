@@ -35,9 +35,16 @@ const EMPTY_REGION = new AirspaceRegion([]);
 // A few minutes of glide.
 const EMPTY_CELL_NOTICE_M = 3000;
 
+/** The points cannot tell: during a dropout they repeat the last known altitude. */
+function hasAltitude({ store, instruments }: Recording): boolean {
+  const { lastPoint } = store.getState();
+  const reading = lastPoint && instruments.getAltimeterReading(lastPoint.timeMs);
+  return reading?.altitudeM !== undefined;
+}
+
 function findCheckProblem(
   point: TrackPoint,
-  { instruments }: Recording,
+  recording: Recording,
   region: AirspaceRegion,
   status: AirspaceStatus,
 ): CheckProblem | undefined {
@@ -45,8 +52,7 @@ function findCheckProblem(
   if (!status.hasAirspaceData || region.hasEmptyCellWithin(point, 0)) {
     return 'noData';
   }
-  // During a dropout, point repeats the last known altitude.
-  if (!instruments.getAltimeterReading(point.timeMs)) {
+  if (!hasAltitude(recording)) {
     return 'noAltitude';
   }
   const isNearEmptyCell = region.hasEmptyCellWithin(point, EMPTY_CELL_NOTICE_M);
