@@ -18,15 +18,13 @@ const FULL_CLIMB_FREQUENCY_HZ = 1800;
 const FULL_SINK_FREQUENCY_HZ = 200;
 const BASE_PERIOD_MS = 600;
 const FULL_CLIMB_PERIOD_MS = 150;
-const BEEP_DUTY_CYCLE = 0.5;
 
 /** About twice a wing's sink rate in still air. */
 export const DEFAULT_SINK_ALARM_MPS = -2.5;
 
-/** A climb tone sounds for beepDurationMs in every periodMs. A sink tone is continuous. */
+/** A climb tone sounds for half of every periodMs. A sink tone is continuous. */
 export type VarioTone =
-  | { kind: 'climb'; frequencyHz: number; periodMs: number; beepDurationMs: number }
-  | { kind: 'sink'; frequencyHz: number };
+  { kind: 'climb'; frequencyHz: number; periodMs: number } | { kind: 'sink'; frequencyHz: number };
 
 export interface VarioToneOptions {
   isAirborne: boolean;
@@ -64,7 +62,7 @@ function createTone(kind: VarioTone['kind'], varioMps: number): VarioTone {
   const frequencyHz = interpolate(BASE_FREQUENCY_HZ, FULL_CLIMB_FREQUENCY_HZ);
   // Interpolating the beep rate, not the period, keeps small changes audible in weak lift.
   const periodMs = 1 / interpolate(1 / BASE_PERIOD_MS, 1 / FULL_CLIMB_PERIOD_MS);
-  return { kind, frequencyHz, periodMs, beepDurationMs: periodMs * BEEP_DUTY_CYCLE };
+  return { kind, frequencyHz, periodMs };
 }
 
 /** Decides what the audio vario plays. */

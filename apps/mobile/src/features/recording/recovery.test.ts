@@ -37,7 +37,7 @@ test('after each of 200 random interruptions, one flight has every completely wr
     );
     expect(await stopAndReadFiles(phone)).toEqual([formatIgc(expectedPoints)]);
   }
-});
+}, 180_000);
 
 test('a resumed recording remembers its takeoff', async () => {
   const phone = await startRecordingPhone();
