@@ -9,12 +9,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapBounds, MapViewProps } from '../../services/mapView';
 import { SPACING } from '../../ui/theme';
 import { BaseMap } from '../maps/BaseMap';
-import { MapButton, MapControls } from '../maps/MapControls';
+import { MAP_CONTROLS_WIDTH_PT, MapButton, MapControls } from '../maps/MapControls';
 
 const WINDOW_HEIGHT_SHARE = 0.3;
 // The height of the three buttons and the attribution.
 const MIN_HEIGHT_PT = 190;
-const CONTROLS_WIDTH_PT = 128;
 
 interface FlightMapHeaderProps extends Pick<MapViewProps, 'sources' | 'markers'> {
   flightId: string;
@@ -36,7 +35,7 @@ export function FlightMapHeader({
     <BaseMap
       {...mapProps}
       accessibilityLabel="Map of the flight"
-      camera={isFitted ? { bounds, rightPaddingPt: CONTROLS_WIDTH_PT } : undefined}
+      camera={isFitted ? { bounds, rightPaddingPt: MAP_CONTROLS_WIDTH_PT } : undefined}
       onGestureStart={() => setBoundsAtGesture(bounds)}
       style={{ height: heightPt }}
     >

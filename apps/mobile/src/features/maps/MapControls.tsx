@@ -6,6 +6,9 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
+/** The buttons and their margins. As a camera's rightPaddingPt, it keeps a track clear of them. */
+export const MAP_CONTROLS_WIDTH_PT = 128;
+
 /** A column of MapButtons in the top right corner of a BaseMap. */
 export function MapControls({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.controls}>{children}</View>;

@@ -3,22 +3,18 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { MapCamera, MapSource } from '../../services/mapView';
 import type { Playback, ReplayFlight } from '../../services/terrainView';
 import { BaseMap } from '../maps/BaseMap';
-import {
-  createFeatureCollection,
-  createLineFeature,
-  getBounds,
-  normalizePosition,
-} from '../maps/geometry';
+import { createFeatureCollection, createLineFeature, normalizePosition } from '../maps/geometry';
+import { MAP_CONTROLS_WIDTH_PT } from '../maps/MapControls';
 import { createTrackSource } from '../maps/trackSource';
 import { PilotMarker } from './PilotMarker';
 import { sampleTrack } from './playback';
-import { getPositions } from './replayFlight';
+import { getPositions, getReplayBounds } from './replayFlight';
 import { useReplayTimeMs } from './usePlayer';
 
 const FRAME_INTERVAL_MS = 33;
 const FOLLOW_ZOOM = 13;
 
-/** What positions the camera: the whole flight, the pilot's marker, or the viewer's gestures. */
+/** What positions the camera: all flights, the pilot's marker, or the viewer's gestures. */
 export type CameraMode = 'overview' | 'follow' | 'manual';
 
 function createSources([mainFlight, ...addedFlights]: ReplayFlight[]): MapSource[] {
@@ -58,7 +54,7 @@ export function ReplayMap({
   const timeMs = useReplayTimeMs(playback, FRAME_INTERVAL_MS);
   const [followZoom, setFollowZoom] = useState(FOLLOW_ZOOM);
   const sources = useMemo(() => createSources(flights), [flights]);
-  const bounds = useMemo(() => getBounds(getPositions(flights[0].track)), [flights]);
+  const bounds = useMemo(() => getReplayBounds(flights), [flights]);
 
   const markers = flights.map((flight) => {
     const { lat, lon } = sampleTrack(flight.track, timeMs);
@@ -69,7 +65,7 @@ export function ReplayMap({
     };
   });
   const cameraByMode: Record<CameraMode, MapCamera | undefined> = {
-    overview: { bounds },
+    overview: { bounds, rightPaddingPt: MAP_CONTROLS_WIDTH_PT },
     follow: { center: markers[0].position, zoom: followZoom },
     manual: undefined,
   };

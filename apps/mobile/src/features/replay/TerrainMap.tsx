@@ -7,13 +7,13 @@ import { useServices } from '../../RuntimeContext';
 import type { Playback, ReplayFlight, TerrainViewHandle } from '../../services/terrainView';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import { Column } from '../../ui/Stack';
-import { getBounds, normalizePosition } from '../maps/geometry';
+import { normalizePosition } from '../maps/geometry';
 import { createGridSource, getGrid } from '../maps/grid';
 import { MapFooter } from '../maps/MapFooter';
 import { useMapCoverage } from '../maps/useMapCoverage';
 import { useMapStyle } from '../maps/useMapStyle';
 import { getReplayTimeMs } from './playback';
-import { getPositions } from './replayFlight';
+import { getReplayBounds } from './replayFlight';
 
 // The track's shadow cannot be seen on the dark map.
 const MAP_THEME = 'light';
@@ -34,7 +34,7 @@ export function TerrainMap({ flights, playback, isFollowing = false }: TerrainMa
   const [hasRendererError, setHasRendererError] = useState(false);
   const { isDegraded, ...styleProps } = useMapStyle(MAP_THEME, { isViewReady: startCount > 0 });
   const mainTrack = flights[0].track;
-  const bounds = useMemo(() => getBounds(getPositions(mainTrack)), [mainTrack]);
+  const bounds = useMemo(() => getReplayBounds(flights), [flights]);
   const takeoff = normalizePosition([mainTrack.lons[0], mainTrack.lats[0]]);
   const coverage = useMapCoverage(getTerrainTile(takeoff));
   const isTerrainMissing = isDegraded || coverage?.hasTerrain === false;

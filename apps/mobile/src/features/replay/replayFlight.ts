@@ -1,8 +1,9 @@
 import type { Flight, SharedFlight } from '@flight-logger/contract';
 import { getTrackSeries, type LatLon, type TimeRange, type TrackPoint } from '@flight-logger/core';
 
+import type { MapBounds } from '../../services/mapView';
 import type { ReplayFlight, ReplayTrack } from '../../services/terrainView';
-import { getLineCoordinates } from '../maps/geometry';
+import { getBounds, getLineCoordinates } from '../maps/geometry';
 
 const MAIN_PILOT_COLOR = '#10202f';
 
@@ -34,6 +35,10 @@ export function createReplayFlight(
 
 export function getPositions({ lats, lons }: ReplayTrack): LatLon[] {
   return lats.map((lat, index) => ({ lat, lon: lons[index] }));
+}
+
+export function getReplayBounds(flights: ReplayFlight[]): MapBounds {
+  return getBounds(flights.flatMap(({ track }) => getPositions(track)));
 }
 
 /** Returns the time from the first takeoff to the last landing. */
