@@ -8,7 +8,7 @@ import { DARK_THEME, SPACING, type ColorName, type TYPOGRAPHY } from '../../ui/t
 import { getFlightTitle } from '../flights/FlightRow';
 import { useFormat } from '../profile/useFormat';
 import type { LoadedTrack } from '../replay/TrackLoader';
-import { describeXcRoute, getHeadlineStats } from './labels';
+import { describeXcRoute, getHeadlineStats, getVerticalFigures } from './labels';
 import { TrackDrawing } from './TrackDrawing';
 
 const MAX_WIDTH_PT = 350;
@@ -36,7 +36,7 @@ export function FlightPicture({
   const pilotName = 'pilotName' in flight ? flight.pilotName : '';
   const stats = [
     ...getHeadlineStats(flight, format),
-    { label: 'Max altitude', quantity: format.altitude(flight.maxAltM) },
+    { label: 'Max altitude', quantity: format.altitude(getVerticalFigures(flight).maxAltM) },
   ];
   return (
     <View ref={ref} collapsable={false} style={[styles.picture, { width: widthPt }]}>

@@ -6,17 +6,18 @@ import { Card } from '../../ui/Card';
 import { StatGrid, type Stat } from '../../ui/StatGrid';
 import { Text } from '../../ui/Text';
 import { useFormat, type Format } from '../profile/useFormat';
-import { describeXcRoute, getHeadlineStats } from './labels';
+import { describeXcRoute, getHeadlineStats, getVerticalFigures } from './labels';
 
 function getTrackStats(flight: FlightSummary, format: Format): Stat[] {
+  const { maxAltM, gainM, maxClimbMs, maxSinkMs } = getVerticalFigures(flight);
   return [
     { label: 'Total distance', quantity: format.distance(flight.distanceM) },
-    { label: 'Max altitude', quantity: format.altitude(flight.maxAltM) },
-    { label: 'Gain', quantity: format.altitude(flight.gainM) },
-    { label: 'Max climb', quantity: format.vario(flight.maxClimbMs) },
+    { label: 'Max altitude', quantity: format.altitude(maxAltM) },
+    { label: 'Gain', quantity: format.altitude(gainM) },
+    { label: 'Max climb', quantity: format.vario(maxClimbMs) },
     { label: 'Max speed', quantity: format.speed(flight.maxSpeedKmh) },
     { label: 'Average speed', quantity: format.speed(flight.avgSpeedKmh) },
-    { label: 'Max sink', quantity: format.vario(flight.maxSinkMs) },
+    { label: 'Max sink', quantity: format.vario(maxSinkMs) },
   ];
 }
 

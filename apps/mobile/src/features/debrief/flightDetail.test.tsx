@@ -15,6 +15,7 @@ import { openFlightDetail } from '../../../../../test/support/debrief';
 import { buildFlight, createFlight } from '../../../../../test/support/flights';
 import { createLogbookWriter } from '../../../../../test/support/logbook';
 import { createPilot } from '../../../../../test/support/pilots';
+import { createClimbingTrack } from '../../../../../test/support/replay';
 
 /** Opens a flight that another phone of the same pilot has uploaded. */
 async function openSyncedFlight(fields, { isOnline = true } = {}) {
@@ -45,6 +46,14 @@ test('shows the route type, distance and points', async () => {
   await openFlightDetail();
 
   expect(await screen.findByText('Free flight · 18.0 km · 18.0 pts')).toBeOnTheScreen();
+});
+
+test('a track recorded without altitude shows a dash, not 0 m', async () => {
+  const points = createClimbingTrack().map((point) => ({ ...point, gpsAltM: 0 }));
+
+  await openFlightDetail({ points });
+
+  expect(await screen.findByLabelText(/^Max altitude: [–—]/)).toBeOnTheScreen();
 });
 
 test('shows the notes', async () => {
@@ -154,7 +163,7 @@ describe("a friend's friends-only flight", () => {
     await createFlight(friend, { visibility: 'friends', siteName: 'Semnoz' });
     await friend.client.put(`/friendships/${pilot.id}`);
     await openTab('Pilots');
-    await pressButton('Friends', 'radio');
+    await pressButton(/^Friends/, 'radio');
     await pressButton('Accept: Ben');
     await pressButton('Semnoz');
     await screen.findByRole('img', { name: 'Altitude chart' });

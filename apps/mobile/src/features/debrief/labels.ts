@@ -13,6 +13,8 @@ import {
 import type { Stat } from '../../ui/StatGrid';
 import type { Format } from '../profile/useFormat';
 
+type VerticalFigures = Pick<FlightSummary, 'maxAltM' | 'gainM' | 'maxClimbMs' | 'maxSinkMs'>;
+
 const LABEL_BY_ROUTE_TYPE: Record<RouteType, string> = {
   free_flight: 'Free flight',
   flat_triangle: 'Flat triangle',
@@ -41,4 +43,10 @@ export function getHeadlineStats(flight: FlightSummary, format: Format): Stat[] 
     { label: 'Airtime', quantity: createQuantity(formatDuration(flight.durationMs), '') },
     { label: 'Free distance', quantity: format.distance(flight.freeDistanceM) },
   ];
+}
+
+/** Returns no figures if all are 0, which is what a recorder without altitude writes. */
+export function getVerticalFigures(flight: VerticalFigures): Partial<VerticalFigures> {
+  const values = [flight.maxAltM, flight.gainM, flight.maxClimbMs, flight.maxSinkMs];
+  return values.every((value) => value === 0) ? {} : flight;
 }

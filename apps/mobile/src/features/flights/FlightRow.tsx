@@ -36,7 +36,9 @@ function FlightStatus({ flight }: Pick<FlightRowProps, 'flight'>): ReactNode {
 export function FlightRow({ flight, dateStyle = 'date' }: FlightRowProps): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const details = `${formatDate(flight.localDate, dateStyle)} · ${formatDuration(flight.durationMs)}`;
+  // Non-breaking spaces keep a narrow row from wrapping inside "3 h 47".
+  const duration = formatDuration(flight.durationMs).replaceAll(' ', '\u00a0');
+  const details = `${formatDate(flight.localDate, dateStyle)} · ${duration}`;
   return (
     <ListRow
       leading={<TrackThumbnail thumbnail={flight.thumbnail} />}
