@@ -4,6 +4,7 @@ import {
   formatAltitude,
   formatDistance,
   formatHeading,
+  formatShortDistance,
   formatSpeed,
   formatVario,
 } from './quantities';
@@ -31,4 +32,12 @@ test.each([
   [359.7, '000°'],
 ])('formats heading %d as %s', (headingDeg, expected) => {
   expect(formatHeading(headingDeg).text).toBe(expected);
+});
+
+test.each([
+  ['km', 'm', '400 m'],
+  ['km', 'ft', '400 m'],
+  ['mi', 'ft', '1,312 ft'],
+])('with distances in %s and altitudes in %s, formats 400 m as %s', (distance, altitude, text) => {
+  expect(formatShortDistance(400, { ...METRIC_UNITS, distance, altitude }).text).toBe(text);
 });

@@ -24,10 +24,19 @@ export function formatDistance(distanceM: number, units: Units): FormattedQuanti
   return createQuantity(formatNumber(distance, fractionDigitCount), symbol);
 }
 
-/** Also formats short lengths, such as a cylinder radius or the GPS accuracy. */
 export function formatAltitude(altitudeM: number, units: Units): FormattedQuantity {
   const { symbol, size } = ALTITUDE_UNITS[units.altitude];
   return createQuantity(formatNumber(altitudeM / size), symbol);
+}
+
+/** Many pilots use feet for altitude and kilometres for distance; their task boards are in metres. */
+export function getShortDistanceUnit(units: Units): Units['altitude'] {
+  return units.distance === 'km' ? 'm' : units.altitude;
+}
+
+/** Formats a horizontal distance, such as a radius, in whole metres or feet. */
+export function formatShortDistance(distanceM: number, units: Units): FormattedQuantity {
+  return formatAltitude(distanceM, { ...units, altitude: getShortDistanceUnit(units) });
 }
 
 export function formatSpeed(speedKmh: number, units: Units): FormattedQuantity {

@@ -1,3 +1,4 @@
+import { formatShortDistance } from '@flight-logger/core';
 import { useState, type ReactNode } from 'react';
 
 import { TextField } from '../../ui/Field';
@@ -5,7 +6,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column } from '../../ui/Stack';
 import { useFormat } from '../profile/useFormat';
 import { formatRadiusInput, getRadiusErrorMessage, parseRadiusM } from './radiusInput';
-import { formatShortDistance } from './shortDistance';
 
 const COMMON_RADII_M = [400, 1000, 2000, 5000];
 

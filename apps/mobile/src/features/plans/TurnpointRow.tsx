@@ -1,4 +1,4 @@
-import type { Turnpoint } from '@flight-logger/core';
+import { formatShortDistance, type Turnpoint } from '@flight-logger/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,6 @@ import { Column, Row } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useFormat } from '../profile/useFormat';
-import { formatShortDistance } from './shortDistance';
 
 const LABEL_BY_ROLE = {
   takeoff: 'Takeoff',

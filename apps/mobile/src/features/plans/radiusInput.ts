@@ -1,6 +1,10 @@
-import { ALTITUDE_UNITS, parseDecimal, PLANNER_LIMITS, type Units } from '@flight-logger/core';
-
-import { getShortDistanceUnit } from './shortDistance';
+import {
+  ALTITUDE_UNITS,
+  getShortDistanceUnit,
+  parseDecimal,
+  PLANNER_LIMITS,
+  type Units,
+} from '@flight-logger/core';
 
 const { minRadiusM, maxRadiusM } = PLANNER_LIMITS;
 

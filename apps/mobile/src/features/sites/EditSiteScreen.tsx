@@ -1,5 +1,10 @@
 import { routes, type Site, type SiteFields } from '@flight-logger/contract';
-import { ALTITUDE_UNITS, DUPLICATE_SITE_RADIUS_M, getDistanceM } from '@flight-logger/core';
+import {
+  ALTITUDE_UNITS,
+  DUPLICATE_SITE_RADIUS_M,
+  formatShortDistance,
+  getDistanceM,
+} from '@flight-logger/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +20,6 @@ import { Caption } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { useConfirm } from '../../ui/useConfirm';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
-import { formatShortDistance } from '../plans/shortDistance';
 import { useFormat } from '../profile/useFormat';
 import { refreshSites } from './queries';
 import { createSiteFormSchema, getSiteFormValues } from './siteForm';

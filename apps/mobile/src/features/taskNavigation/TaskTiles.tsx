@@ -1,6 +1,7 @@
 import {
   createQuantity,
   formatElapsedTime,
+  formatShortDistance,
   getCompassPoint,
   type FormattedQuantity,
 } from '@flight-logger/core';
@@ -11,7 +12,6 @@ import type { FlightReadings } from '../flightComputer/flightReadings';
 import { SlotTiles } from '../flightComputer/InstrumentRow';
 import { InstrumentText } from '../flightComputer/InstrumentText';
 import { Tile, TileRow } from '../flightComputer/Tile';
-import { formatShortDistance } from '../plans/shortDistance';
 import { useFormat, type Format } from '../profile/useFormat';
 import type { LoadedTask } from './pilotNavigation';
 import { getTimeUntilGateMs, getTurnpointLabel } from './taskReadings';
