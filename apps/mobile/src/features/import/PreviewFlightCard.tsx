@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/Stack';
 import { StatGrid } from '../../ui/StatGrid';
 import { Caption, Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { getVerticalFigures } from '../debrief/labels';
 import { TrackThumbnail } from '../flights/TrackThumbnail';
 import { useFormat } from '../profile/useFormat';
 import type { PreviewFlight } from './preview';
@@ -53,7 +54,7 @@ export function PreviewFlightCard({
         stats={[
           { label: 'Duration', quantity: createQuantity(formatDuration(draft.durationMs), '') },
           { label: 'Free distance', quantity: format.distance(draft.freeDistanceM) },
-          { label: 'Max altitude', quantity: format.altitude(draft.maxAltM) },
+          { label: 'Max altitude', quantity: format.altitude(getVerticalFigures(draft).maxAltM) },
         ]}
       />
       {!isLikelyFlight && (
