@@ -32,11 +32,11 @@ test.each([
   );
 });
 
-test("an announcement rounds distances down, in the pilot's unit", () => {
+test("an announcement rounds distances down, in the pilot's units", () => {
   const warning = { ...getProximity({ floor: '2100 m' }, { lat: 45.858 }), level: 'approaching' };
 
   expect(formatAnnouncement([warning], { ...METRIC_UNITS, altitude: 'ft' })).toBe(
-    'Nearing airspace, 720 feet north, 320 feet above you. Test CTR.',
+    'Nearing airspace, 220 metres north, 320 feet above you. Test CTR.',
   );
 });
 

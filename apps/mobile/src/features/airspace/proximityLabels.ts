@@ -2,7 +2,9 @@ import {
   ALTITUDE_UNITS,
   formatAltitude,
   formatDistance,
+  formatShortDistance,
   getCompassPoint,
+  getShortDistanceUnit,
   VERTICAL_MARGINS_M,
   type AirspaceProximity,
   type AirspaceWarning,
@@ -12,7 +14,7 @@ import {
   type VerticalPosition,
 } from '@flight-logger/core';
 
-// Below this, tenths of a kilometre or a mile are too coarse, so the altitude unit is used.
+// Below this, tenths of a kilometre or a mile are too coarse.
 const SHORT_DISTANCE_M = 1000;
 const SPOKEN_ROUNDING_STEP = 10;
 const MAX_SPOKEN_NAME_WORD_COUNT = 4;
@@ -47,7 +49,7 @@ const SPOKEN_COMPASS_POINTS: Record<CompassPoint, string> = {
 
 function formatBoundary(proximity: AirspaceProximity, units: Units): string {
   const { boundaryDistanceM, boundaryBearingDeg } = proximity;
-  const formatLength = boundaryDistanceM < SHORT_DISTANCE_M ? formatAltitude : formatDistance;
+  const formatLength = boundaryDistanceM < SHORT_DISTANCE_M ? formatShortDistance : formatDistance;
   return `${formatLength(boundaryDistanceM, units).text} ${getCompassPoint(boundaryBearingDeg)}`;
 }
 
@@ -89,7 +91,7 @@ export function formatProximity(proximity: AirspaceProximity, units: Units): str
 
 function formatSpokenLength(
   lengthM: number,
-  { altitude: unit }: Units,
+  unit: Units['altitude'],
   roundSteps: (stepCount: number) => number,
 ): string {
   const stepCount = roundSteps(lengthM / ALTITUDE_UNITS[unit].size / SPOKEN_ROUNDING_STEP);
@@ -100,15 +102,17 @@ function formatSpokenLength(
 function formatSpokenPosition(proximity: AirspaceProximity, units: Units): string {
   const { horizontalDistanceM, boundaryBearingDeg, vertical, exitDescentM } = proximity;
   if (exitDescentM !== undefined) {
-    return `exit ${formatSpokenLength(exitDescentM, units, Math.ceil)} down`;
+    return `exit ${formatSpokenLength(exitDescentM, units.altitude, Math.ceil)} down`;
   }
   const direction = SPOKEN_COMPASS_POINTS[getCompassPoint(boundaryBearingDeg)];
   const parts: string[] = [];
   if (horizontalDistanceM > 0) {
-    parts.push(`${formatSpokenLength(horizontalDistanceM, units, Math.floor)} ${direction}`);
+    parts.push(
+      `${formatSpokenLength(horizontalDistanceM, getShortDistanceUnit(units), Math.floor)} ${direction}`,
+    );
   }
   if (vertical.relation === 'below' || vertical.relation === 'above') {
-    const distance = formatSpokenLength(vertical.distanceM, units, Math.floor);
+    const distance = formatSpokenLength(vertical.distanceM, units.altitude, Math.floor);
     parts.push(`${distance} ${DIRECTION_BY_RELATION[vertical.relation]}`);
   }
   return parts.length > 0 ? parts.join(', ') : `exit ${direction}`;
