@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
 import { ATTEMPTS_PER_ADDRESS } from '../../apps/server/src/features/accounts/limits';
 import { getClientAddress } from '../../apps/server/src/http/clientAddress';
-import { createFlight } from '../support/flights';
+import { buildFlight, createFlight } from '../support/flights';
 import { createEmail, createPilot } from '../support/pilots';
+import { buildPlanFields } from '../support/plans';
 import { createTestServer } from '../support/testServer';
 
 const server = await createTestServer({ settings: { TRUSTED_PROXY_COUNT: '1' } });
@@ -60,4 +64,41 @@ test.each([
   const flight = await createFlight(pilot);
 
   expect((await pilot.client.put(flight.path + pathSuffix, body)).status).toBe(413);
+});
+
+describe.each([
+  ['flights', 20_000, buildFlight({ source: 'manual', trackSha256: null }).fields],
+  ['plans', 5000, buildPlanFields()],
+])('the limit on %s, %i for each pilot', async (tableName, maxCount, fields) => {
+  const putRecord = ({ client }, id = randomUUID()) =>
+    client.put(`/${tableName}/${id}`, { fields, updatedAt: {} });
+
+  async function createPilotWithRecords(recordCount) {
+    const pilot = await createPilot(server);
+    const recordId = randomUUID();
+    await putRecord(pilot, recordId);
+    const table = sql.identifier(tableName);
+    await server.database.execute(sql`
+      insert into ${table} select duplicate.*
+      from ${table} original, generate_series(2, ${recordCount}::int) number,
+        jsonb_populate_record(original, jsonb_build_object('id', md5(original.id::text || number))) duplicate
+      where original.id = ${recordId}`);
+    return { pilot, recordId };
+  }
+
+  const { pilot: pilotAtLimit, recordId } = await createPilotWithRecords(maxCount);
+
+  test('admits the last record', async () => {
+    const { pilot } = await createPilotWithRecords(maxCount - 1);
+
+    expect((await putRecord(pilot)).status).toBe(200);
+  });
+
+  test('rejects one more', async () => {
+    expect((await putRecord(pilotAtLimit)).body.code).toBe('limit_exceeded');
+  });
+
+  test('admits a repeated PUT of an existing record', async () => {
+    expect((await putRecord(pilotAtLimit, recordId)).status).toBe(200);
+  });
 });

@@ -3,15 +3,12 @@ import { parseDecimal } from '@flight-logger/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { mutateText } from '../support/mutations';
+
 function checkMutations(text, checkText) {
-  const property = fc.property(
-    fc.nat(text.length),
-    fc.nat(8),
-    fc.string(),
-    (index, count, insertion) => {
-      checkText(text.slice(0, index) + insertion + text.slice(index + count));
-    },
-  );
+  const property = fc.property(mutateText(text), (mutatedText) => {
+    checkText(mutatedText);
+  });
   fc.assert(property, { seed: 1, numRuns: 500 });
 }
 

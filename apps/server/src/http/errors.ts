@@ -22,6 +22,13 @@ export function createNotFoundError(resourceName: string): HttpError {
   return new HttpError('not_found', `${resourceName} not found`);
 }
 
+/** Throws limit_exceeded if one more than currentCount would exceed maxCount. */
+export function checkCountLimit(currentCount: number, maxCount: number, pluralName: string): void {
+  if (currentCount >= maxCount) {
+    throw new HttpError('limit_exceeded', `A pilot can have at most ${maxCount} ${pluralName}`);
+  }
+}
+
 /** Returns the response for an error that the request caused, or undefined for a server fault. */
 function findHttpError(error: unknown): HttpError | undefined {
   if (error instanceof HttpError) {

@@ -10,6 +10,7 @@ import type { ServerContext } from '../context';
 import type { Authenticator } from '../features/accounts/authenticator';
 import type { TokenClaims } from '../features/accounts/tokens';
 import { HttpError } from '../http/errors';
+import type { SocketQuota } from './socketQuota';
 import { encodeMessage, type Subscriber } from './subscription';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
@@ -32,6 +33,7 @@ export class Connection {
     private readonly socket: WebSocket,
     private readonly context: ServerContext,
     private readonly authenticator: Authenticator,
+    private readonly quota: SocketQuota,
   ) {
     this.expiryTimer = setTimeout(() => this.closeUnauthorized(), AUTHENTICATION_TIMEOUT_MS);
     socket.on('message', (data) => this.enqueueMessage(String(data)));
@@ -99,6 +101,9 @@ export class Connection {
     // The claims are set first, so that a sign-out during the session lookup finds this socket.
     this.claims = await this.authenticator.verifyToken(accessToken);
     const { pilotId, expiresAtMs } = await this.authenticator.verifySession(accessToken);
+    if (!this.quota.acquire(pilotId)) {
+      return this.socket.close(POLICY_VIOLATION_CLOSE_CODE);
+    }
     this.subscriber = {
       pilotId,
       channels: new Set(),
@@ -125,7 +130,11 @@ export class Connection {
   private releaseResources(): void {
     clearTimeout(this.expiryTimer);
     const { subscriber } = this;
-    subscriber?.channels.forEach((channel) =>
+    if (!subscriber) {
+      return;
+    }
+    this.quota.release(subscriber.pilotId);
+    subscriber.channels.forEach((channel) =>
       this.context.channels.unsubscribe(subscriber, channel),
     );
   }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createPilot } from '../../../../test/support/pilots';
 import { createTestServer } from '../../../../test/support/testServer';
@@ -27,6 +27,36 @@ test("denies another pilot's sync channel", async () => {
   const socket = await connectSocket(server, await createPilot(server));
 
   expect(await socket.subscribe(`sync:${otherPilot.id}`)).toBe('denied');
+});
+
+describe('a pilot with 20 sockets', () => {
+  async function connectAllSockets() {
+    const pilot = await createPilot(server);
+    const sockets = await Promise.all(
+      Array.from({ length: 20 }, () => connectSocket(server, pilot)),
+    );
+    return { pilot, sockets };
+  }
+
+  test('is authenticated on all of them', async () => {
+    const { sockets } = await connectAllSockets();
+
+    expect(sockets.filter(({ closeCode }) => closeCode)).toEqual([]);
+  });
+
+  test('cannot open another', async () => {
+    const { pilot } = await connectAllSockets();
+
+    expect((await connectSocket(server, pilot)).closeCode).toBe(1008);
+  });
+
+  test('can open another after closing one', async () => {
+    const { pilot, sockets } = await connectAllSockets();
+
+    sockets[0].socket.close();
+
+    await expect.poll(async () => (await connectSocket(server, pilot)).closeCode).toBeUndefined();
+  });
 });
 
 test('closes a socket on another process at sign-out', async () => {

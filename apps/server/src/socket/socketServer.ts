@@ -11,10 +11,12 @@ import type { ServerContext } from '../context';
 import { Authenticator } from '../features/accounts/authenticator';
 import { sessionEndedEvent } from '../features/accounts/sessions';
 import { Connection } from './connection';
+import { SocketQuota } from './socketQuota';
 
 /** Serves the WebSocket endpoint on httpServer, and returns a function that stops it. */
 export function startSocketServer(httpServer: Server, context: ServerContext): () => void {
   const authenticator = new Authenticator(context);
+  const quota = new SocketQuota();
   const connections = new Set<Connection>();
   const socketServer = new WebSocketServer({
     server: httpServer,
@@ -22,7 +24,7 @@ export function startSocketServer(httpServer: Server, context: ServerContext): (
     maxPayload: MAX_SOCKET_MESSAGE_BYTES,
   });
   socketServer.on('connection', (socket) => {
-    const connection = new Connection(socket, context, authenticator);
+    const connection = new Connection(socket, context, authenticator, quota);
     connections.add(connection);
     context.metrics.openSockets.inc();
     socket.on('close', () => {

@@ -111,6 +111,8 @@ export const sharedFlightSchema = flightSchema
 export type SharedFlight = z.infer<typeof sharedFlightSchema>;
 
 export const FLIGHT_PAGE_SIZE = 30;
+// Twenty years of 1,000 tandem flights.
+export const MAX_FLIGHT_COUNT = 20_000;
 
 const flightFilterSchema = z.object({
   pilotId: idSchema.optional(),

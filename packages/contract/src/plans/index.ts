@@ -41,6 +41,7 @@ const sharedRouteSchema = planSchema
 export type SharedRoute = z.infer<typeof sharedRouteSchema>;
 
 export const SHARED_ROUTE_PAGE_SIZE = 30;
+export const MAX_PLAN_COUNT = 5000;
 
 const queryIntegerSchema = z.coerce.number().pipe(z.int32().min(0));
 

@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const SOCKET_PATH = '/socket';
 export const MAX_SOCKET_MESSAGE_BYTES = 4096;
 export const MAX_SUBSCRIPTIONS_PER_SOCKET = 2000;
+/** Each server process counts its own sockets. */
+export const MAX_SOCKETS_PER_PILOT = 20;
 export const SOCKET_HEARTBEAT_INTERVAL_MS = 25_000;
 /** The server closes with this code when the access token is invalid, expires or is revoked. */
 export const UNAUTHORIZED_CLOSE_CODE = 4401;

@@ -23,3 +23,7 @@ test.each([
 test.each(['', 'abc', '1e3', '1,2,3', '1,500'])('rejects "%s"', (text) => {
   expect(parseDecimal(text)).toBeUndefined();
 });
+
+test('parseDecimal rejects a number that overflows to Infinity', () => {
+  expect(parseDecimal('9'.repeat(400))).toBeUndefined();
+});

@@ -26,5 +26,6 @@ export function parseDecimal(text: string): number | undefined {
   if (!DECIMAL_NUMBER.test(normalizedText) || AMBIGUOUS_NUMBER.test(normalizedText)) {
     return undefined;
   }
-  return Number(normalizedText.replace(',', '.'));
+  const value = Number(normalizedText.replace(',', '.'));
+  return Number.isFinite(value) ? value : undefined;
 }

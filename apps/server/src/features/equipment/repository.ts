@@ -6,7 +6,7 @@ import {
 } from '@flight-logger/contract';
 import { eq, inArray } from 'drizzle-orm';
 
-import { HttpError } from '../../http/errors';
+import { checkCountLimit } from '../../http/errors';
 import { updateScoresForWingClass } from '../competitions/scores';
 import type { CollectionRepository } from '../sync/repository';
 import { equipment } from './tables';
@@ -18,9 +18,7 @@ export const equipmentRepository: CollectionRepository<Equipment, EquipmentField
 
   async insert(transaction, { id, pilotId }, fields) {
     const itemCount = await transaction.$count(equipment, eq(equipment.ownerId, pilotId));
-    if (itemCount >= MAX_EQUIPMENT_COUNT) {
-      throw new HttpError('limit_exceeded', `At most ${MAX_EQUIPMENT_COUNT} equipment items`);
-    }
+    checkCountLimit(itemCount, MAX_EQUIPMENT_COUNT, 'equipment items');
     await transaction.insert(equipment).values({ ...fields, id, ownerId: pilotId });
     await updateScoresForWingClass(transaction, pilotId);
   },

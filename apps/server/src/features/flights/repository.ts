@@ -1,7 +1,13 @@
-import { entityTypes, type Flight, type FlightFields } from '@flight-logger/contract';
+import {
+  entityTypes,
+  MAX_FLIGHT_COUNT,
+  type Flight,
+  type FlightFields,
+} from '@flight-logger/contract';
 import { summarizeUntrackedFlight } from '@flight-logger/core';
 import { eq, inArray } from 'drizzle-orm';
 
+import { checkCountLimit } from '../../http/errors';
 import { enqueueJob } from '../../jobs/job';
 import { updateScoresForFlight } from '../competitions/scores';
 import type { CollectionRepository } from '../sync/repository';
@@ -17,6 +23,8 @@ export const flightRepository: CollectionRepository<Flight, FlightFields> = {
   findByIds: (database, ids) => database.select().from(flights).where(inArray(flights.id, ids)),
 
   async insert(transaction, key, fields) {
+    const flightCount = await transaction.$count(flights, eq(flights.pilotId, key.pilotId));
+    checkCountLimit(flightCount, MAX_FLIGHT_COUNT, 'flights');
     await transaction
       .insert(flights)
       .values({ ...fields, ...summarizeUntrackedFlight(fields), ...key });

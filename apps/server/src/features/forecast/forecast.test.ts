@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@flight-logger/core';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 
 import { startForecastServer } from '../../../../../test/support/forecastServer';
+import { mutateText } from '../../../../../test/support/mutations';
 import { createPilot, signInPilot } from '../../../../../test/support/pilots';
 import { createSite } from '../../../../../test/support/sites';
 import { createTestServer } from '../../../../../test/support/testServer';
@@ -99,6 +101,17 @@ test.each([
   upstream.response = response;
 
   expect((await pilot.client.get(path)).status).toBe(503);
+});
+
+test('returns a forecast or 503 for a mutated upstream response', async () => {
+  const property = fc.asyncProperty(mutateText(BODY), async (body) => {
+    upstream.response = { status: 200, body };
+    await server.database.delete(forecasts);
+
+    expect([200, 503]).toContain((await pilot.client.get(path)).status);
+  });
+
+  await fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
 test('a failure is not retried at once', async () => {

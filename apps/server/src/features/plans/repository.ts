@@ -1,10 +1,10 @@
-import { entityTypes, type Plan, type PlanFields } from '@flight-logger/contract';
+import { entityTypes, MAX_PLAN_COUNT, type Plan, type PlanFields } from '@flight-logger/contract';
 import { createTask, getTaskDistanceM, taskSchema } from '@flight-logger/core';
 import { eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '../../db/database';
-import { HttpError } from '../../http/errors';
+import { checkCountLimit, HttpError } from '../../http/errors';
 import type { CollectionRepository } from '../sync/repository';
 import { plans, sharedRoutes } from './tables';
 
@@ -41,6 +41,8 @@ export const planRepository: CollectionRepository<Plan, PlanFields> = {
   findByIds: (database, ids) => database.select().from(plans).where(inArray(plans.id, ids)),
 
   async insert(transaction, { id, pilotId }, fields) {
+    const planCount = await transaction.$count(plans, eq(plans.ownerId, pilotId));
+    checkCountLimit(planCount, MAX_PLAN_COUNT, 'plans');
     const plan = { ...fields, id, ownerId: pilotId, optimisedDistanceM: computeDistanceM(fields) };
     await transaction.insert(plans).values(plan);
     await updateSharedRoute(transaction, plan);

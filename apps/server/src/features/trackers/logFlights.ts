@@ -56,10 +56,10 @@ function logTrack({ database, trackStorage }: ServerContext, track: StoredFix[])
     }
 
     const key = { pilotId, id: randomUUID() };
-    const trackFileKey = getTrackFileKey(pilotId, key.id);
-    await trackStorage.writeFile(trackFileKey, flight.file);
     const write = stampFields(flight.fields, Date.parse(lastFixAt));
     await putEntity(transaction, flightRepository, key, write);
+    const trackFileKey = getTrackFileKey(pilotId, key.id);
+    await trackStorage.writeFile(trackFileKey, flight.file);
     await transaction.update(flights).set({ trackFileKey }).where(eq(flights.id, key.id));
     await enqueueAnalysis(transaction, key);
   });

@@ -13,7 +13,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
-import { HttpError } from '../../http/errors';
+import { checkCountLimit, HttpError } from '../../http/errors';
 import { getSha256 } from '../flights/sha256';
 import { lockPilotData } from '../sync/revisions';
 import { FEED_PROTOCOLS } from './feeds/providers';
@@ -61,9 +61,7 @@ async function insertTracker(
 ): Promise<TrackerRow> {
   await lockPilotData(transaction, values.ownerId);
   const trackerCount = await transaction.$count(trackers, eq(trackers.ownerId, values.ownerId));
-  if (trackerCount >= MAX_TRACKER_COUNT) {
-    throw new HttpError('limit_exceeded', `A pilot can pair at most ${MAX_TRACKER_COUNT} trackers`);
-  }
+  checkCountLimit(trackerCount, MAX_TRACKER_COUNT, 'trackers');
   const [row] = await transaction.insert(trackers).values(values).onConflictDoNothing().returning();
   if (!row) {
     throw new HttpError('conflict', 'deviceId is already paired');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { mutateText } from '../../../../../test/support/mutations';
 import { decodeVarioLine } from './decodeVarioLine';
 
 function addChecksum(body) {
@@ -77,24 +78,11 @@ test.each([
   expect(decodeVarioLine(line)).toEqual({ status });
 });
 
-function mutateText(texts) {
-  const insertion = fc.oneof(
-    fc.string(),
-    fc.constantFrom(',', '*', 'NaN', '1e999', '9'.repeat(400)),
-  );
-  return fc
-    .tuple(fc.constantFrom(...texts), fc.nat(80), fc.nat(20), insertion)
-    .map(([text, offset, deleteCount, inserted]) => {
-      const index = offset % text.length;
-      return text.slice(0, index) + inserted + text.slice(index + deleteCount);
-    });
-}
-
 test('returns a rejection or finite values for a mutated line', () => {
   const bodies = NMEA_CASES.map(([body]) => body);
   const mutatedLine = fc.oneof(
-    mutateText([...bodies.map(addChecksum), 'PRS 15F90', 'BAT FA0']),
-    mutateText(bodies).map(addChecksum),
+    mutateText(...bodies.map(addChecksum), 'PRS 15F90', 'BAT FA0'),
+    mutateText(...bodies).map(addChecksum),
   );
 
   fc.assert(

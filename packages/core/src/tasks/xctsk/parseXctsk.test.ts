@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { mutateText } from '../../../../../test/support/mutations';
 import { optimiseTask } from '../optimiseTask';
 import { parseXctsk } from './parseXctsk';
 import { compressText } from './qrText';
@@ -97,19 +98,14 @@ test('names the invalid field in the error', () => {
 });
 
 test.each(FORMS)('returns a usable task or throws XctskParseError for a mutated %s', (_, text) => {
-  const mutationArbitrary = fc.record({
-    offset: fc.noBias(fc.nat(text.length)),
-    deleteCount: fc.nat(4),
-    insertion: fc.oneof(fc.string({ maxLength: 4 }), fc.constantFrom('', '-', '9', 'e999', 'null')),
-  });
-  const property = fc.property(mutationArbitrary, ({ offset, deleteCount, insertion }) => {
+  const property = fc.property(mutateText(text), (mutatedText) => {
     let task;
     try {
-      task = parseXctsk(text.slice(0, offset) + insertion + text.slice(offset + deleteCount));
+      task = parseXctsk(mutatedText);
     } catch (error) {
       return error instanceof XctskParseError;
     }
     return Number.isFinite(optimiseTask(task).distanceM);
   });
-  fc.assert(property, { seed: 3, numRuns: 1000 });
+  fc.assert(property, { seed: 3, numRuns: 3000 });
 });

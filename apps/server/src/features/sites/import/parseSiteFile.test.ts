@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { mutateText } from '../../../../../../test/support/mutations';
 import { parseSiteFile } from './parseSiteFile';
 import { SiteFileError } from './siteFile';
 
@@ -90,11 +91,9 @@ test('reads ParaglidingEarth GeoJSON with its attribution', () => {
 });
 
 test('a mutated file gives a result or a SiteFileError', () => {
-  const mutation = fc.tuple(fc.constantFrom(CSV, GEOJSON), fc.nat(), fc.nat(10), fc.string());
-  const property = fc.property(mutation, ([text, position, deleteCount, insertion]) => {
-    const index = position % text.length;
+  const property = fc.property(mutateText(CSV, GEOJSON), (text) => {
     try {
-      parseText(text.slice(0, index) + insertion + text.slice(index + deleteCount));
+      parseText(text);
       return true;
     } catch (error) {
       return error instanceof SiteFileError;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { DEVICE_DATABASE_HEADER } from '../../../../../../dev/fakes/fakeTrackerProviders';
+import { mutateText } from '../../../../../../test/support/mutations';
 import {
   buildAprsLine,
   buildInReachFeed,
@@ -141,23 +142,18 @@ test.each([
   ['OGN device', decodeDeviceDatabase, `${DEVICE_DATABASE_HEADER}\n'F','11A2F3','','','','Y','Y'`],
   ['OsmAnd', decodeOsmAndQuery, 'id=a&lat=46.5&lon=7.9&timestamp=1777727050&altitude=9&speed=3'],
 ])('the %s decoder returns valid numbers or a typed error for mutated input', (_, decode, text) => {
-  const property = fc.property(
-    fc.nat(text.length),
-    fc.nat(8),
-    fc.oneof(fc.string(), fc.integer().map(String)),
-    (index, deletedCount, insertedText) => {
-      let result;
-      try {
-        result = decode(text.slice(0, index) + insertedText + text.slice(index + deletedCount));
-      } catch (error) {
-        return error instanceof ProviderError || error instanceof HttpError;
-      }
-      const values = [result ?? []]
-        .flat()
-        .flatMap((message) => [message.timeMs, ...Object.values(message.position ?? {})]);
-      return !values.some(Number.isNaN);
-    },
-  );
+  const property = fc.property(mutateText(text), (mutatedText) => {
+    let result;
+    try {
+      result = decode(mutatedText);
+    } catch (error) {
+      return error instanceof ProviderError || error instanceof HttpError;
+    }
+    const values = [result ?? []]
+      .flat()
+      .flatMap((message) => [message.timeMs, ...Object.values(message.position ?? {})]);
+    return !values.some(Number.isNaN);
+  });
 
-  expect(fc.check(property, { seed: 1, numRuns: 500 }).counterexample).toBeNull();
+  expect(fc.check(property, { seed: 1, numRuns: 1500 }).counterexample).toBeNull();
 });
