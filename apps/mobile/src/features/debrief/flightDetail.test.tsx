@@ -180,6 +180,6 @@ describe("a friend's friends-only flight", () => {
 
     await pressButton('Ben');
 
-    expect(await screen.findByText('In my retrieve team')).toBeOnTheScreen();
+    expect(await screen.findByText('Retrieve member')).toBeOnTheScreen();
   });
 });

@@ -36,9 +36,7 @@ function FlightStatus({ flight }: Pick<FlightRowProps, 'flight'>): ReactNode {
 export function FlightRow({ flight, dateStyle = 'date' }: FlightRowProps): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  // Non-breaking spaces keep a narrow row from wrapping inside "3 h 47".
-  const duration = formatDuration(flight.durationMs).replaceAll(' ', '\u00a0');
-  const details = `${formatDate(flight.localDate, dateStyle)} · ${duration}`;
+  const details = `${formatDate(flight.localDate, dateStyle)} · ${formatDuration(flight.durationMs)}`;
   return (
     <ListRow
       leading={<TrackThumbnail thumbnail={flight.thumbnail} />}
