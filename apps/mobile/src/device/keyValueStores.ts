@@ -4,7 +4,8 @@ import { createMMKV } from 'react-native-mmkv';
 import type { KeyValueStore, SecureStore } from '../services/keyValueStore';
 
 export function createKeyValueStore(): KeyValueStore {
-  const mmkv = createMMKV({ id: 'flight-logger' });
+  // By default, MMKV discards the whole store after a CRC error, which a power loss can cause.
+  const mmkv = createMMKV({ id: 'flight-logger', recoveryStrategy: 'recover-on-error' });
   return {
     getItem: (key) => mmkv.getString(key),
     setItem: (key, value) => mmkv.set(key, value),
