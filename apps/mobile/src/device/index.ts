@@ -25,10 +25,11 @@ import { NativeVarioAudio } from './varioAudio';
 import { viewCapture } from './viewCapture';
 
 export function createDeviceServices(): Services {
+  const appState = createAppState();
   return {
     serverUrl: getServerUrl(),
     appVersion: getAppVersion(),
-    appState: createAppState(),
+    appState,
     barometer,
     battery,
     bluetooth: new NativeBluetooth(),
@@ -44,7 +45,7 @@ export function createDeviceServices(): Services {
     keyValueStore: createKeyValueStore(),
     localNotifications: createLocalNotifications(),
     location,
-    network: createNetwork(),
+    network: createNetwork(appState),
     offlineMaps,
     pushNotifications,
     qrScanner,
