@@ -1,7 +1,8 @@
 import {
+  clampNumber,
+  DAY_MS,
   FORECAST_DAY_COUNT,
   formatForecastTime,
-  DAY_MS,
   getLocalDate,
   getTimeZone,
   type CompassPoint,
@@ -19,7 +20,7 @@ const RAIN_PERCENTAGES = [0, 0, 0, 5, 10, 20, 40];
 
 function createDay(date: string): ForecastHour[] {
   return Array.from({ length: 24 }, (_, hour) => {
-    const index = Math.min(Math.max(hour - FIRST_HOUR, 0), WIND_DIRECTIONS.length - 1);
+    const index = clampNumber(hour - FIRST_HOUR, 0, WIND_DIRECTIONS.length - 1);
     return {
       time: `${date} ${String(hour).padStart(2, '0')}:00`,
       wind_kph: WIND_SPEEDS_KMH[index],

@@ -1,11 +1,4 @@
-import {
-  getBearingDeg,
-  getDestination,
-  getGreatCircleDistanceM,
-  parseIgc,
-  SECOND_MS,
-  type TrackPoint,
-} from '@flight-logger/core';
+import { interpolateTrackPoint, parseIgc, SECOND_MS, type TrackPoint } from '@flight-logger/core';
 import { createStore } from 'zustand/vanilla';
 
 import { simulateFlight } from '../simulator';
@@ -15,17 +8,6 @@ export const PLAYBACK_SPEEDS = [1, 5, 20, 100];
 const TICK_INTERVAL_MS = 200;
 // A longer step is a loss of GPS, and is played as one.
 const MAX_INTERPOLATED_STEP_MS = 30 * SECOND_MS;
-
-function interpolatePoint(from: TrackPoint, to: TrackPoint, timeMs: number): TrackPoint {
-  const fraction = (timeMs - from.timeMs) / (to.timeMs - from.timeMs);
-  const interpolate = (start: number, end: number): number => start + (end - start) * fraction;
-  return {
-    timeMs,
-    ...getDestination(from, getGreatCircleDistanceM(from, to) * fraction, getBearingDeg(from, to)),
-    gpsAltM: interpolate(from.gpsAltM, to.gpsAltM),
-    baroAltM: from.baroAltM && to.baroAltM && interpolate(from.baroAltM, to.baroAltM),
-  };
-}
 
 /** Plays a track into fake sensors at 1 Hz of simulated time, as if it were being flown now. */
 export class TrackPlayer {
@@ -94,6 +76,6 @@ export class TrackPlayer {
     }
     const [from, to] = points.slice(this.nextIndex - 1, this.nextIndex + 1);
     const isGap = to.timeMs - from.timeMs > MAX_INTERPOLATED_STEP_MS;
-    return isGap ? undefined : interpolatePoint(from, to, timeMs);
+    return isGap ? undefined : interpolateTrackPoint(from, to, timeMs);
   }
 }

@@ -1,8 +1,9 @@
 import {
+  clampNumber,
   getAngleDifferenceDeg,
   getBearingDeg,
   KMH_PER_MPS,
-  MEAN_EARTH_RADIUS_M,
+  METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
   SECOND_MS,
   type LatLon,
@@ -32,7 +33,6 @@ interface Controls {
   climbMps: number;
 }
 
-const METRES_PER_DEGREE = MEAN_EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 const MAX_STEERING_TURN_DEG = 14;
 // The share of a commanded change in climb rate that takes effect each second.
 const CLIMB_RESPONSE = 0.4;
@@ -74,7 +74,7 @@ export class Aircraft {
 
   getTurnToHeadingDeg(headingDeg: number): number {
     const errorDeg = getAngleDifferenceDeg(this.headingDeg, headingDeg);
-    return Math.max(-MAX_STEERING_TURN_DEG, Math.min(MAX_STEERING_TURN_DEG, errorDeg / 2));
+    return clampNumber(errorDeg / 2, -MAX_STEERING_TURN_DEG, MAX_STEERING_TURN_DEG);
   }
 
   getTurnToTargetDeg(target: LatLon): number {

@@ -30,12 +30,12 @@ const SIGNED_IN = ['blocked', ...UNBLOCKED];
 const EVERYONE = ['anonymous', ...SIGNED_IN];
 
 // Each function below creates something of the owner's, and returns the request that addresses it.
-const address = (id, body) => ({ params: { id }, body });
-const addressWrite = (id, fields) => address(id, { fields, updatedAt: {} });
-const send = (request) => () => request;
-const sendNothing = send({});
-const addressOwner = ({ owner }) => address(owner.id);
-const addressBlocked = ({ blocked }) => address(blocked.id);
+const addressRecord = (id, body) => ({ params: { id }, body });
+const addressWrite = (id, fields) => addressRecord(id, { fields, updatedAt: {} });
+const sendFixedRequest = (request) => () => request;
+const sendNothing = sendFixedRequest({});
+const addressOwner = ({ owner }) => addressRecord(owner.id);
+const addressBlocked = ({ blocked }) => addressRecord(blocked.id);
 const editProfile = ({ owner }) => addressWrite(owner.id, DEFAULT_PROFILE_FIELDS);
 const editSettings = ({ owner }) => addressWrite(owner.id, DEFAULT_SETTINGS_FIELDS);
 const addPlan = async ({ owner }) => addressWrite(await createPlan(owner), buildPlanFields());
@@ -51,12 +51,12 @@ async function addFlight({ owner }) {
 
 async function addFlightFile({ owner }) {
   const { id, file } = await createFlight(owner, { visibility: 'public' });
-  return address(id, file);
+  return addressRecord(id, file);
 }
 
 async function addRoute({ owner }) {
   await createPlan(owner, { published: true });
-  return address((await owner.client.get('/routes')).body[0].id);
+  return addressRecord((await owner.client.get('/routes')).body[0].id);
 }
 
 async function addEquipment({ owner }) {
@@ -67,12 +67,12 @@ async function addEquipment({ owner }) {
 
 async function addSite({ owner }) {
   const { id, name } = await createSite(owner, { name: randomUUID() });
-  return address(id, buildSite({ name }));
+  return addressRecord(id, buildSite({ name }));
 }
 
 async function addName({ owner }) {
   await patchRecord(owner, `/profiles/${owner.id}`, { displayName: 'Zenobia' });
-  return { ...address(owner.id), query: { search: 'zenobia' } };
+  return { ...addressRecord(owner.id), query: { search: 'zenobia' } };
 }
 
 async function addCompetition({ owner }) {
@@ -85,17 +85,17 @@ async function addCompetition({ owner }) {
 async function addPosition({ owner }) {
   await live.setLiveShare(owner, 'retrieve');
   await live.publishPosition(owner);
-  return address(owner.id);
+  return addressRecord(owner.id);
 }
 
 async function addSos({ owner }) {
-  return address(await live.sendSos(owner), { pressedAt: live.getPastInstant(), fix: null });
+  return addressRecord(await live.sendSos(owner), { pressedAt: live.getPastInstant(), fix: null });
 }
 
 async function addLiftRequest({ owner }) {
   await live.setLiveShare(owner, 'friends');
   const id = (await live.sendLandingReport(owner, 'need_lift')).split('/').at(-1);
-  return address(id, { status: 'ok', reportedAt: live.getPastInstant() });
+  return addressRecord(id, { status: 'ok', reportedAt: live.getPastInstant() });
 }
 
 async function addLiftOffer(roles) {
@@ -115,7 +115,7 @@ async function addFollowLink({ owner }) {
 async function addTracker({ owner }) {
   const deviceId = randomUUID();
   const { id } = requireSuccess(await owner.client.post('/trackers', { deviceId }));
-  return address(id, { ...live.buildPosition(), deviceId });
+  return addressRecord(id, { ...live.buildPosition(), deviceId });
 }
 
 const setBody = (prepare, body) => async (roles) => ({ ...(await prepare(roles)), body });
@@ -154,9 +154,12 @@ const EXPECTATIONS = {
   signIn: [guessCode, NOBODY],
   verifyEmail: [guessCode, NOBODY],
   resetPassword: [guessCode, NOBODY],
-  refreshSession: [send(FORGED_TOKEN), NOBODY],
-  signOut: [checkChanged(send(FORGED_TOKEN), '/sync'), NOBODY],
-  requestDeletion: [checkChanged(send({ body: { confirmation: 'DELETE' } }), '/sync'), OWNER],
+  refreshSession: [sendFixedRequest(FORGED_TOKEN), NOBODY],
+  signOut: [checkChanged(sendFixedRequest(FORGED_TOKEN), '/sync'), NOBODY],
+  requestDeletion: [
+    checkChanged(sendFixedRequest({ body: { confirmation: 'DELETE' } }), '/sync'),
+    OWNER,
+  ],
   exportServerRecords: [checkListed(addSite), OWNER],
   pullChanges: [checkListed(addFlight), OWNER],
   putProfile: [editProfile, OWNER],
@@ -204,7 +207,7 @@ const EXPECTATIONS = {
   deletePositions: [checkChanged(addPosition, '/export'), OWNER],
   listLivePilots: [checkListed(addPosition), RETRIEVE],
   getOwnLiveView: [checkListed(addSos), OWNER],
-  putPushToken: [send({ body: { token: 'ExponentPushToken[a]' } }), SIGNED_IN],
+  putPushToken: [sendFixedRequest({ body: { token: 'ExponentPushToken[a]' } }), SIGNED_IN],
   raiseSos: [addSos, OWNER],
   cancelSos: [checkChanged(addSos, '/live/me'), OWNER],
   markSosSeen: [addSos, RETRIEVE],
@@ -218,32 +221,32 @@ const EXPECTATIONS = {
   revokeFollowLink: [checkChanged(addFollowLink, '/follow-links'), OWNER],
   getFollowPage: [addFollowLink, EVERYONE],
   getFollowView: [addFollowLink, NOBODY],
-  getFollowPageAsset: [send({ params: { fileName: 'page.js' } }), EVERYONE],
+  getFollowPageAsset: [sendFixedRequest({ params: { fileName: 'page.js' } }), EVERYONE],
   listTrackers: [checkListed(addTracker), OWNER],
-  pairTracker: [send({ body: { type: 'osmand', deviceId: '' } }), SIGNED_IN],
+  pairTracker: [sendFixedRequest({ body: { type: 'osmand', deviceId: '' } }), SIGNED_IN],
   unpairTracker: [checkChanged(addTracker, '/trackers'), OWNER],
   ingestTrackerFix: [addTracker, NOBODY],
-  ingestOsmAndQuery: [send(OSMAND_GUESS), NOBODY],
-  ingestOsmAndBody: [send(OSMAND_GUESS), NOBODY],
+  ingestOsmAndQuery: [sendFixedRequest(OSMAND_GUESS), NOBODY],
+  ingestOsmAndBody: [sendFixedRequest(OSMAND_GUESS), NOBODY],
   listSites: [sendNothing, SIGNED_IN],
-  getSiteMap: [send({ query: AREA }), SIGNED_IN],
-  listCellSites: [send({ query: AREA }), SIGNED_IN],
+  getSiteMap: [sendFixedRequest({ query: AREA }), SIGNED_IN],
+  listCellSites: [sendFixedRequest({ query: AREA }), SIGNED_IN],
   getSite: [addSite, SIGNED_IN],
   putSite: [addSite, OWNER],
   deleteSite: [checkChanged(addSite, '/export'), OWNER],
   confirmSite: [addSite, SIGNED_IN],
   getSiteForecast: [addSite, SIGNED_IN],
-  getElevations: [send({ body: { positions: [] } }), SIGNED_IN],
+  getElevations: [sendFixedRequest({ body: { positions: [] } }), SIGNED_IN],
   getMapInfo: [sendNothing, EVERYONE],
-  getMapStyle: [send({ params: { theme: 'light' } }), EVERYONE],
-  getTerrainTile: [send(TILE), EVERYONE],
-  getElevationGrid: [send({ params: { row: 543, column: 744 } }), EVERYONE],
-  getMapCoverage: [send({ params: { row: 543, column: 744 } }), EVERYONE],
-  listCellAirspace: [send({ params: AREA }), EVERYONE],
-  getMapGlyphs: [send({ params: { font: 'Noto', range: '0-255.pbf' } }), EVERYONE],
+  getMapStyle: [sendFixedRequest({ params: { theme: 'light' } }), EVERYONE],
+  getTerrainTile: [sendFixedRequest(TILE), EVERYONE],
+  getElevationGrid: [sendFixedRequest({ params: { row: 543, column: 744 } }), EVERYONE],
+  getMapCoverage: [sendFixedRequest({ params: { row: 543, column: 744 } }), EVERYONE],
+  listCellAirspace: [sendFixedRequest({ params: AREA }), EVERYONE],
+  getMapGlyphs: [sendFixedRequest({ params: { font: 'Noto', range: '0-255.pbf' } }), EVERYONE],
   // These two are public, but this server has no such files.
-  getBasemapTile: [send(TILE), NOBODY],
-  getMapSprite: [send({ params: { fileName: 'light.json' } }), NOBODY],
+  getBasemapTile: [sendFixedRequest(TILE), NOBODY],
+  getMapSprite: [sendFixedRequest({ params: { fileName: 'light.json' } }), NOBODY],
   getHealth: [sendNothing, EVERYONE],
   getReadiness: [sendNothing, EVERYONE],
   getOpenApiDocument: [sendNothing, EVERYONE],

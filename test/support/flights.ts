@@ -1,8 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_FLIGHT_DETAILS, type FlightFields } from '@flight-logger/contract';
 import { formatIgc, formatInstant, MINUTE_MS, type TrackPoint } from '@flight-logger/core';
 
+import { getSha256 } from '../../apps/server/src/features/flights/sha256';
 import { createStraightTrack } from '../../dev/simulator';
 import { requireSuccess } from './httpClient';
 import type { TestPilot } from './pilots';
@@ -35,7 +36,7 @@ export function buildFlight({
   const fields: FlightFields = {
     ...DEFAULT_FLIGHT_DETAILS,
     source: 'igc',
-    trackSha256: createHash('sha256').update(file).digest('hex'),
+    trackSha256: getSha256(file),
     startAt: formatInstant(points[0].timeMs),
     endAt: formatInstant(points[points.length - 1].timeMs),
     utcOffsetMinutes: 120,

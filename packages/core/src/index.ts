@@ -5,6 +5,7 @@ export * from './geo';
 export * from './igc';
 export * from './instruments';
 export * from './logbook';
+export * from './math';
 export * from './phases';
 export * from './scoring';
 export * from './sites';

@@ -35,7 +35,7 @@ interface CenterCamera {
 export type MapCamera = BoundsCamera | CenterCamera;
 
 /** A style-spec layer. Its id must be unique in the map. */
-export type MapLayer =
+type MapLayer =
   | Omit<CircleLayerSpecification, 'source'>
   | Omit<FillLayerSpecification, 'source'>
   | Omit<LineLayerSpecification, 'source'>

@@ -9,7 +9,7 @@ import { setMembership } from './recordStore';
 
 const SUMMARY_FIELD_NAMES = Object.keys(flightSummarySchema.shape);
 
-/** A flight is synced only once the server has confirmed its file's hash. */
+/** The server sets trackFileKey after it has stored a file that matches trackSha256. */
 export function isAwaitingUpload(flight: Flight): boolean {
   return flight.trackSha256 !== null && flight.trackFileKey === null;
 }

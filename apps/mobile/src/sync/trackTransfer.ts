@@ -6,6 +6,7 @@ import { isRejection, NetworkError } from '../api/errors';
 import type { DiagnosticLog } from '../diagnostics/diagnosticLog';
 import type { RuntimeServices } from '../services';
 import type { Bytes } from '../services/fileStore';
+import { getSha256 } from '../storage/sha256';
 import type { FlightCollection } from './flightCollection';
 import { RetryingTask } from './retryingTask';
 
@@ -13,14 +14,6 @@ import { RetryingTask } from './retryingTask';
 const MIN_UPLOAD_BYTES_PER_MS = 4;
 // One failing file must not block the others, but with no signal every one of them fails.
 const MAX_FAILURES_PER_RUN = 3;
-
-export async function getSha256(
-  { crypto }: Pick<RuntimeServices, 'crypto'>,
-  bytes: Bytes,
-): Promise<string> {
-  const digest = new Uint8Array(await crypto.digestSha256(bytes));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
 
 /** Moves track files to and from the server, apart from the outbox so that edits never wait. */
 export class TrackTransfer {

@@ -6,6 +6,8 @@ export interface LatLon {
 
 export const MEAN_EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a great circle of the mean Earth radius. */
+export const METRES_PER_DEGREE = MEAN_EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Returns the equivalent angle in [0, 360). */
 export function normalizeBearingDeg(angleDeg: number): number {
@@ -15,4 +17,9 @@ export function normalizeBearingDeg(angleDeg: number): number {
 /** Returns the shortest rotation from fromDeg to toDeg, in [-180, 180); clockwise is positive. */
 export function getAngleDifferenceDeg(fromDeg: number, toDeg: number): number {
   return normalizeBearingDeg(toDeg - fromDeg + 180) - 180;
+}
+
+/** Formats a position to about 1 m, as "45.85310, 6.22290". */
+export function formatCoordinates({ lat, lon }: LatLon, separator = ', '): string {
+  return `${lat.toFixed(5)}${separator}${lon.toFixed(5)}`;
 }

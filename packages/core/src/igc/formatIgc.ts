@@ -1,3 +1,4 @@
+import { clampNumber } from '../math';
 import { DAY_MS, formatInstant } from '../time';
 import type { TrackPoint } from '../track';
 import { parseExtensionRecord } from './extensionRecord';
@@ -23,7 +24,7 @@ function formatAngle(angleDeg: number, degreeDigitCount: number): string {
 }
 
 function formatAltitudeField(altitudeM: number): string {
-  const roundedM = Math.round(Math.max(MIN_ALTITUDE_M, Math.min(MAX_ALTITUDE_M, altitudeM)));
+  const roundedM = Math.round(clampNumber(altitudeM, MIN_ALTITUDE_M, MAX_ALTITUDE_M));
   return roundedM < 0 ? `-${padNumber(-roundedM, 4)}` : padNumber(roundedM, 5);
 }
 

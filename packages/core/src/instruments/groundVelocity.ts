@@ -1,6 +1,6 @@
 import {
   getAngleDifferenceDeg,
-  MEAN_EARTH_RADIUS_M,
+  METRES_PER_DEGREE,
   normalizeBearingDeg,
   RADIANS_PER_DEGREE,
   type LatLon,
@@ -9,7 +9,6 @@ import { SECOND_MS } from '../time';
 import { KMH_PER_MPS } from '../units';
 import { isSampleStale, MAX_SAMPLE_GAP_MS } from './sampleAge';
 
-const METRES_PER_DEGREE = MEAN_EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 // Over a shorter interval, position noise dominates the distance flown.
 const MIN_FIX_INTERVAL_MS = 750;
 // Below walking pace, the direction between two fixes is GPS noise.

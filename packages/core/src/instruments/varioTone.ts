@@ -1,3 +1,4 @@
+import { interpolateNumber } from '../math';
 import { SECOND_MS } from '../time';
 import type { AltimeterReading } from './altimeter';
 
@@ -55,13 +56,15 @@ function isConfirmed(crossing: Crossing, { source, altitudeNoiseM }: ToneInput):
 
 function createTone(kind: VarioTone['kind'], varioMps: number): VarioTone {
   const fraction = Math.min(Math.abs(varioMps) / FULL_SCALE_MPS, 1);
-  const interpolate = (base: number, full: number): number => base + (full - base) * fraction;
   if (kind === 'sink') {
-    return { kind, frequencyHz: interpolate(BASE_FREQUENCY_HZ, FULL_SINK_FREQUENCY_HZ) };
+    return {
+      kind,
+      frequencyHz: interpolateNumber(BASE_FREQUENCY_HZ, FULL_SINK_FREQUENCY_HZ, fraction),
+    };
   }
-  const frequencyHz = interpolate(BASE_FREQUENCY_HZ, FULL_CLIMB_FREQUENCY_HZ);
+  const frequencyHz = interpolateNumber(BASE_FREQUENCY_HZ, FULL_CLIMB_FREQUENCY_HZ, fraction);
   // Interpolating the beep rate, not the period, keeps small changes audible in weak lift.
-  const periodMs = 1 / interpolate(1 / BASE_PERIOD_MS, 1 / FULL_CLIMB_PERIOD_MS);
+  const periodMs = 1 / interpolateNumber(1 / BASE_PERIOD_MS, 1 / FULL_CLIMB_PERIOD_MS, fraction);
   return { kind, frequencyHz, periodMs };
 }
 

@@ -71,8 +71,8 @@ function isReliableFit(velocities: readonly Velocity[], centre: Velocity): boole
 }
 
 /**
- * While circling, ground velocities lie on a circle whose centre is the wind and whose radius is the
- * airspeed. Returns undefined unless they cover most of such a circle.
+ * Ground velocity is air velocity plus wind, so a turn at constant airspeed traces a circle around
+ * the wind vector. Returns undefined unless the velocities cover most of such a circle.
  */
 export function fitWind(velocities: readonly GroundVelocity[]): Wind | undefined {
   const usableVelocities = velocities.filter(({ intervalMs }) => intervalMs <= MAX_FIX_INTERVAL_MS);

@@ -1,3 +1,5 @@
+import { interpolateNumber } from '../math';
+
 // The minimum turnpoint tolerance of the FAI Sporting Code, section 7F.
 const TOLERANCE_M = 5;
 
@@ -14,7 +16,10 @@ export interface PlaneSegment {
 }
 
 function interpolatePoint({ from, to }: PlaneSegment, fraction: number): PlanePoint {
-  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+  return {
+    x: interpolateNumber(from.x, to.x, fraction),
+    y: interpolateNumber(from.y, to.y, fraction),
+  };
 }
 
 export function isWithinRadius(point: PlanePoint, radiusM: number): boolean {

@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo';
+import { clampNumber } from '../math';
 import { getCourseTurnpoints } from './course';
 import type { Cylinder } from './cylinderEdge';
 import { getEarthModel, measureLeg } from './earthModel';
@@ -124,7 +125,7 @@ export class TaskNavigator {
   }
 
   private setNextIndex(nextIndex: number): void {
-    this.nextIndex = Math.min(Math.max(nextIndex, this.firstIndex), this.turnpoints.length);
+    this.nextIndex = clampNumber(nextIndex, this.firstIndex, this.turnpoints.length);
     this.routeCache = undefined;
   }
 }

@@ -2,6 +2,7 @@ export { analyzeFlight, measureTrack, type FlightStats } from './analyzeFlight';
 export { detectFlights, MIN_FLIGHT_DURATION_MS, type DetectedFlight } from './detectFlights';
 export { filterTrack, TrackFilter } from './filterTrack';
 export { FlightDetector, type FlightState } from './flightDetector';
+export { interpolateTrackPoint } from './interpolateTrackPoint';
 export { LandingDetector } from './landingDetector';
 export { decodeThumbnail, encodeThumbnail } from './thumbnail';
 export { getTrackDurationMs, sliceTrack } from './timeRange';

@@ -1,3 +1,4 @@
+import { clampNumber } from '../math';
 import { SECOND_MS } from '../time';
 import { getBaroChangeM, isPressureAltitudeReliable } from './pressureAltitude';
 import { averageStepRates, removeSpikes, SMOOTHING_RADIUS_MS } from './smoothing';
@@ -37,7 +38,7 @@ function getAltitudesM(points: TrackPoint[]): number[] {
     }
     const lowerM = Math.min(previous.gpsAltM, next.gpsAltM);
     const upperM = Math.max(previous.gpsAltM, next.gpsAltM);
-    return Math.max(lowerM, Math.min(upperM, point.gpsAltM));
+    return clampNumber(point.gpsAltM, lowerM, upperM);
   });
 }
 

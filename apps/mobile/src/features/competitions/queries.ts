@@ -15,6 +15,7 @@ import {
 import { useEffect } from 'react';
 
 import type { Account } from '../../account';
+import { getNextOffset, mergePages } from '../../api/offsetPages';
 import { useAccount } from '../../RuntimeContext';
 
 interface PagedResource<Item> {
@@ -51,11 +52,8 @@ function usePages<Item>({
     queryKey: ['competitions', ...key],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length === COMPETITION_PAGE_SIZE ? offset + page.length : undefined,
-    // A change between two requests shifts the pages, which can repeat an item.
-    select: ({ pages }) =>
-      Array.from(new Map(pages.flat().map((item) => [getId(item), item])).values()),
+    getNextPageParam: (page, _pages, offset) => getNextOffset(page, offset, COMPETITION_PAGE_SIZE),
+    select: ({ pages }) => mergePages(pages, getId),
     subscribed: useIsFocused(),
   });
 }

@@ -1,8 +1,8 @@
 import { deflateSync, Zip, type ZipInputFile } from 'fflate';
 
 import { getCrc32 } from '../import/zip/crc32';
+import { DEFLATE_METHOD } from '../import/zip/readZip';
 
-const DEFLATE_METHOD = 8;
 // The fastest level. Compression runs in JavaScript, and is most of an export's time.
 const COMPRESSION_LEVEL = 1;
 

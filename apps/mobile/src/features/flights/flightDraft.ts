@@ -11,8 +11,8 @@ import {
 
 import type { RuntimeServices } from '../../services';
 import type { Bytes } from '../../services/fileStore';
+import { getSha256 } from '../../storage/sha256';
 import type { PilotData } from '../../sync/pilotData';
-import { getSha256 } from '../../sync/trackTransfer';
 
 // About 30 ms on a phone, after which screens and the recorder get their turn.
 const SEARCH_ITERATIONS_PER_SLICE = 150;

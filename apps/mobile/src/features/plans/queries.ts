@@ -14,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getNextOffset, mergePages } from '../../api/offsetPages';
 import { useAccount } from '../../RuntimeContext';
 import { useEntities } from '../../sync/hooks';
 import { sortPlans } from './planDates';
@@ -24,11 +25,6 @@ export function useSortedPlans(today: string): Plan[] {
   return useMemo(() => sortPlans(plans, today), [plans, today]);
 }
 
-/** A route published between two requests shifts the pages, which repeats a route. */
-function mergePages({ pages }: { pages: SharedRoute[][] }): SharedRoute[] {
-  return Array.from(new Map(pages.flat().map((route) => [route.id, route])).values());
-}
-
 export function useSharedRoutes(filter: SharedRouteFilter): UseInfiniteQueryResult<SharedRoute[]> {
   const { api } = useAccount();
   return useInfiniteQuery({
@@ -36,9 +32,8 @@ export function useSharedRoutes(filter: SharedRouteFilter): UseInfiniteQueryResu
     queryFn: ({ pageParam }) =>
       api.request(routes.listSharedRoutes, { query: { ...filter, offset: pageParam } }),
     initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length === SHARED_ROUTE_PAGE_SIZE ? offset + page.length : undefined,
-    select: mergePages,
+    getNextPageParam: (page, _pages, offset) => getNextOffset(page, offset, SHARED_ROUTE_PAGE_SIZE),
+    select: ({ pages }) => mergePages(pages, (route) => route.id),
     // Refetches on return to the tab, where a route that the pilot has just published belongs.
     subscribed: useIsFocused(),
   });

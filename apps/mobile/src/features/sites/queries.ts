@@ -19,6 +19,7 @@ import { useStore } from 'zustand';
 
 import type { Account } from '../../account';
 import { hasErrorCode } from '../../api/errors';
+import { getNextOffset, mergePages } from '../../api/offsetPages';
 import { useAccount } from '../../RuntimeContext';
 
 export function useCachedSites(): readonly Site[] {
@@ -65,12 +66,12 @@ export function useSiteSearch(searchText: string, origin: LatLon | undefined): S
       api.request(routes.listSites, { query: { ...filter, offset }, signal }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
-      page.length === SITE_PAGE_SIZE && offset < MAX_SITE_OFFSET
-        ? offset + SITE_PAGE_SIZE
-        : undefined,
+      offset < MAX_SITE_OFFSET ? getNextOffset(page, offset, SITE_PAGE_SIZE) : undefined,
   });
   const sites = useMemo(() => {
-    const matches = query.data?.pages.flat() ?? filterSitesByName(cachedSites, searchText);
+    const matches = query.data
+      ? mergePages(query.data.pages, (site) => site.id)
+      : filterSitesByName(cachedSites, searchText);
     return origin ? sortByDistance(matches, origin) : matches;
   }, [query.data, cachedSites, searchText, origin]);
   return { sites, query };

@@ -25,7 +25,7 @@ export function isWithinDates({ startsAt, endsAt }: CompetitionRow): SQL {
  * The condition on `flights` for any pilot's flight whose track one of pilotIds has too. The two
  * joins are the keys by which evaluateFlights recognises a copy.
  */
-export function hasTrackOf(pilotIds: string[]): SQL {
+export function hasSharedTrack(pilotIds: string[]): SQL {
   const isPilotsFlight = sql`own.pilot_id = any(${sql.param(pilotIds)}::uuid[])`;
   // Unlike IN, an array lets PostgreSQL use the index when this is one side of an OR.
   return sql`${flights.id} = any(array(

@@ -9,7 +9,7 @@ import { and, between, desc, eq, or, sql } from 'drizzle-orm';
 import { canViewFlight } from '../../access/flights';
 import type { Database } from '../../db/database';
 import { flights } from '../flights/tables';
-import { hasTrackOf, listCompetitionFlights } from './competitionFlights';
+import { hasSharedTrack, listCompetitionFlights } from './competitionFlights';
 import { requireVisibleEntry, type EntryKey } from './entries';
 import { getCompetition } from './queries';
 
@@ -45,7 +45,7 @@ export async function listEntryFlights(
     sql`${competition.endsAt}::date + ${DATE_MARGIN_DAYS}::int`,
   );
 
-  const isCandidate = and(isNearDates, or(isEntrantsFlight, hasTrackOf([pilotId])));
+  const isCandidate = and(isNearDates, or(isEntrantsFlight, hasSharedTrack([pilotId])));
   const candidates = await listCompetitionFlights(database, competitionId, isCandidate);
   const results = evaluateFlights(candidates, competition).get(pilotId)?.flightResults ?? [];
   const resultById = new Map(results.map((result) => [result.flight.id, result]));

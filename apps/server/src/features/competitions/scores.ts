@@ -4,7 +4,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { flights } from '../flights/tables';
-import { hasTrackOf, isWithinDates, listCompetitionFlights } from './competitionFlights';
+import { hasSharedTrack, isWithinDates, listCompetitionFlights } from './competitionFlights';
 import { isJoinedBy, lockCompetitions } from './locks';
 import { entries, type CompetitionRow } from './tables';
 
@@ -18,7 +18,7 @@ async function storeScores(
   competition: CompetitionRow,
   pilotIds: string[],
 ): Promise<void> {
-  const condition = and(hasTrackOf(pilotIds), isWithinDates(competition));
+  const condition = and(hasSharedTrack(pilotIds), isWithinDates(competition));
   const candidates = await listCompetitionFlights(transaction, competition.id, condition);
   const entryByPilotId = evaluateFlights(candidates, competition);
   const scores = pilotIds.map((pilotId) => entryByPilotId.get(pilotId)?.score ?? 0);
@@ -54,7 +54,7 @@ export function recomputePilotScores(
   const affectedIds = transaction
     .select({ pilotId: flights.pilotId })
     .from(flights)
-    .where(hasTrackOf([pilotId]));
+    .where(hasSharedTrack([pilotId]));
   return recomputeScores(transaction, competition, inArray(entries.pilotId, affectedIds));
 }
 

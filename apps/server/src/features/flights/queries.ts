@@ -26,7 +26,7 @@ export async function findOwnFlight(
 }
 
 /** Returns the newest page of the flights that match condition and that the viewer may see. */
-export function findVisibleFlights(
+function findVisibleFlights(
   database: Database,
   viewerId: string,
   condition: SQL | undefined,

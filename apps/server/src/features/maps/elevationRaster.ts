@@ -1,3 +1,4 @@
+import { clampNumber, interpolateNumber } from '@flight-logger/core';
 import sharp from 'sharp';
 
 /** Terrarium encoding stores (elevation + this offset) as red * 256 + green + blue / 256. */
@@ -29,14 +30,13 @@ export function interpolateElevationM(
   column: number,
   row: number,
 ): number {
-  const x = Math.max(0, Math.min(size - 1, column));
-  const y = Math.max(0, Math.min(size - 1, row));
+  const x = clampNumber(column, 0, size - 1);
+  const y = clampNumber(row, 0, size - 1);
   const left = Math.min(size - 2, Math.floor(x));
   const top = Math.min(size - 2, Math.floor(y));
   const interpolateRow = (rowIndex: number): number => {
     const index = rowIndex * size + left;
-    return elevationsM[index] + (x - left) * (elevationsM[index + 1] - elevationsM[index]);
+    return interpolateNumber(elevationsM[index], elevationsM[index + 1], x - left);
   };
-  const topM = interpolateRow(top);
-  return topM + (y - top) * (interpolateRow(top + 1) - topM);
+  return interpolateNumber(interpolateRow(top), interpolateRow(top + 1), y - top);
 }

@@ -98,7 +98,7 @@ describe('routes', () => {
     await server.database.delete(sharedRoutes);
   });
 
-  function publishAt(name, lat, lon) {
+  function publishRoute(name, lat, lon) {
     const turnpoints = [lat, lat + 0.1].map((turnpointLat) => ({
       name,
       lat: turnpointLat,
@@ -181,9 +181,9 @@ describe('routes', () => {
   });
 
   test('orders by the distance to the start, across the antimeridian', async () => {
-    await publishAt('210 km west', -17, 177.9);
-    await publishAt('20 km east', -17, -179.9);
-    await publishAt('110 km north', -16, 179.9);
+    await publishRoute('210 km west', -17, 177.9);
+    await publishRoute('20 km east', -17, -179.9);
+    await publishRoute('110 km north', -16, 179.9);
 
     expect(await listRouteNames('?lat=-17&lon=179.9')).toEqual([
       '20 km east',

@@ -3,12 +3,10 @@ import {
   filterTrack,
   formatIgc,
   formatInstant,
-  getBearingDeg,
-  getDestination,
-  getGreatCircleDistanceM,
   getTimeZone,
   getTrackDurationMs,
   getUtcOffsetMinutes,
+  interpolateTrackPoint,
   MIN_FIX_COUNT,
   MIN_FLIGHT_DURATION_MS,
   roundToIgcPrecision,
@@ -40,16 +38,6 @@ export function splitCompletedTracks(fixes: StoredFix[], nowMs: number): StoredF
   return tracks;
 }
 
-function interpolatePoint(from: TrackPoint, to: TrackPoint, timeMs: number): TrackPoint {
-  const fraction = (timeMs - from.timeMs) / (to.timeMs - from.timeMs);
-  const distanceM = fraction * getGreatCircleDistanceM(from, to);
-  return {
-    ...getDestination(from, distanceM, getBearingDeg(from, to)),
-    timeMs,
-    gpsAltM: from.gpsAltM + fraction * (to.gpsAltM - from.gpsAltM),
-  };
-}
-
 /**
  * A satellite tracker sends fewer fixes than a track file needs. Points on the straight lines
  * between them change no distance or altitude.
@@ -63,7 +51,7 @@ function padTrack(points: TrackPoint[]): TrackPoint[] {
   for (let index = 1; index < points.length; index++) {
     const [from, to] = [points[index - 1], points[index]];
     for (let timeMs = from.timeMs + intervalMs; timeMs < to.timeMs; timeMs += intervalMs) {
-      paddedPoints.push(interpolatePoint(from, to, timeMs));
+      paddedPoints.push(interpolateTrackPoint(from, to, timeMs));
     }
     paddedPoints.push(to);
   }

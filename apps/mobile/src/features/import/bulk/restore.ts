@@ -1,9 +1,9 @@
 import { createTask } from '@flight-logger/core';
 
 import type { RuntimeServices } from '../../../services';
+import { getSha256 } from '../../../storage/sha256';
 import type { Collection } from '../../../sync/collection';
 import type { PilotData } from '../../../sync/pilotData';
-import { getSha256 } from '../../../sync/trackTransfer';
 import { getTaskFields } from '../../plans/planCollection';
 import type { Backup, BackupFlight } from './backup';
 

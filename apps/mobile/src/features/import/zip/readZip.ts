@@ -11,7 +11,7 @@ import { getCrc32 } from './crc32';
 const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
 const LOCAL_HEADER_BYTES = 30;
 const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
+export const DEFLATE_METHOD = 8;
 const MAX_DEFLATE_RATIO = 1032;
 // At that ratio, an entry that understates its size costs at most 33 MB.
 const MAX_CHUNK_BYTES = 32 * 1024;

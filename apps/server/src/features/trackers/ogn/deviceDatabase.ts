@@ -7,7 +7,7 @@ import { decodeDeviceDatabase } from '../decoders/ogn';
 import { acquireRequestPermit, fetchText } from '../providerRequests';
 import { ognDevices } from '../tables';
 
-// The OGN requires a download at most every 30 min and at least daily.
+// The OGN's terms set both the shortest and the longest time between downloads.
 const DOWNLOAD_INTERVAL_MS = 30 * MINUTE_MS;
 const MAX_DOWNLOAD_AGE_MS = DAY_MS;
 const DOWNLOAD_LIMITS = { timeoutMs: MINUTE_MS, maxResponseBytes: 20 * 1024 * 1024 };
