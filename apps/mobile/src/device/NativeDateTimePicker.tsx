@@ -1,6 +1,5 @@
+import { formatLocalTime, getLocalDate } from '@flight-logger/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -16,11 +15,13 @@ export function NativeDateTimePicker({
   onChange,
 }: DateTimePickerProps): ReactNode {
   const isDate = mode === 'date';
+  const formatValue = isDate ? getLocalDate : formatLocalTime;
   const pickerProps = {
     mode,
-    value: parseISO(isDate ? `${value}T12:00` : `2001-01-01T${value}`),
-    onValueChange: (_event: unknown, date: Date) =>
-      onChange(format(date, isDate ? 'yyyy-MM-dd' : 'HH:mm')),
+    // Hermes and the system disagree on past local times wherever the UTC offset has changed.
+    timeZoneName: 'UTC',
+    value: new Date(isDate ? `${value}T12:00:00Z` : `2001-01-01T${value}:00Z`),
+    onValueChange: (_event: unknown, date: Date) => onChange(formatValue(date.getTime(), 0)),
   };
   if (Platform.OS === 'ios') {
     return (
