@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactNode } from 'react';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/device';
+import { useIncomingFileUrls } from './src/device/externalFiles';
 import { handleUncaughtErrors } from './src/device/uncaughtErrors';
 import { createAppRuntime } from './src/runtime';
 
@@ -11,4 +12,9 @@ const services = createDeviceServices();
 const runtime = createAppRuntime(services);
 handleUncaughtErrors(runtime);
 
-registerRootComponent(() => createElement(App, { runtime, services }));
+function Root(): ReactNode {
+  useIncomingFileUrls();
+  return createElement(App, { runtime, services });
+}
+
+registerRootComponent(Root);

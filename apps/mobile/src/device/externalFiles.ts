@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { useEffect } from 'react';
 import { Linking, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -48,28 +49,32 @@ function wrapFile(file: File, name: string): ExternalFile {
   };
 }
 
-function createIncomingStore(): ExternalFiles['incoming'] {
-  const store: ExternalFiles['incoming'] = createStore(() => ({}));
-
-  function receiveUrl(url: string | null | undefined): void {
-    if (!url || !/^(file|content):/.test(url)) {
-      return;
-    }
-    const file = new File(url);
-    // iOS copies the file into Documents/Inbox and never deletes it; it does purge the cache.
-    if (Platform.OS === 'ios' && url.includes('/Documents/Inbox/') && file.exists) {
-      file.moveSync(Paths.cache, { overwrite: true });
-    }
-    store.setState({ file: wrapFile(file, file.name) });
+function receiveUrl(url: string | null | undefined): void {
+  if (!url || !/^(file|content):/.test(url)) {
+    return;
   }
+  const file = new File(url);
+  // iOS copies the file into Documents/Inbox and never deletes it; it does purge the cache.
+  if (Platform.OS === 'ios' && url.includes('/Documents/Inbox/') && file.exists) {
+    file.moveSync(Paths.cache, { overwrite: true });
+  }
+  externalFiles.incoming.setState({ file: wrapFile(file, file.name) });
+}
 
-  void Linking.getInitialURL().then(receiveUrl);
-  Linking.addEventListener('url', ({ url }) => receiveUrl(url));
-  return store;
+/**
+ * Fills externalFiles.incoming. Call it in the root component: Android mounts that again for each
+ * new activity of a running process, and gives the activity's file only as the initial URL.
+ */
+export function useIncomingFileUrls(): void {
+  useEffect(() => {
+    void Linking.getInitialURL().then(receiveUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => receiveUrl(url));
+    return () => subscription.remove();
+  }, []);
 }
 
 export const externalFiles: ExternalFiles = {
-  incoming: createIncomingStore(),
+  incoming: createStore(() => ({})),
 
   async pickFiles({ isMultiple }) {
     const { assets } = await getDocumentAsync({
