@@ -5,21 +5,35 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { EXPO_ENVIRONMENT } from '../../dev/expoEnvironment';
 
-let infoPlist;
-let permissionNames;
+const BUILD_WORKER_VARIABLES = {
+  EAS_BUILD_PROFILE: 'production',
+  EAS_BUILD_PROJECT_ID: 'project-1',
+  EAS_PROJECT_ID: undefined,
+  EXPO_PUBLIC_SERVER_URL: 'https://flights.example.com',
+};
 
-beforeAll(() => {
+function evaluateConfig(variables) {
   const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   const output = execFileSync(
     process.execPath,
     [cliPath, 'config', '--type', 'introspect', '--json'],
     {
       cwd: import.meta.dirname,
-      env: { ...process.env, ...EXPO_ENVIRONMENT },
+      env: { ...process.env, ...EXPO_ENVIRONMENT, ...variables },
       encoding: 'utf8',
+      stdio: 'pipe',
     },
   );
-  const { ios, android } = JSON.parse(output)._internal.modResults;
+  return JSON.parse(output);
+}
+
+let config;
+let infoPlist;
+let permissionNames;
+
+beforeAll(() => {
+  config = evaluateConfig(BUILD_WORKER_VARIABLES);
+  const { ios, android } = config._internal.modResults;
   infoPlist = ios.infoPlist;
   permissionNames = android.manifest.manifest['uses-permission']
     .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
@@ -47,6 +61,24 @@ test.each([
   expect(permissionNames).toContain(`android.permission.${permission}`);
 });
 
-test('the Android manifest does not request location at all times', () => {
-  expect(permissionNames).not.toContain('android.permission.ACCESS_BACKGROUND_LOCATION');
+test.each([
+  'ACCESS_BACKGROUND_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+])('the Android manifest does not request %s', (permission) => {
+  expect(permissionNames).not.toContain(`android.permission.${permission}`);
+});
+
+test('a build on an EAS worker has the project id that push tokens need', () => {
+  expect(config.extra.eas.projectId).toBe('project-1');
+});
+
+test('a release build rejects a server address without HTTPS', () => {
+  const variables = {
+    ...BUILD_WORKER_VARIABLES,
+    EXPO_PUBLIC_SERVER_URL: 'http://flights.example.com',
+  };
+
+  expect(() => evaluateConfig(variables)).toThrow('HTTPS address');
 });

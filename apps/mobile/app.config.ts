@@ -8,7 +8,7 @@ const IGC_MEDIA_TYPES = ['application/vnd.fai.igc', 'application/x-igc', 'applic
 
 if (
   process.env.EAS_BUILD_PROFILE?.match(/preview|production/) &&
-  !process.env.EXPO_PUBLIC_SERVER_URL
+  !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')
 ) {
   throw new Error(
     'Set EXPO_PUBLIC_SERVER_URL to the HTTPS address of the server for a release build',
@@ -25,8 +25,8 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  // Expo issues push tokens for a project.
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  // Expo issues push tokens for a project. An EAS build worker has only the second variable.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID ?? process.env.EAS_BUILD_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     // Lets the push of an SOS through a Focus mode.
@@ -72,6 +72,13 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
       // Without this, expo-sensors reads the barometer at 5 Hz.
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+    ],
+    // Expo's template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     // A content URI often has no extension, and most senders give an IGC file a generic type.
     intentFilters: [
