@@ -31,4 +31,6 @@ export function defineRoute<Params = undefined, Query = undefined, Body = undefi
 export const APP_VERSION_HEADER = 'X-App-Version';
 /** The phone's clock when it sent the request, as an ISO 8601 instant. */
 export const CLIENT_TIME_HEADER = 'X-Client-Time';
+/** The byte count of a response body before compression, which removes Content-Length. */
+export const BODY_LENGTH_HEADER = 'X-Body-Length';
 export const MAX_JSON_BODY_BYTES = 256 * 1024;

@@ -1,4 +1,4 @@
-import type { Route } from '@flight-logger/contract';
+import { BODY_LENGTH_HEADER, type Route } from '@flight-logger/contract';
 import { MINUTE_MS } from '@flight-logger/core';
 
 import type { Bytes } from '../services/fileStore';
@@ -27,6 +27,16 @@ async function readResult<Result>(
   return undefined as Result;
 }
 
+// On Android, Expo's fetch resolves with a partial body if the connection fails or is aborted.
+async function readBytes(response: Response): Promise<Bytes> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const expectedLength = response.headers.get(BODY_LENGTH_HEADER);
+  if (expectedLength && bytes.length !== Number(expectedLength)) {
+    throw new Error(`Expected ${expectedLength} bytes, received ${bytes.length}`);
+  }
+  return bytes;
+}
+
 /** Calls the routes of the contract. Without a token source it can call only public ones. */
 export class ApiClient {
   constructor(
@@ -45,11 +55,7 @@ export class ApiClient {
     route: Route<Params, Query, Body>,
     options: NoInfer<RequestOptions<Params, Query, Body>>,
   ): Promise<Bytes> {
-    return this.sendRequest(
-      route,
-      { timeoutMs: DOWNLOAD_TIMEOUT_MS, ...options },
-      async (response) => new Uint8Array(await response.arrayBuffer()),
-    );
+    return this.sendRequest(route, { timeoutMs: DOWNLOAD_TIMEOUT_MS, ...options }, readBytes);
   }
 
   private async sendRequest<Result>(

@@ -1,4 +1,10 @@
-import { IGC_CONTENT_TYPE, routes, type Flight, type FlightFields } from '@flight-logger/contract';
+import {
+  BODY_LENGTH_HEADER,
+  IGC_CONTENT_TYPE,
+  routes,
+  type Flight,
+  type FlightFields,
+} from '@flight-logger/contract';
 import { getFlightTimeRange } from '@flight-logger/core';
 
 import type { ServerContext, ServerFeature } from '../../context';
@@ -51,6 +57,7 @@ export function createFlightsFeature(context: ServerContext): ServerFeature {
           bytes,
           timeRange: getFlightTimeRange(flight),
         });
+        response.set(BODY_LENGTH_HEADER, String(Buffer.byteLength(igcText)));
         response.type('text').send(igcText);
       }),
 
