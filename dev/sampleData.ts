@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import dotenv from 'dotenv';
@@ -23,4 +23,8 @@ export function getSamplePath(relativePath: string): string {
     );
   }
   return samplePath;
+}
+
+export function readSampleText(relativePath: string): string {
+  return readFileSync(getSamplePath(relativePath), 'utf8');
 }

@@ -1,6 +1,6 @@
 import type { System } from '../../apps/mobile/src/services/system';
 
-/** Records what the app asks of the operating system. */
+/** Records the app's calls to the operating system. */
 export class FakeSystem implements System {
   readonly sharedFiles: { path: string; mimeType: string }[] = [];
   readonly sharedTexts: string[] = [];

@@ -1,4 +1,4 @@
 export type { FlightProfile } from './profiles';
-export { createRandom, type Random } from './random';
-export { simulateFlight, type SimulatedFlight, type SimulationOptions } from './simulateFlight';
+export { createRandom } from './random';
+export { simulateFlight, type SimulationOptions } from './simulateFlight';
 export { createStraightTrack, createTrackFromLegs } from './straightTrack';

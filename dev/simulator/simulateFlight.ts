@@ -22,7 +22,7 @@ export interface SimulationOptions extends Partial<Environment> {
   profile?: FlightProfile;
 }
 
-export interface SimulatedFlight {
+interface SimulatedFlight {
   points: TrackPoint[];
   truth: {
     takeoffMs: number;

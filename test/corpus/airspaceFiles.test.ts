@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import {
   AirspaceIndex,
   airspaceSchema,
@@ -10,12 +8,11 @@ import {
 } from '@flight-logger/core';
 import { describe, expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 import { splitBlocks } from '../../packages/core/src/airspace/openair/blocks';
 import { parseCoordinate } from '../../packages/core/src/airspace/openair/coordinates';
 
-const readSample = (fileName) =>
-  readFileSync(getSamplePath(`formats/airspace/${fileName}`), 'utf8');
+const readSample = (fileName) => readSampleText(`formats/airspace/${fileName}`);
 
 function hasVertex(ring, coordinateText) {
   const { lat, lon } = parseCoordinate(coordinateText);

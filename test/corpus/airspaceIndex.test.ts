@@ -1,14 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import { AirspaceIndex, getAirspaceRing, getDistanceM, parseOpenAir } from '@flight-logger/core';
 import { expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 import { createRandom } from '../../dev/simulator';
 
-const { airspaces } = parseOpenAir(
-  readFileSync(getSamplePath('formats/airspace/france.txt'), 'utf8'),
-);
+const { airspaces } = parseOpenAir(readSampleText('formats/airspace/france.txt'));
 const references = airspaces.map((airspace) => {
   const ring = getAirspaceRing(airspace);
   const lons = ring.map(([lon]) => lon);

@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test } from 'vitest';
 
 import { createOpenMeteoProvider } from '../../apps/server/src/features/forecast/openMeteo';
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 import { startForecastServer } from '../support/forecastServer';
 
 const upstream = await startForecastServer();
@@ -11,7 +9,7 @@ const upstream = await startForecastServer();
 function replayResponse(fileName, status = 200) {
   upstream.response = {
     status,
-    body: readFileSync(getSamplePath(`formats/weather/${fileName}`), 'utf8'),
+    body: readSampleText(`formats/weather/${fileName}`),
   };
   return createOpenMeteoProvider(upstream.url).getForecast(46, 7);
 }

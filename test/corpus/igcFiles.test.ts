@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import {
   detectFlights,
   filterTrack,
@@ -13,12 +11,12 @@ import {
 import IgcParser from 'igc-parser';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 
 const TIME_TOLERANCE_MS = 90_000;
 
 function readSample(fileName) {
-  return readFileSync(getSamplePath(`igc/${fileName}`), 'utf8');
+  return readSampleText(`igc/${fileName}`);
 }
 
 /** A reference time is null where its sources disagree. */

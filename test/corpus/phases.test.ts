@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import {
   detectPhases,
   filterTrack,
@@ -9,17 +7,17 @@ import {
 } from '@flight-logger/core';
 import { expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 
 function readTrack(file) {
-  return filterTrack(parseIgc(readFileSync(getSamplePath(`igc/${file}`), 'utf8')).points);
+  return filterTrack(parseIgc(readSampleText(`igc/${file}`)).points);
 }
 
 function getThermals(points) {
   return detectPhases(points).phases.filter(({ kind }) => kind === 'thermal');
 }
 
-const SAMPLES = JSON.parse(readFileSync(getSamplePath('igc/expected.json'), 'utf8'));
+const SAMPLES = JSON.parse(readSampleText('igc/expected.json'));
 
 test.each(SAMPLES)('$file has no thermal above 8 m/s or wind above 70 km/h', ({ file }) => {
   const implausibleThermals = getThermals(readTrack(file)).filter(

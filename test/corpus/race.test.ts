@@ -1,22 +1,16 @@
-import { readFileSync } from 'node:fs';
-
 import { parseIgc, parseXctsk, TaskNavigator } from '@flight-logger/core';
 import { expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 
 // Official times belong to a fix, whereas the navigator interpolates to the 5 m tolerance.
 const TIME_TOLERANCE_MS = 2000;
 
-function readSample(relativePath) {
-  return readFileSync(getSamplePath(relativePath), 'utf8');
-}
-
 function replayRace(directory) {
-  const task = parseXctsk(readSample(`${directory}/task.xctsk`));
-  return JSON.parse(readSample(`${directory}/expected.json`)).pilots.map((expected) => {
+  const task = parseXctsk(readSampleText(`${directory}/task.xctsk`));
+  return JSON.parse(readSampleText(`${directory}/expected.json`)).pilots.map((expected) => {
     const taskNavigator = new TaskNavigator(task);
-    const { points } = parseIgc(readSample(`${directory}/${expected.file}`));
+    const { points } = parseIgc(readSampleText(`${directory}/${expected.file}`));
     const reachedTurnpoints = points.flatMap((point) => taskNavigator.addFix(point));
     return { expected, reachedTurnpoints, isComplete: taskNavigator.isComplete() };
   });

@@ -1,17 +1,15 @@
-import { readFileSync } from 'node:fs';
-
 import { detectFlights, filterTrack, getTrackDurationMs, parseIgc } from '@flight-logger/core';
 import IgcParser from 'igc-parser';
 import { expect, test } from 'vitest';
 
 import { createFlightDraft } from '../../apps/mobile/src/features/flights/flightDraft';
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 import { startRecordingPhone } from '../support/recordingPhone';
 
 const MAX_MEAN_INTERVAL_MS = 1500;
 
 function readSample(fileName) {
-  return readFileSync(getSamplePath(`igc/${fileName}`), 'utf8');
+  return readSampleText(`igc/${fileName}`);
 }
 
 function readPoints(fileName) {

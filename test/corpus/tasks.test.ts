@@ -1,12 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import { optimiseTask, parseXctsk, writeXctskFile, writeXctskQr } from '@flight-logger/core';
 import { describe, expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 
 function readSample(fileName) {
-  return readFileSync(getSamplePath(`formats/tasks/${fileName}`), 'utf8');
+  return readSampleText(`formats/tasks/${fileName}`);
 }
 
 /** Parses the JSON of a file or an XCTSK: code, without its null and empty fields. */

@@ -1,15 +1,13 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test } from 'vitest';
 
 import { decodeAprsLine } from '../../apps/server/src/features/trackers/decoders/aprs';
 import { decodeInReachFeed } from '../../apps/server/src/features/trackers/decoders/inReach';
 import { decodeOsmAndRequest } from '../../apps/server/src/features/trackers/decoders/osmAnd';
 import { decodeSpotFeed } from '../../apps/server/src/features/trackers/decoders/spot';
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 
 function readSample(fileName) {
-  return readFileSync(getSamplePath(`formats/trackers/${fileName}`), 'utf8');
+  return readSampleText(`formats/trackers/${fileName}`);
 }
 
 function readJsonSample(fileName) {

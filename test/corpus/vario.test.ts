@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { decodeVarioLine, VarioLineBuffer } from '@flight-logger/core';
 import { expect, test } from 'vitest';
 
-import { getSamplePath } from '../../dev/sampleData';
+import { readSampleText } from '../../dev/sampleData';
 
-const SAMPLES = JSON.parse(readFileSync(getSamplePath('formats/vario/sentences.json'), 'utf8'));
+const SAMPLES = JSON.parse(readSampleText('formats/vario/sentences.json'));
 const FIELD_NAMES = {
   time: 'timeMs',
   varioMs: 'varioMps',

@@ -1,20 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { createPhone } from '../support/createPhone';
+import { createPhoneWithFlight } from '../support/createPhone';
 import { requestDeletion } from '../support/deletion';
 import { createPilot } from '../support/pilots';
 import { createTestServer } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 
 const server = await createTestServer();
-
-async function createPhoneWithFlight() {
-  const pilot = await createPilot(server);
-  const phone = await createPhone(server, pilot);
-  const flight = await phone.saveFlight();
-  await phone.account.synchronize();
-  return { pilot, phone, flight };
-}
 
 function deleteAccount(phone) {
   return phone.runtime.accountDeletion.deleteAccount(phone.account);
@@ -29,7 +21,7 @@ function dumpStorage({ services: { keyValueStore, secureStore, fileStore } }) {
 }
 
 test("erases the pilot's records, files, tokens and email from the phone", async () => {
-  const { pilot, phone } = await createPhoneWithFlight();
+  const { pilot, phone } = await createPhoneWithFlight(server);
 
   await deleteAccount(phone);
 
@@ -38,7 +30,7 @@ test("erases the pilot's records, files, tokens and email from the phone", async
 });
 
 test("keeps another account's data on the same phone", async () => {
-  const { phone, flight } = await createPhoneWithFlight();
+  const { phone, flight } = await createPhoneWithFlight(server);
   await phone.signIn(await createPilot(server));
 
   await deleteAccount(phone);
@@ -47,7 +39,7 @@ test("keeps another account's data on the same phone", async () => {
 });
 
 test('erases nothing while offline', async () => {
-  const { phone, flight } = await createPhoneWithFlight();
+  const { phone, flight } = await createPhoneWithFlight(server);
   phone.services.network.setOnline(false);
 
   await expect(deleteAccount(phone)).rejects.toMatchObject({ name: 'NetworkError' });
@@ -56,7 +48,7 @@ test('erases nothing while offline', async () => {
 });
 
 test('is rejected during a recording', async () => {
-  const { pilot, phone } = await createPhoneWithFlight();
+  const { pilot, phone } = await createPhoneWithFlight(server);
   phone.runtime.recorder.startRecording(pilot.id);
 
   await expect(deleteAccount(phone)).rejects.toThrow('Stop the recording first');
@@ -65,7 +57,7 @@ test('is rejected during a recording', async () => {
 });
 
 test('erases the phone even if the response is lost', async () => {
-  const { phone, flight } = await createPhoneWithFlight();
+  const { phone, flight } = await createPhoneWithFlight(server);
   const { network } = phone.services;
   const { transport } = network;
   network.transport = {
@@ -87,7 +79,7 @@ test('erases the phone even if the response is lost', async () => {
 });
 
 test('another phone is signed out when it next connects', async () => {
-  const { pilot, phone } = await createPhoneWithFlight();
+  const { pilot, phone } = await createPhoneWithFlight(server);
   phone.services.network.setOnline(false);
   await requestDeletion(pilot);
 
@@ -102,7 +94,7 @@ test('another phone is signed out when it next connects', async () => {
 });
 
 test("ends another phone's recording", async () => {
-  const { pilot, phone } = await createPhoneWithFlight();
+  const { pilot, phone } = await createPhoneWithFlight(server);
   const { recorder } = phone.runtime;
   recorder.startRecording(pilot.id);
 

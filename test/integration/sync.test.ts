@@ -1,17 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { createPhone } from '../support/createPhone';
+import { createPhone, createPhoneWithFlight } from '../support/createPhone';
 import { createPilot } from '../support/pilots';
 import { createTestServer } from '../support/testServer';
 
 const server = await createTestServer();
 
 async function createSyncedPhones() {
-  const pilot = await createPilot(server);
-  const first = await createPhone(server, pilot);
-  const { id } = await first.saveFlight({ visibility: 'public' });
-  await first.account.synchronize();
-  return { id, pilot, first, second: await createPhone(server, pilot) };
+  const { pilot, phone, flight } = await createPhoneWithFlight(server, { visibility: 'public' });
+  return { id: flight.id, pilot, first: phone, second: await createPhone(server, pilot) };
 }
 
 /** Lets the next matching request reach the server, then runs handleResponse before the phone sees it. */

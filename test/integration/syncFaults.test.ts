@@ -1,18 +1,15 @@
 import { HOUR_MS, SECOND_MS } from '@flight-logger/core';
 import { describe, expect, test } from 'vitest';
 
-import { createPhone } from '../support/createPhone';
+import { createPhone, createPhoneWithFlight } from '../support/createPhone';
 import { createPilot } from '../support/pilots';
 import { createTestServer } from '../support/testServer';
 
 const server = await createTestServer();
 
 async function createSyncedPhones() {
-  const pilot = await createPilot(server);
-  const first = await createPhone(server, pilot);
-  const { id } = await first.saveFlight();
-  await first.account.synchronize();
-  return { id, pilot, first, second: await createPhone(server, pilot) };
+  const { pilot, phone, flight } = await createPhoneWithFlight(server);
+  return { id: flight.id, pilot, first: phone, second: await createPhone(server, pilot) };
 }
 
 /** Passes the requests whose "METHOD url" matches to handleRequest, until the result is called. */

@@ -11,7 +11,7 @@ interface ForecastServer {
   requestUrls: string[];
 }
 
-/** Starts a local stand-in for Open-Meteo. Call it at the top level of a test file. */
+/** Starts a fake Open-Meteo server. Call it at the top level of a test file. */
 export async function startForecastServer(): Promise<ForecastServer> {
   const server: ForecastServer = { url: '', requestUrls: [] };
   const httpServer = createServer((request, response) => {

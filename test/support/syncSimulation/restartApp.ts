@@ -6,7 +6,7 @@ const currentNetworkByPhone = new WeakMap<TestPhone, Network>();
 
 /**
  * Restarts the app and disconnects the previous runtime, as the end of its process would. Otherwise
- * it could answer a delayed 401 with an outdated refresh token, which ends the session.
+ * it could respond to a delayed 401 with an outdated refresh token, which ends the session.
  */
 export function restartApp(phone: TestPhone): void {
   const { services } = phone;

@@ -1,5 +1,5 @@
 export interface PushNotifications {
-  /** Whether the system shows this app's notifications. LocalNotifications asks for that. */
+  /** Whether the system shows this app's notifications. LocalNotifications requests that. */
   getPermission(): Promise<'granted' | 'requestable' | 'denied'>;
   /** Creates the Android channels and returns the Expo push token. It needs no permission. */
   registerDevice(): Promise<string>;

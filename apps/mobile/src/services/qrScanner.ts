@@ -7,7 +7,7 @@ export interface QrCameraViewProps {
 }
 
 export interface QrScanner {
-  /** Resolves with whether the app may use the camera. Asks the pilot if the system allows it. */
+  /** Resolves with whether the app may use the camera. Prompts the pilot if the system allows it. */
   requestPermission(): Promise<boolean>;
   /** Fills its parent. Render it only with the permission. */
   CameraView: ComponentType<QrCameraViewProps>;

@@ -24,7 +24,7 @@ export function isFriend(viewerId: PilotId, pilotId: PilotId): SQL {
   return hasFriendship(viewerId, pilotId, 'accepted');
 }
 
-/** False from the moment that a pilot asks for their account to be deleted. */
+/** False from the moment that a pilot requests the deletion of their account. */
 export function isActivePilot(pilotId: PilotId): SQL {
   return sql`not exists (
     select from ${deletionRequests} where ${deletionRequests.pilotId} = ${pilotId}

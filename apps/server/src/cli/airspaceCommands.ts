@@ -1,5 +1,3 @@
-import { readFileSync, statSync } from 'node:fs';
-
 import { airspaceSourceSchema, dateSchema, MAX_NAME_LENGTH } from '@flight-logger/contract';
 import {
   MAX_OPENAIR_CHARACTER_COUNT,
@@ -15,6 +13,7 @@ import {
   importAirspaceSource,
   listAirspaceSources,
 } from '../features/airspace/sources';
+import { readInputFile } from './readInputFile';
 import { withDatabase } from './withDatabase';
 
 function parseSourceName(text: string): string {
@@ -33,17 +32,9 @@ function parseDate(text: string): string {
 }
 
 function readOpenAirFile(filePath: string): OpenAirFile {
-  const stats = statSync(filePath, { throwIfNoEntry: false });
-  if (!stats?.isFile()) {
-    throw new SetupError(`${filePath} is not a file`);
-  }
-  if (stats.size > MAX_OPENAIR_CHARACTER_COUNT) {
-    throw new SetupError(
-      `Expected at most ${MAX_OPENAIR_CHARACTER_COUNT} bytes, found ${stats.size}`,
-    );
-  }
+  const bytes = readInputFile(filePath, MAX_OPENAIR_CHARACTER_COUNT);
   try {
-    return parseOpenAir(readFileSync(filePath, 'utf8'));
+    return parseOpenAir(bytes.toString());
   } catch (error) {
     throw error instanceof OpenAirParseError
       ? new SetupError(`${filePath}: ${error.message}`)

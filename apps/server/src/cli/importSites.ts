@@ -1,28 +1,16 @@
-import { readFileSync, statSync } from 'node:fs';
-
 import cliProgress from 'cli-progress';
 import { Command } from 'commander';
 
 import { importSites } from '../features/sites/import/importSites';
 import { parseSiteFile } from '../features/sites/import/parseSiteFile';
-import { SiteFileError, type SiteFile } from '../features/sites/import/siteFile';
+import { SiteFileError } from '../features/sites/import/siteFile';
+import { readInputFile } from './readInputFile';
 import { withDatabase } from './withDatabase';
 
 const MAX_FILE_BYTES = 100_000_000;
 
-function readSiteFile(filePath: string): SiteFile {
-  const stats = statSync(filePath, { throwIfNoEntry: false });
-  if (!stats?.isFile()) {
-    throw new SiteFileError(`${filePath} is not a file`);
-  }
-  if (stats.size > MAX_FILE_BYTES) {
-    throw new SiteFileError(`Expected at most ${MAX_FILE_BYTES} bytes, found ${stats.size}`);
-  }
-  return parseSiteFile(readFileSync(filePath));
-}
-
 async function runImport(filePath: string, options: { attribution?: string }): Promise<void> {
-  const { sites, rejections } = readSiteFile(filePath);
+  const { sites, rejections } = parseSiteFile(readInputFile(filePath, MAX_FILE_BYTES));
   rejections.forEach((rejection) => console.error(`Rejected: ${rejection}`));
   if (sites.length === 0) {
     throw new SiteFileError('The file has no valid site');

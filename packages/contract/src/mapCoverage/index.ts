@@ -7,7 +7,7 @@ const mapCoverageSchema = z.object({ hasBasemap: z.boolean(), hasTerrain: z.bool
 export type MapCoverage = z.infer<typeof mapCoverageSchema>;
 
 export const mapCoverageRoutes = {
-  // MapLibre treats an absent tile as an empty one and reports nothing, so the app has to ask.
+  // MapLibre treats an absent tile as an empty one and reports nothing, so the app queries this.
   getMapCoverage: defineRoute({
     method: 'get',
     path: '/maps/coverage/:row/:column',

@@ -35,7 +35,7 @@ const sharedRouteSchema = planSchema
   .pick({ name: true, type: true, turnpoints: true, race: true, optimisedDistanceM: true })
   .extend({
     id: idSchema,
-    /** Null once the author has asked for their account to be deleted. */
+    /** Null once the author has requested the deletion of their account. */
     authorName: z.string().nullable(),
   });
 export type SharedRoute = z.infer<typeof sharedRouteSchema>;

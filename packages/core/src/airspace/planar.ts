@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE, type LatLon } from '../geo';
+import { interpolateNumber } from '../math';
 import type { SiteCell } from '../sites';
 import type { AirspaceBounds } from './airspace';
 
@@ -27,8 +28,8 @@ export function crossesAntimeridian(from: LatLon, to: LatLon): boolean {
 
 export function interpolatePosition(from: LatLon, to: LatLon, fraction: number): LatLon {
   return {
-    lat: from.lat + (to.lat - from.lat) * fraction,
-    lon: from.lon + (to.lon - from.lon) * fraction,
+    lat: interpolateNumber(from.lat, to.lat, fraction),
+    lon: interpolateNumber(from.lon, to.lon, fraction),
   };
 }
 

@@ -9,34 +9,41 @@ const APPROACH_DURATION_S = 240;
 const ENTRY_ALTITUDE_M = 3048; // FL100
 const TRUTH_STEP_S = 0.02;
 
-const uniform = (min, max) =>
+const generateUniform = (min, max) =>
   fc.integer({ min: 0, max: 1000 }).map((step) => min + ((max - min) * step) / 1000);
-const noise = (amplitudeM) =>
-  fc.array(uniform(-amplitudeM, amplitudeM), { minLength: 37, maxLength: 37 });
+const generateNoise = (amplitudeM) =>
+  fc.array(generateUniform(-amplitudeM, amplitudeM), { minLength: 37, maxLength: 37 });
 
 const FLIGHT_STYLES = [
-  ['flying straight', { speedMps: uniform(3, 25), radiusM: fc.constant(0) }],
-  ['drifting while circling', { speedMps: uniform(1.5, 8), radiusM: uniform(25, 50) }],
+  ['flying straight', { speedMps: generateUniform(3, 25), radiusM: fc.constant(0) }],
+  [
+    'drifting while circling',
+    { speedMps: generateUniform(1.5, 8), radiusM: generateUniform(25, 50) },
+  ],
 ];
 const WIDE = { westM: -20_000, eastM: 20_000, southM: -20_000, northM: 20_000 };
 const SIDE = { ...WIDE, westM: 0, ceiling: 'UNL' };
 // Each volume has the origin at ENTRY_ALTITUDE_M on its surface.
 const APPROACHES = [
-  ['from the side', SIDE, uniform(-2, 3)],
-  ['of a sliver 2 m wide', { ...SIDE, eastM: 2 }, uniform(-2, 3)],
-  ['of the tip of a sliver', { ...SIDE, southM: -2, northM: 2 }, uniform(-2, 3)],
-  ['from below', { ...WIDE, floor: '3048m', ceiling: 'UNL', floorM: 3048 }, uniform(0.3, 7)],
+  ['from the side', SIDE, generateUniform(-2, 3)],
+  ['of a sliver 2 m wide', { ...SIDE, eastM: 2 }, generateUniform(-2, 3)],
+  ['of the tip of a sliver', { ...SIDE, southM: -2, northM: 2 }, generateUniform(-2, 3)],
+  [
+    'from below',
+    { ...WIDE, floor: '3048m', ceiling: 'UNL', floorM: 3048 },
+    generateUniform(0.3, 7),
+  ],
   [
     'from below a flight level',
     { ...WIDE, floor: 'FL100', ceiling: 'UNL', floorM: 3048 },
-    uniform(0.3, 7),
+    generateUniform(0.3, 7),
   ],
   [
     'of a layer 2 m thick',
     { ...WIDE, floor: '3048m', ceiling: '3050m', floorM: 3048, ceilingM: 3050 },
-    uniform(0.3, 7),
+    generateUniform(0.3, 7),
   ],
-  ['from above', { ...WIDE, ceiling: '3048m', ceilingM: 3048 }, uniform(-15, -0.5)],
+  ['from above', { ...WIDE, ceiling: '3048m', ceilingM: 3048 }, generateUniform(-15, -0.5)],
 ];
 
 /** Returns the true position on a flight that passes the origin at time 0. */
@@ -97,12 +104,12 @@ describe.each(FLIGHT_STYLES)('%s', (_style, styleParameters) => {
     const flights = fc.record({
       ...styleParameters,
       climbMps,
-      courseRad: uniform(-1.1, 1.1),
-      periodS: fc.oneof(uniform(16, 35), uniform(-35, -16)),
-      phaseRad: uniform(0, 2 * Math.PI),
+      courseRad: generateUniform(-1.1, 1.1),
+      periodS: fc.oneof(generateUniform(16, 35), generateUniform(-35, -16)),
+      phaseRad: generateUniform(0, 2 * Math.PI),
       hasBarometer: fc.boolean(),
-      pressureOffsetM: uniform(-250, 250),
-      noiseM: noise(2),
+      pressureOffsetM: generateUniform(-250, 250),
+      noiseM: generateNoise(2),
     });
 
     const property = fc.property(flights, (flight) => {

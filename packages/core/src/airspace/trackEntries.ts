@@ -1,4 +1,5 @@
 import { getGreatCircleDistanceM } from '../geo';
+import { interpolateNumber } from '../math';
 import { MINUTE_MS } from '../time';
 import type { TimeRange, TrackPoint } from '../track';
 import { isPressureAltitudeReliable } from '../track/pressureAltitude';
@@ -41,15 +42,14 @@ const MAX_INTERPOLATED_DISTANCE_M = 500;
 const INTERIOR: HorizontalPosition = { isInside: true, isNearBoundary: false };
 
 function interpolateFix(from: TrackPoint, to: TrackPoint, fraction: number): TrackPoint {
-  const interpolate = (start: number, end: number): number => start + (end - start) * fraction;
   return {
     ...interpolatePosition(from, to, fraction),
-    timeMs: Math.round(interpolate(from.timeMs, to.timeMs)),
-    gpsAltM: interpolate(from.gpsAltM, to.gpsAltM),
+    timeMs: Math.round(interpolateNumber(from.timeMs, to.timeMs, fraction)),
+    gpsAltM: interpolateNumber(from.gpsAltM, to.gpsAltM, fraction),
     baroAltM:
       from.baroAltM === undefined || to.baroAltM === undefined
         ? undefined
-        : interpolate(from.baroAltM, to.baroAltM),
+        : interpolateNumber(from.baroAltM, to.baroAltM, fraction),
   };
 }
 

@@ -4,6 +4,14 @@ export interface LatLon {
   lon: number;
 }
 
+/** In degrees. west is in [-180, 180]; east exceeds 180 if the box crosses the antimeridian. */
+export interface GeoBounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
 export const MEAN_EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Along a great circle of the mean Earth radius. */

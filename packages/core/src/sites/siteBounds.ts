@@ -2,16 +2,9 @@ import {
   getAngleDifferenceDeg,
   MEAN_EARTH_RADIUS_M,
   RADIANS_PER_DEGREE,
+  type GeoBounds,
   type LatLon,
 } from '../geo';
-
-/** In degrees. west is in [-180, 180]; east exceeds 180 if the box crosses the antimeridian. */
-export interface SiteBounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
 
 /** The square of one degree with this corner: the unit in which a phone downloads sites. */
 export interface SiteCell {
@@ -20,7 +13,7 @@ export interface SiteCell {
 }
 
 /** Returns the smallest box that holds every position within radiusM on the mean Earth radius. */
-export function getCircleBounds(center: LatLon, radiusM: number): SiteBounds {
+export function getCircleBounds(center: LatLon, radiusM: number): GeoBounds {
   const radiusRad = radiusM / MEAN_EARTH_RADIUS_M;
   const south = center.lat - radiusRad / RADIANS_PER_DEGREE;
   const north = center.lat + radiusRad / RADIANS_PER_DEGREE;
@@ -33,7 +26,7 @@ export function getCircleBounds(center: LatLon, radiusM: number): SiteBounds {
   return { west, south, east: west + 2 * halfWidthDeg, north };
 }
 
-export function getSiteCells(bounds: SiteBounds): SiteCell[] {
+export function getSiteCells(bounds: GeoBounds): SiteCell[] {
   const cells: SiteCell[] = [];
   for (let south = Math.floor(bounds.south); south <= bounds.north; south++) {
     for (let west = Math.floor(bounds.west); west <= bounds.east; west++) {

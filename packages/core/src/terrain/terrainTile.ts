@@ -1,5 +1,5 @@
-import type { LatLon } from '../geo';
-import type { SiteBounds } from '../sites';
+import type { GeoBounds, LatLon } from '../geo';
+import { interpolateNumber } from '../math';
 
 /** A square of a quarter degree, counted from 90° S and 180° W: the unit of stored terrain. */
 export interface TerrainTile {
@@ -43,7 +43,7 @@ export function getTerrainTileCenter({ row, column }: TerrainTile): LatLon {
   return getPosition(row + 0.5, column + 0.5);
 }
 
-export function getTerrainTiles({ west, south, east, north }: SiteBounds): TerrainTile[] {
+export function getTerrainTiles({ west, south, east, north }: GeoBounds): TerrainTile[] {
   const tiles: TerrainTile[] = [];
   const first = getTerrainTile({ lat: south, lon: west });
   const lastRow = getTerrainTile({ lat: north, lon: west }).row;
@@ -80,7 +80,7 @@ export function encodeTerrainTile(elevationsM: readonly (number | null)[]): Uint
 function interpolateRow(samples: DataView, westIndex: number, fraction: number): number {
   const westM = samples.getInt16(westIndex * Int16Array.BYTES_PER_ELEMENT, true);
   const eastM = samples.getInt16((westIndex + 1) * Int16Array.BYTES_PER_ELEMENT, true);
-  return westM === NO_DATA || eastM === NO_DATA ? NaN : westM + fraction * (eastM - westM);
+  return westM === NO_DATA || eastM === NO_DATA ? NaN : interpolateNumber(westM, eastM, fraction);
 }
 
 /** Interpolates the encoded tile that contains position. Returns undefined where it has no data. */

@@ -5,7 +5,7 @@ import type { BaseRuntime } from '../../baseRuntime';
 import { CachedRecords } from '../../storage/cachedRecords';
 import { getCellKey } from '../sites/siteCellStore';
 
-// An operator's import of the morning reaches a phone that last asked the evening before.
+// An operator's import of the morning reaches a phone that last downloaded the evening before.
 const CELL_FRESH_MS = 6 * HOUR_MS;
 
 interface StoredCell {

@@ -9,7 +9,7 @@ import type { FlightRecorder } from '../recording/flightRecorder';
 const REQUESTED_KEY = 'isDeletionRequested';
 
 /**
- * Deletes the account, and erases its data from the phone that asked. Another phone is only signed
+ * Deletes the account, and erases its data from the requesting phone. Another phone is only signed
  * out, because no response from the server may delete an unsynced flight.
  */
 export class AccountDeletion {

@@ -8,7 +8,7 @@ import { useRecording } from '../recording/useRecording';
 import type { AccessProblem } from './accessProblems';
 
 /**
- * Asks for permission on mount and starts a recording, unless one is running. After a denial it
+ * Requests permission on mount and starts a recording, unless one is running. After a denial it
  * starts as soon as the pilot returns from the settings with location allowed.
  */
 export function useStartRecording(): AsyncAction<[]> & { accessProblem?: AccessProblem } {

@@ -1,10 +1,8 @@
 import { liveFixSchema, type LiveFix } from '@flight-logger/contract';
 import {
+  createStep,
   formatInstant,
-  getGreatCircleDistanceM,
   isSampleStale,
-  KMH_PER_MPS,
-  SECOND_MS,
   TrackFilter,
   type TrackPoint,
 } from '@flight-logger/core';
@@ -21,8 +19,7 @@ function getSpeedKmh(previous: TrackPoint | undefined, point: TrackPoint): numbe
   if (!previous || isSampleStale(previous.timeMs, point.timeMs)) {
     return undefined;
   }
-  const durationS = (point.timeMs - previous.timeMs) / SECOND_MS;
-  return (getGreatCircleDistanceM(previous, point) / durationS) * KMH_PER_MPS;
+  return createStep(previous, point).speedKmh;
 }
 
 function createLiveFix({ timeMs, lat, lon, gpsAltM }: GpsFix, speedKmh?: number): LiveFix {
@@ -30,7 +27,7 @@ function createLiveFix({ timeMs, lat, lon, gpsAltM }: GpsFix, speedKmh?: number)
   return { t: formatInstant(timeMs), lat, lon, altM, speedKmh: speedSchema.parse(speedKmh) };
 }
 
-/** Asks the system for one position. Resolves with null if there is none. */
+/** Requests one position from the system. Resolves with null if there is none. */
 export async function getCurrentFix(
   { location, services }: { location: LocationUpdates; services: RuntimeServices },
   options?: { shouldRequestAccess: boolean },

@@ -9,7 +9,7 @@ import { getCurrentFix } from './liveFixFilter';
 
 const REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
-/** Follows this phone's position while the screen is visible. It never asks for permission. */
+/** Follows this phone's position while the screen is visible. It never requests permission. */
 export function useCurrentFix({ isEnabled }: { isEnabled: boolean }): LiveFix | undefined {
   const runtime = useRuntime();
   const access = useStore(runtime.location.store, (state) => state.access);

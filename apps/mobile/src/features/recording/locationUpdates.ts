@@ -50,7 +50,7 @@ export class LocationUpdates {
     void this.reconcileUpdates();
   }
 
-  /** Keeps updates on until holder releases them. Never asks for permission. Safe to repeat. */
+  /** Keeps updates on until holder releases them. Never requests permission. Safe to repeat. */
   acquireUpdates(holder: string): void {
     if (!this.holders.has(holder)) {
       this.holders.add(holder);

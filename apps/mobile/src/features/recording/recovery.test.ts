@@ -39,7 +39,7 @@ test('after each of 200 random interruptions, one flight has every completely wr
   }
 }, 180_000);
 
-test('a resumed recording remembers its takeoff', async () => {
+test('a resumed recording restores its takeoff', async () => {
   const phone = await startRecordingPhone();
   await phone.playTrack(TRACK.slice(0, 100));
 

@@ -9,8 +9,8 @@ import {
   selectTakeoffSite,
   TAKEOFF_SITE_RADIUS_M,
   type FlightTakeoff,
+  type GeoBounds,
   type LatLon,
-  type SiteBounds,
   type SiteCell,
 } from '@flight-logger/core';
 
@@ -41,7 +41,7 @@ function getCellsNear(position: LatLon): SiteCell[] {
 export class SiteCache {
   readonly cells: SiteCellStore;
   readonly refreshTask: RetryingTask;
-  private readonly areas: PersistentStore<{ boundsById: Record<string, SiteBounds> }>;
+  private readonly areas: PersistentStore<{ boundsById: Record<string, GeoBounds> }>;
   private readonly subscriptions: (() => void)[];
   private loadNearRetryTimeMs = 0;
 
@@ -86,7 +86,7 @@ export class SiteCache {
   }
 
   /** Downloads the sites of a box, and keeps them fresh until releaseArea. Never rejects. */
-  keepArea(areaId: string, bounds: SiteBounds): Promise<void> {
+  keepArea(areaId: string, bounds: GeoBounds): Promise<void> {
     this.areas.setState({ boundsById: { ...this.areas.getState().boundsById, [areaId]: bounds } });
     return this.refreshTask.run();
   }
@@ -147,7 +147,7 @@ export class SiteCache {
     }
   }
 
-  private getPlanAreas(): SiteBounds[] {
+  private getPlanAreas(): GeoBounds[] {
     // A plan of yesterday's UTC date can still be today's in its own time zone.
     const earliestDate = getLocalDate(this.clock.getTimeMs() - DAY_MS, 0);
     return this.data.plans

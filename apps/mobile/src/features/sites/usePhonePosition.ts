@@ -8,7 +8,7 @@ import { useAction, type AsyncAction } from '../../ui/useAction';
 const QUERY_KEY = ['phonePosition'];
 const POSITION_FRESH_MS = 5 * MINUTE_MS;
 
-/** Returns the phone's position if the pilot has allowed that already. It never asks. */
+/** Returns the phone's position if permission is already granted. It never requests permission. */
 export function usePhonePosition(): LatLon | undefined {
   const { location } = useRuntime();
   const query = useQuery({
@@ -20,7 +20,7 @@ export function usePhonePosition(): LatLon | undefined {
   return query.data ?? undefined;
 }
 
-/** Returns the action of a "my position" button, which asks for permission if necessary. */
+/** Returns the action of a "my position" button, which requests permission if necessary. */
 export function usePositionRequest(onPosition?: (position: LatLon) => void): AsyncAction<[]> {
   const { location } = useRuntime();
   const { queryClient } = useAccount();

@@ -1,14 +1,14 @@
 import { createHmac } from 'node:crypto';
 
+import { formatDigestAsUuid } from '@flight-logger/core';
 import { eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import { deletionRequests } from '../deletion/tables';
 
-/** Returns a version 8 UUID, the version for custom hashes. */
 function deriveUuid(secret: string, name: string): string {
   const digest = createHmac('sha256', secret).update(name).digest('hex');
-  return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  return formatDigestAsUuid(digest);
 }
 
 /**

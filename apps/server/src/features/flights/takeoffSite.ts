@@ -1,25 +1,16 @@
 import { entityTypes, type Flight } from '@flight-logger/contract';
 import { getTakeoffPosition } from '@flight-logger/core';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { findTakeoffSite } from '../sites/queries';
-import { syncRecords } from '../sync/tables';
+import { findSyncRecord } from '../sync/queries';
 import { flights } from './tables';
 
 /** source never changes, so a later time on siteName means that the pilot has edited the site. */
 async function hasEditedSite(transaction: Database, flight: Flight): Promise<boolean> {
-  const [{ updatedAt }] = await transaction
-    .select()
-    .from(syncRecords)
-    .where(
-      and(
-        eq(syncRecords.pilotId, flight.pilotId),
-        eq(syncRecords.entityType, entityTypes.flights.name),
-        eq(syncRecords.id, flight.id),
-      ),
-    );
-  return updatedAt.siteName > updatedAt.source;
+  const record = await findSyncRecord(transaction, entityTypes.flights, flight);
+  return record !== undefined && record.updatedAt.siteName > record.updatedAt.source;
 }
 
 /** Gives an analysed flight the nearest takeoff, unless the pilot has set or cleared its site. */

@@ -2,7 +2,7 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
-import { createPhone } from '../../../../../test/support/createPhone';
+import { createPhoneWithFlight } from '../../../../../test/support/createPhone';
 import { createFlight } from '../../../../../test/support/flights';
 import { createPilot } from '../../../../../test/support/pilots';
 import { createTestServer } from '../../../../../test/support/testServer';
@@ -14,11 +14,8 @@ const getFilePath = (pilot, id) =>
   server.context.trackStorage.getPath(`tracks/${pilot.id}/${id}.igc`);
 
 async function uploadFromPhone() {
-  const pilot = await createPilot(server);
-  const phone = await createPhone(server, pilot);
-  const { id } = await phone.saveFlight();
-  await phone.account.synchronize();
-  return { pilot, id };
+  const { pilot, flight } = await createPhoneWithFlight(server);
+  return { pilot, id: flight.id };
 }
 
 test.each([

@@ -43,7 +43,7 @@ async function findIntactFile(
   return bytes && getSha256(bytes) === flight.trackSha256 ? bytes : undefined;
 }
 
-/** Returns a flight's uploaded file. If that is missing or corrupt, the phones are asked for it. */
+/** Returns a flight's uploaded file. If that is missing or corrupt, it queues a reconciliation. */
 export async function findTrackFile(
   { database, trackStorage }: TrackStores,
   flight: TrackReference,

@@ -9,8 +9,8 @@ import type { TileArchive } from '../maps/tileArchive';
 
 // The zoom at which a phone shows a cross-country flight.
 const DETAIL_ZOOM = 9;
-// A request can decode a terrain tile.
-const COVERAGE_LIMIT = { name: 'map-coverage', maxCount: 120, windowMs: MINUTE_MS };
+// A request can decode a terrain tile. This admits 150 pilots on one Wi-Fi, with four tiles each.
+const COVERAGE_LIMIT = { name: 'map-coverage', maxCount: 600, windowMs: MINUTE_MS };
 
 async function hasDetailedTile(archive: TileArchive, position: LatLon): Promise<boolean> {
   const { maxZoom } = await archive.readInfo();

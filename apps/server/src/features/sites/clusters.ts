@@ -1,5 +1,5 @@
 import type { SiteMap } from '@flight-logger/contract';
-import type { SiteBounds } from '@flight-logger/core';
+import type { GeoBounds } from '@flight-logger/core';
 import { and, between, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
@@ -47,7 +47,7 @@ export async function rebuildClusters(transaction: Database): Promise<void> {
   await updateClusters(transaction, sql`true`, 1);
 }
 
-function isInView({ west, south, east, north }: SiteBounds, level: number): SQL | undefined {
+function isInView({ west, south, east, north }: GeoBounds, level: number): SQL | undefined {
   const getIndex = (angleDeg: number): number => Math.floor((angleDeg / 360) * 2 ** level);
   const columnIndices: number[] = [];
   for (let x = getIndex(west); x <= getIndex(east); x++) {
@@ -65,7 +65,7 @@ function isInView({ west, south, east, north }: SiteBounds, level: number): SQL 
 export async function getSiteMap(
   database: Database,
   viewerId: string,
-  bounds: SiteBounds,
+  bounds: GeoBounds,
 ): Promise<SiteMap> {
   const spanDeg = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
   const level = Math.ceil(Math.log2((MIN_SQUARES_PER_VIEW * 360) / spanDeg));

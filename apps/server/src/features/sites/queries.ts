@@ -11,8 +11,8 @@ import {
   getSearchWords,
   selectTakeoffSite,
   TAKEOFF_SITE_RADIUS_M,
+  type GeoBounds,
   type LatLon,
-  type SiteBounds,
 } from '@flight-logger/core';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -60,7 +60,7 @@ async function getNearestBounds(
   database: Database,
   origin: LatLon,
   siteCount: number,
-): Promise<SiteBounds> {
+): Promise<GeoBounds> {
   const candidates = await database
     .select({ lat: sites.lat, lon: sites.lon })
     .from(sites)
@@ -89,7 +89,7 @@ export async function listSites(
 export function listSitesInBounds(
   database: Database,
   viewerId: string,
-  bounds: SiteBounds,
+  bounds: GeoBounds,
 ): Promise<Site[]> {
   return findSites(database, viewerId, {
     condition: isInBounds(bounds),

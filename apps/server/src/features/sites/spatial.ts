@@ -1,4 +1,4 @@
-import type { LatLon, SiteBounds } from '@flight-logger/core';
+import type { GeoBounds, LatLon } from '@flight-logger/core';
 import { sql, type SQL } from 'drizzle-orm';
 
 import { sites } from './tables';
@@ -6,7 +6,7 @@ import { sites } from './tables';
 /** The expression of sites_position_index. */
 export const sitePosition = sql`point(${sites.lon}, ${sites.lat})`;
 
-export function isInBounds({ west, south, east, north }: SiteBounds): SQL {
+export function isInBounds({ west, south, east, north }: GeoBounds): SQL {
   const isInBox = (offsetDeg: number): SQL =>
     sql`${sitePosition} <@ box(point(${west + offsetDeg}, ${south}), point(${east + offsetDeg}, ${north}))`;
   return east > 180 ? sql`(${isInBox(0)} or ${isInBox(-360)})` : isInBox(0);

@@ -1,31 +1,21 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { findDatabaseError, UNIQUE_VIOLATION } from '../../db/errors';
 import { createNotFoundError } from '../../http/errors';
 import { selectNewerFields, type TimedFields } from './conflicts';
+import { findSyncRecord } from './queries';
 import type { CollectionRepository, EntityKey, EntityRepository } from './repository';
 import { lockPilotData, recordChange } from './revisions';
-import { syncRecords, type SyncRecord } from './tables';
+import type { SyncRecord } from './tables';
 
-/** Records are keyed by pilot, so this never finds another pilot's entity. */
 async function lockRecord(
   transaction: Database,
   { entityType }: EntityRepository,
-  { pilotId, id }: EntityKey,
+  key: EntityKey,
 ): Promise<SyncRecord | undefined> {
-  await lockPilotData(transaction, pilotId);
-  const [record] = await transaction
-    .select()
-    .from(syncRecords)
-    .where(
-      and(
-        eq(syncRecords.pilotId, pilotId),
-        eq(syncRecords.entityType, entityType.name),
-        eq(syncRecords.id, id),
-      ),
-    );
-  return record;
+  await lockPilotData(transaction, key.pilotId);
+  return findSyncRecord(transaction, entityType, key);
 }
 
 /** Applies the fields that win their conflict. A tombstone is final and is returned unchanged. */

@@ -5,7 +5,7 @@ import { and, eq, gt, lt, ne } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { flightRepository } from '../flights/repository';
 import { flights } from '../flights/tables';
-import { syncRecords } from '../sync/tables';
+import { findSyncRecord } from '../sync/queries';
 import { deleteEntity } from '../sync/writes';
 
 // A phone whose battery died soon after takeoff has not recorded the flight.
@@ -41,18 +41,9 @@ export function isCoveredBy(period: FlightPeriod, overlappingFlights: Flight[]):
 }
 
 /** A tracker's flight is created with one time for all of its fields, and an edit adds another. */
-async function hasBeenEdited(database: Database, { pilotId, id }: Flight): Promise<boolean> {
-  const [{ updatedAt }] = await database
-    .select()
-    .from(syncRecords)
-    .where(
-      and(
-        eq(syncRecords.pilotId, pilotId),
-        eq(syncRecords.entityType, entityTypes.flights.name),
-        eq(syncRecords.id, id),
-      ),
-    );
-  return new Set(Object.values(updatedAt)).size > 1;
+async function hasBeenEdited(database: Database, flight: Flight): Promise<boolean> {
+  const record = await findSyncRecord(database, entityTypes.flights, flight);
+  return record !== undefined && new Set(Object.values(record.updatedAt)).size > 1;
 }
 
 /**

@@ -1,6 +1,7 @@
 import geographiclib from 'geographiclib-geodesic';
 
 import { normalizeBearingDeg, RADIANS_PER_DEGREE, type LatLon } from '../../geo';
+import { interpolateNumber } from '../../math';
 
 export interface PolarPosition {
   radiusM: number;
@@ -37,7 +38,7 @@ export function createArcVertices(
   for (let stepIndex = 0; stepIndex <= stepCount; stepIndex++) {
     const fraction = stepIndex / stepCount;
     const bearingDeg = start.bearingDeg + sign * sweepDeg * fraction;
-    const radiusM = start.radiusM + (end.radiusM - start.radiusM) * fraction;
+    const radiusM = interpolateNumber(start.radiusM, end.radiusM, fraction);
     const { lat2, lon2 } = WGS84.Direct(center.lat, center.lon, bearingDeg, radiusM);
     vertices.push({ lat: Number(lat2), lon: Number(lon2) });
   }

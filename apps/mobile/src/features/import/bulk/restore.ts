@@ -1,4 +1,4 @@
-import { createTask } from '@flight-logger/core';
+import { createTask, formatDigestAsUuid } from '@flight-logger/core';
 
 import type { RuntimeServices } from '../../../services';
 import { getSha256 } from '../../../storage/sha256';
@@ -10,7 +10,7 @@ import type { Backup, BackupFlight } from './backup';
 /** Returns a version 8 UUID (RFC 9562) made from the hash of both ids. */
 async function deriveId(services: RuntimeServices, pilotId: string, id: string): Promise<string> {
   const hash = await getSha256(services, new TextEncoder().encode(pilotId + id));
-  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  return formatDigestAsUuid(hash);
 }
 
 /**
