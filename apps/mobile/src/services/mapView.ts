@@ -1,4 +1,4 @@
-import type { LatLon } from '@flight-logger/core';
+import type { GeoBounds, LatLon } from '@flight-logger/core';
 import type {
   BackgroundLayerSpecification,
   CircleLayerSpecification,
@@ -9,13 +9,7 @@ import type {
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ReactElement } from 'react';
 
-/** In degrees. west is in [-180, 180]; east exceeds 180 if the box crosses the antimeridian. */
-export interface MapBounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
+export type MapBounds = GeoBounds;
 
 interface BoundsCamera {
   bounds: MapBounds;

@@ -1,3 +1,4 @@
+import { findPrefixLength } from '../math';
 import { DAY_MS, getLocalDate } from '../time';
 import { selectCountedFlights } from './countedFlights';
 import type { LogbookFlight } from './logbookFlight';
@@ -13,24 +14,6 @@ function compareNewestFirst(first: LogbookFlight, second: LogbookFlight): number
     return first.startAt > second.startAt ? -1 : 1;
   }
   return Number(first.id > second.id) - Number(first.id < second.id);
-}
-
-/** Binary search: returns the length of the prefix of items for which isInPrefix is true. */
-function findPrefixLength<Item>(
-  items: readonly Item[],
-  isInPrefix: (item: Item) => boolean,
-): number {
-  let lowIndex = 0;
-  let highIndex = items.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (isInPrefix(items[middleIndex])) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
 }
 
 /** Keeps a pilot's flights in date order as they change, so that no screen sorts the logbook. */

@@ -45,7 +45,7 @@ function measureClosing(start: Fix, end: Fix): TriangleClosing {
   return { startIndex: start.index, endIndex: end.index, distanceM: getLegM(start, end) };
 }
 
-/** Answers closest-pair queries between the beginning and the end of a track. */
+/** Finds the closest pair of fixes between the beginning and the end of a track. */
 export class ClosingFinder {
   /** The pairs of ranges that all queries have visited. */
   visitCount = 0;

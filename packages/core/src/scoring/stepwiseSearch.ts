@@ -15,7 +15,7 @@ export function* scaleProgress<Result>(
   return step.value;
 }
 
-/** Runs steps, but gives up and returns undefined after maxCount of them. */
+/** Runs steps, but stops and returns undefined after maxCount of them. */
 export function* limitSteps<Result>(
   steps: Steps<Result>,
   maxCount: number,

@@ -11,7 +11,7 @@ import {
 } from '@flight-logger/core';
 
 import type { AppRuntime } from '../../runtime';
-import { yieldToEventLoop } from '../flights/flightDraft';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import { runIsolated } from '../recording/runIsolated';
 
 function getTrackTiles(points: readonly TrackPoint[]): TerrainTile[] {

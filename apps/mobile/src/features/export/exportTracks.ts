@@ -5,7 +5,7 @@ import type { Account } from '../../account';
 import { NetworkError } from '../../api/errors';
 import type { DiagnosticLog } from '../../diagnostics/diagnosticLog';
 import type { Bytes } from '../../services/fileStore';
-import { yieldToEventLoop } from '../flights/flightDraft';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import type { ProgressOptions } from '../import/progress';
 import type { ZipWriter } from './zipWriter';
 

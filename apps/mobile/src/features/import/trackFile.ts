@@ -11,7 +11,7 @@ import type { RuntimeServices } from '../../services';
 import type { ExternalFile } from '../../services/externalFiles';
 import type { Bytes } from '../../services/fileStore';
 import { getSha256 } from '../../storage/sha256';
-import { yieldToEventLoop } from '../flights/flightDraft';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import { ImportError } from './importError';
 import { MAX_SEGMENT_COUNT } from './limits';
 

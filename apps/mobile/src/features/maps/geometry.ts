@@ -1,6 +1,7 @@
 import {
+  clampNumber,
   getDestination,
-  MEAN_EARTH_RADIUS_M,
+  METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
   type LatLon,
 } from '@flight-logger/core';
@@ -15,11 +16,14 @@ import type {
 
 import type { MapBounds } from '../../services/mapView';
 
-export const MAX_MERCATOR_LAT_DEG = 85;
-const METRES_PER_DEGREE = MEAN_EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const MAX_MERCATOR_LAT_DEG = 85;
 const CIRCLE_VERTEX_COUNT = 72;
 // Keeps a single position or a very short flight from zooming in past the map's detail.
 const DEFAULT_MARGIN_M = 400;
+
+export function clampMercatorLat(lat: number): number {
+  return clampNumber(lat, -MAX_MERCATOR_LAT_DEG, MAX_MERCATOR_LAT_DEG);
+}
 
 /** Returns the longitude equivalent to lon that is within 180 degrees of referenceLon. */
 export function unwrapLon(lon: number, referenceLon: number): number {

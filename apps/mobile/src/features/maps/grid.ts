@@ -2,7 +2,7 @@ import { MAP_BACKGROUND_LAYER_ID, type MapTheme } from '@flight-logger/contract'
 import type { LatLon } from '@flight-logger/core';
 
 import type { BlankMapStyle, MapBounds, MapSource } from '../../services/mapView';
-import { createFeatureCollection, MAX_MERCATOR_LAT_DEG } from './geometry';
+import { clampMercatorLat, createFeatureCollection } from './geometry';
 
 const GRID_COLORS = {
   light: { background: '#eef1f4', line: '#c2cbd5' },
@@ -38,14 +38,10 @@ export function getGrid({ west, south, east, north }: MapBounds): Grid {
   return { lat: roundToStep((south + north) / 2), lon: roundToStep((west + east) / 2), stepDeg };
 }
 
-function clampLat(lat: number): number {
-  return Math.max(-MAX_MERCATOR_LAT_DEG, Math.min(MAX_MERCATOR_LAT_DEG, lat));
-}
-
 export function createGridSource({ lat, lon, stepDeg }: Grid, theme: MapTheme): MapSource {
   const getVertex = (column: number, row: number): number[] => [
     lon + column * stepDeg,
-    clampLat(lat + row * stepDeg),
+    clampMercatorLat(lat + row * stepDeg),
   ];
   const coordinates = [];
   for (let index = -RADIUS_CELLS; index <= RADIUS_CELLS; index++) {

@@ -6,7 +6,7 @@ import {
 } from '@flight-logger/core';
 
 import type { MapBounds } from '../../services/mapView';
-import { MAX_MERCATOR_LAT_DEG } from '../maps/geometry';
+import { clampMercatorLat } from '../maps/geometry';
 
 /** Shows villages and minor roads. The map enlarges these tiles when it is zoomed in further. */
 export const MAX_OFFLINE_ZOOM = 12;
@@ -18,8 +18,7 @@ const FONT_AND_SPRITE_BYTES = 3_000_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 function getMapTileRow(lat: number, zoom: number): number {
-  const clampedLat = Math.max(-MAX_MERCATOR_LAT_DEG, Math.min(MAX_MERCATOR_LAT_DEG, lat));
-  const northing = Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE));
+  const northing = Math.asinh(Math.tan(clampMercatorLat(lat) * RADIANS_PER_DEGREE));
   return Math.floor((0.5 - northing / (2 * Math.PI)) * 2 ** zoom);
 }
 

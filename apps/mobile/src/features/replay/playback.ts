@@ -1,4 +1,4 @@
-import type { LatLon } from '@flight-logger/core';
+import { findPrefixLength, interpolateNumber, type LatLon } from '@flight-logger/core';
 
 import type { Playback, ReplayTrack } from '../../services/terrainView';
 
@@ -19,17 +19,8 @@ export function isPlaying(playback: Playback, timeMs: number): boolean {
 
 /** Returns the index of the last fix at or before timeMs, or 0 if there is none. */
 export function findFixIndex(timesMs: readonly number[], timeMs: number): number {
-  let lowIndex = 0;
-  let highIndex = timesMs.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if (timesMs[middleIndex] <= timeMs) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
+  const elapsedFixCount = findPrefixLength(timesMs, (fixTimeMs) => fixTimeMs <= timeMs);
+  return Math.max(0, elapsedFixCount - 1);
 }
 
 /** Interpolates between fixes. Outside the flight, the pilot stands at the takeoff or the landing. */
@@ -41,7 +32,7 @@ export function sampleTrack(track: ReplayTrack, timeMs: number): TrackSample {
   const fraction = stepMs > 0 ? Math.max(0, timeMs - timesMs[index]) / stepMs : 0;
   const isFlying = timeMs >= timesMs[index] && timeMs <= timesMs[nextIndex];
   const interpolateColumn = (column: number[]): number =>
-    column[index] + fraction * (column[nextIndex] - column[index]);
+    interpolateNumber(column[index], column[nextIndex], fraction);
   return {
     lat: interpolateColumn(track.lats),
     lon: interpolateColumn(track.lons),

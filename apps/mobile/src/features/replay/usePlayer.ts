@@ -1,4 +1,4 @@
-import type { TimeRange } from '@flight-logger/core';
+import { clampNumber, type TimeRange } from '@flight-logger/core';
 import { useEffect, useReducer, useState } from 'react';
 
 import { useServices } from '../../RuntimeContext';
@@ -36,7 +36,7 @@ export function usePlayer(range: TimeRange): Player {
     const wallClockMs = clock.getTimeMs();
     setPlayback((previous) => {
       const readingMs = getReplayTimeMs(previous, wallClockMs);
-      const timeMs = Math.max(startMs, Math.min(endMs, readingMs));
+      const timeMs = clampNumber(readingMs, startMs, endMs);
       const rate = readingMs < previous.endMs ? previous.rate : 0;
       return { timeMs, wallClockMs, rate, endMs, ...changes };
     });

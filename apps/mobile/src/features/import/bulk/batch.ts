@@ -3,8 +3,8 @@ import { findGliderType, normalizeSearchText, validateIgcSize } from '@flight-lo
 
 import type { DiagnosticLog } from '../../../diagnostics/diagnosticLog';
 import type { ExternalFile } from '../../../services/externalFiles';
+import { yieldToEventLoop } from '../../../yieldToEventLoop';
 import { BACKUP_FILE_NAME } from '../../export/exportFormat';
-import { yieldToEventLoop } from '../../flights/flightDraft';
 import { ImportError } from '../importError';
 import type { ProgressOptions } from '../progress';
 import { isZipFile, readZip } from '../zip/readZip';

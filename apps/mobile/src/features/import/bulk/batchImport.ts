@@ -3,12 +3,8 @@ import { getFlightTimeRange, type TimeRange } from '@flight-logger/core';
 
 import type { Account } from '../../../account';
 import type { BaseRuntime } from '../../../baseRuntime';
-import {
-  createFlightDraft,
-  saveFlight,
-  yieldToEventLoop,
-  type FlightDraft,
-} from '../../flights/flightDraft';
+import { yieldToEventLoop } from '../../../yieldToEventLoop';
+import { createFlightDraft, saveFlight, type FlightDraft } from '../../flights/flightDraft';
 import { addManualFlight } from '../../logbook/manualFlight';
 import { findDuplicates, isMoreComplete } from '../duplicates';
 import { formatFlightStart } from '../formatFlightStart';

@@ -1,0 +1,17 @@
+/** Binary search: returns the length of the prefix of items for which isInPrefix is true. */
+export function findPrefixLength<Item>(
+  items: readonly Item[],
+  isInPrefix: (item: Item) => boolean,
+): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isInPrefix(items[middleIndex])) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
