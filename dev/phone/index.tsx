@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
 
 import { App } from '../../apps/mobile/src/App';
 import { createDeviceServices } from '../../apps/mobile/src/device';
+import { useIncomingFileUrls } from '../../apps/mobile/src/device/externalFiles';
 import { createAppRuntime } from '../../apps/mobile/src/runtime';
 import { FakeClock } from '../fakes/fakeClock';
 import { FakeBarometer } from '../fakes/fakeFlightDevices';
@@ -19,9 +21,14 @@ const services = { ...createDeviceServices(), ...sensors };
 const runtime = createAppRuntime(services);
 const player = new TrackPlayer(sensors);
 
-registerRootComponent(() => (
-  <>
-    <App runtime={runtime} services={services} />
-    <PlayerControls player={player} externalFiles={services.externalFiles} />
-  </>
-));
+function Root(): ReactNode {
+  useIncomingFileUrls();
+  return (
+    <>
+      <App runtime={runtime} services={services} />
+      <PlayerControls player={player} externalFiles={services.externalFiles} />
+    </>
+  );
+}
+
+registerRootComponent(Root);
