@@ -33,6 +33,8 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: ({ theme }) => ({
     headerShown: false,
     tabBarInactiveTintColor: (theme.dark ? DARK_THEME : LIGHT_THEME).colors.textSecondary,
+    // The bar has a fixed height, which would clip a scaled label.
+    tabBarAllowFontScaling: false,
     tabBarIconStyle: { height: 24 },
     tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
   }),

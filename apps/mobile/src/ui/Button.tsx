@@ -5,6 +5,10 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { RADIUS, SPACING, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
+
+// Above this scale, a word such as "Directions" breaks in a button of half the screen's width.
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 
@@ -42,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { content, background } = COLORS_BY_VARIANT[variant];
+  const isCompact = useHasLargeText() && isFlexible;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -56,8 +61,15 @@ export function Button({
       ]}
     >
       {isPending && <ActivityIndicator color={colors[content]} />}
-      {Icon && !isPending && <Icon size={isLarge ? 26 : 20} color={colors[content]} />}
-      <Text variant={isLarge ? 'heading' : 'label'} color={content} style={styles.label}>
+      {Icon && !isPending && !isCompact && (
+        <Icon size={isLarge ? 26 : 20} color={colors[content]} />
+      )}
+      <Text
+        variant={isLarge ? 'heading' : 'label'}
+        color={content}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,19 +1,25 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { keepPhrasesTogether } from './keepPhrasesTogether';
 import { Column, Row } from './Stack';
+import { Switch } from './Switch';
 import { Caption, Text } from './Text';
 import { SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
+  /** At the right, or under the subtitle when the text is large. */
   value?: string;
+  /** Replaces value and the chevron, in a row that needs the width. */
+  figures?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -21,14 +27,27 @@ interface ListRowProps {
 
 export function ListRow({
   title,
-  subtitle,
+  subtitle = '',
   icon: Icon,
   leading,
   value,
+  figures,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const hasChevron = onPress !== undefined && !figures;
+  const besideStyle = figures ? styles.figures : styles.value;
+  const valueContent = Boolean(figures ?? value) && (
+    <Column gap="none" style={hasLargeText ? styles.stacked : besideStyle}>
+      {figures ?? (
+        <Text variant="label" numberOfLines={2}>
+          {value}
+        </Text>
+      )}
+    </Column>
+  );
   const content = (
     <Row style={styles.row}>
       {Icon && <Icon size={22} color={colors.accent} />}
@@ -37,14 +56,13 @@ export function ListRow({
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
-        {Boolean(subtitle) && <Caption style={styles.subtitle}>{subtitle}</Caption>}
+        {subtitle !== '' && (
+          <Caption style={styles.subtitle}>{keepPhrasesTogether(subtitle)}</Caption>
+        )}
+        {hasLargeText && valueContent}
       </Column>
-      {Boolean(value) && (
-        <Text variant="label" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing ?? (onPress && <ChevronRight size={18} color={colors.textSecondary} />)}
+      {!hasLargeText && valueContent}
+      {trailing ?? (hasChevron && <ChevronRight size={18} color={colors.textSecondary} />)}
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
@@ -60,14 +78,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   return (
     <ListRow
       {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={{ true: colors.accent, false: colors.border }}
-        />
-      }
+      trailing={<Switch label={rowProps.title} isOn={isOn} onChange={onChange} />}
     />
   );
 }
@@ -75,5 +86,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingHorizontal: SPACING.l, paddingVertical: SPACING.m },
   subtitle: { marginTop: 2 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '45%', alignItems: 'flex-end' },
+  figures: { maxWidth: '35%', alignItems: 'flex-end' },
+  stacked: { alignItems: 'flex-start' },
 });

@@ -11,6 +11,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { RADIUS, SPACING, useTheme, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 const ICON_BY_TONE: Record<Tone, LucideIcon> = {
   accent: Info,
@@ -32,7 +33,15 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'accent', action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const Icon = ICON_BY_TONE[tone];
+  const actionButton = action && (
+    <Touchable onPress={() => action.onPress()}>
+      <Text variant="label" color={tone}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>
       <Icon size={20} color={colors[tone]} />
@@ -40,14 +49,9 @@ export function Notice({ message, tone = 'accent', action }: NoticeProps): React
         <Text role="alert" aria-live="polite" style={styles.message}>
           {message}
         </Text>
+        {hasLargeText && actionButton}
       </Column>
-      {action && (
-        <Touchable onPress={() => action.onPress()}>
-          <Text variant="label" color={tone}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!hasLargeText && actionButton}
     </Row>
   );
 }

@@ -31,6 +31,7 @@ export function Screen({ children, onRefresh, isScrollEnabled }: ScreenProps): R
     >
       <ScrollView
         automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         scrollEnabled={isScrollEnabled}
         refreshControl={refreshControl}
@@ -44,7 +45,7 @@ export function Screen({ children, onRefresh, isScrollEnabled }: ScreenProps): R
 
 interface TabScreenProps {
   title: string;
-  /** IconButtons beside the title. */
+  /** Buttons beside the title. */
   actions?: ReactNode;
   /** A SegmentedControl under the title. */
   selector?: ReactNode;
@@ -55,9 +56,14 @@ interface TabScreenProps {
 export function TabScreen({ title, actions, selector, children }: TabScreenProps): ReactNode {
   return (
     <SafeAreaView edges={['top']} style={styles.flexible}>
-      <Column gap="s" style={styles.header}>
+      <Column gap="xs" style={styles.header}>
         <Row gap="none" style={styles.titleRow}>
-          <Text role="heading" variant="largeTitle" style={styles.flexible}>
+          <Text
+            role="heading"
+            variant="largeTitle"
+            maxFontSizeMultiplier={1.3}
+            style={styles.flexible}
+          >
             {title}
           </Text>
           {actions}
@@ -72,6 +78,7 @@ export function TabScreen({ title, actions, selector, children }: TabScreenProps
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   content: { gap: SPACING.m },
-  header: { paddingHorizontal: SPACING.l, paddingTop: SPACING.m },
-  titleRow: { minHeight: 44 },
+  header: { paddingHorizontal: SPACING.l, paddingTop: SPACING.s, paddingBottom: SPACING.xs },
+  // The height of a Button, so that the title is level on every tab.
+  titleRow: { minHeight: 50 },
 });

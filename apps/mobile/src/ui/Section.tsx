@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SectionHeaderProps {
   title: string;
@@ -11,8 +12,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row style={styles.header}>
+    <Row gap="xs" style={[styles.header, hasLargeText && styles.wrapping]}>
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
@@ -35,5 +37,6 @@ export function Section({
 
 const styles = StyleSheet.create({
   header: { minHeight: 44 },
-  title: { flex: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -49,7 +49,9 @@ export function SegmentedControl<Value>({
             onPress={() => selectOption(option)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}>
+            <View
+              style={[styles.segment, isSelected && { backgroundColor: colors.surfaceSelected }]}
+            >
               <Text
                 variant="captionBold"
                 color={isSelected ? 'text' : 'textSecondary'}

@@ -1,4 +1,4 @@
-import type { FormattedQuantity } from '@flight-logger/core';
+import { VARIO_UNITS, type FormattedQuantity } from '@flight-logger/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,19 +14,33 @@ export interface Stat {
 const THREE_COLUMN_MIN_WIDTH = 310;
 // Below this one, "1,147 km" at full size wraps in a third of a card.
 const FULL_FIGURE_MIN_WIDTH = 360;
+const WIDE_COLUMN_WEIGHT = 1.4;
+
+/** Gives a column in ft/min, which has the longest figures and unit, more of the width. */
+function getColumnPercentages(stats: Stat[], columnCount: number): number[] {
+  const weights = new Array<number>(columnCount).fill(1);
+  stats.forEach(({ quantity }, statIndex) => {
+    if (quantity.unit === VARIO_UNITS.fpm.symbol) {
+      weights[statIndex % columnCount] = WIDE_COLUMN_WEIGHT;
+    }
+  });
+  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  return weights.map((weight) => Math.floor((100 * weight) / totalWeight));
+}
 
 export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '33.33%' : '50%';
+  const columnCount = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  const columnPercentages = getColumnPercentages(stats, columnCount);
   const isCompact = width / fontScale < FULL_FIGURE_MIN_WIDTH;
   return (
     <View style={styles.grid}>
-      {stats.map(({ label, quantity }) => (
+      {stats.map(({ label, quantity }, statIndex) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${quantity.text}`}
-          style={{ width: cellWidth }}
+          style={{ width: `${columnPercentages[statIndex % columnCount]}%` }}
         >
           <Caption style={styles.label}>{label}</Caption>
           <Text variant="figure" style={[styles.figure, isCompact && styles.compactFigure]}>

@@ -4,6 +4,8 @@ const LIGHT_COLORS = {
   background: '#f4f6f9',
   surface: '#ffffff',
   surfaceMuted: '#e5eaf0',
+  /** The selected part of a control whose background is surfaceMuted. */
+  surfaceSelected: '#ffffff',
   border: '#dde3ea',
   text: '#10202f',
   textSecondary: '#556576',
@@ -27,6 +29,7 @@ const DARK_COLORS: Colors = {
   background: '#0c141c',
   surface: '#17222e',
   surfaceMuted: '#263442',
+  surfaceSelected: '#475a6d',
   border: '#2c3a49',
   text: '#eef3f8',
   textSecondary: '#a0b0c0',

@@ -27,6 +27,9 @@ const RULE_FORMATTERS: Record<BadgeMetric, (target: string) => string> = {
   gain: (target) => `Climb ${target} above an earlier low point of the same flight.`,
 };
 
+// Three tiles share a row. A tap shows the same text at the pilot's full text size.
+const MAX_FONT_SCALE = 1.3;
+
 /** A badge with its date or its progress. A tap shows its rule. */
 export function BadgeTile({ badge }: { badge: BadgeStatus }): ReactNode {
   const { dialogs } = useServices();
@@ -59,13 +62,15 @@ export function BadgeTile({ badge }: { badge: BadgeStatus }): ReactNode {
   return (
     <Touchable aria-label={`${name}: ${status}`} onPress={() => showRule.run()} style={styles.tile}>
       <BadgeIcon icon={icon} size={60} isEarned={earningFlight !== undefined} />
-      <Text variant="captionBold" style={styles.text}>
+      <Text variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
         {name}
       </Text>
       {!earningFlight && (
         <ProgressBar progress={value / target} accessibilityLabel={`Progress to ${name}`} />
       )}
-      <Caption style={styles.text}>{caption}</Caption>
+      <Caption maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+        {caption}
+      </Caption>
     </Touchable>
   );
 }

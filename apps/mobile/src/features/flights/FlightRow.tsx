@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { isAwaitingUpload } from '../../sync/flightCollection';
 import { formatDate, type DateStyle } from '../../ui/dates';
 import { ListRow } from '../../ui/ListRow';
-import { Column } from '../../ui/Stack';
 import { Caption, Text } from '../../ui/Text';
 import { useFormat } from '../profile/useFormat';
 import { TrackThumbnail } from './TrackThumbnail';
@@ -42,11 +41,11 @@ export function FlightRow({ flight, dateStyle = 'date' }: FlightRowProps): React
       leading={<TrackThumbnail thumbnail={flight.thumbnail} />}
       title={getFlightTitle(flight)}
       subtitle={'pilotName' in flight ? `${flight.pilotName}\n${details}`.trim() : details}
-      trailing={
-        <Column gap="none" style={styles.figures}>
+      figures={
+        <>
           <Text variant="label">{format.distance(flight.freeDistanceM).text}</Text>
           <FlightStatus flight={flight} />
-        </Column>
+        </>
       }
       onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}
     />
@@ -54,6 +53,5 @@ export function FlightRow({ flight, dateStyle = 'date' }: FlightRowProps): React
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', maxWidth: '35%' },
   status: { textAlign: 'right' },
 });

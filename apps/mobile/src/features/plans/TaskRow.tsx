@@ -41,7 +41,7 @@ export function TaskRow({ item, details, onPress }: TaskRowProps): ReactNode {
       }
       title={item.name}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={<Text variant="label">{format.distance(item.optimisedDistanceM).text}</Text>}
+      figures={<Text variant="label">{format.distance(item.optimisedDistanceM).text}</Text>}
       onPress={onPress}
     />
   );
