@@ -24,7 +24,7 @@ test('previews the date, duration and distance of a 2 h file', async () => {
   await pickImportFiles(phone, TWO_HOUR_FILE);
 
   expect(await screen.findByText('Sat 2 May 2026')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Duration: 2 h 00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Airtime: 2 h 00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Free distance: 60.0 km')).toBeOnTheScreen();
 });
 

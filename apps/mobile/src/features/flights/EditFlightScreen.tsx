@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useAccount } from '../../RuntimeContext';
 import { Button } from '../../ui/Button';
+import { FormFooter } from '../../ui/FormFooter';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAction } from '../../ui/useAction';
@@ -42,10 +43,14 @@ function EditTrackedFlight({ flightId }: { flightId: string }): ReactNode {
   );
 
   return (
-    <Screen>
-      <FlightDetailsFields form={form} takeoff={flight && getTakeoffPosition(flight)} />
-      <ErrorNotice error={save.error} />
-      <Button label="Save" onPress={save.run} />
-    </Screen>
+    <>
+      <Screen>
+        <FlightDetailsFields form={form} takeoff={flight && getTakeoffPosition(flight)} />
+      </Screen>
+      <FormFooter>
+        <ErrorNotice error={save.error} />
+        <Button label="Save" onPress={save.run} />
+      </FormFooter>
+    </>
   );
 }

@@ -65,12 +65,12 @@ export function FlightDetailsFields({ form, takeoff }: FlightDetailsFieldsProps)
         value={{ equipmentId, harnessId, reserveId, motorId }}
         onChange={(fieldName, itemId) => form.setValue(fieldName, itemId, { shouldDirty: true })}
       />
-      <FormTextField control={form.control} name="notes" label="Notes" multiline />
       <Controller
         control={form.control}
         name="visibility"
         render={({ field }) => <VisibilityField value={field.value} onChange={field.onChange} />}
       />
+      <FormTextField control={form.control} name="notes" label="Notes" multiline />
     </>
   );
 }

@@ -1,14 +1,13 @@
-import { createQuantity, formatDuration, formatLocalTime } from '@flight-logger/core';
+import { formatLocalTime } from '@flight-logger/core';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
 
 import { Card } from '../../ui/Card';
 import { formatDate } from '../../ui/dates';
 import { Column, Row } from '../../ui/Stack';
 import { StatGrid } from '../../ui/StatGrid';
+import { Switch } from '../../ui/Switch';
 import { Caption, Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import { getVerticalFigures } from '../debrief/labels';
+import { getHeadlineStats, getVerticalFigures } from '../debrief/labels';
 import { TrackThumbnail } from '../flights/TrackThumbnail';
 import { useFormat } from '../profile/useFormat';
 import type { PreviewFlight } from './preview';
@@ -27,7 +26,6 @@ export function PreviewFlightCard({
   isSelected,
   onChange,
 }: PreviewFlightCardProps): ReactNode {
-  const { colors } = useTheme();
   const format = useFormat();
   const { draft, isLikelyFlight } = flight;
   const times = [draft.startAt, draft.endAt]
@@ -41,19 +39,11 @@ export function PreviewFlightCard({
           <Text variant="label">{formatDate(draft.localDate)}</Text>
           <Caption>{times}</Caption>
         </Column>
-        {hasSwitch && (
-          <Switch
-            aria-label={`Include ${times}`}
-            value={isSelected}
-            onValueChange={onChange}
-            trackColor={{ true: colors.accent, false: colors.border }}
-          />
-        )}
+        {hasSwitch && <Switch label={`Include ${times}`} isOn={isSelected} onChange={onChange} />}
       </Row>
       <StatGrid
         stats={[
-          { label: 'Duration', quantity: createQuantity(formatDuration(draft.durationMs), '') },
-          { label: 'Free distance', quantity: format.distance(draft.freeDistanceM) },
+          ...getHeadlineStats(draft, format),
           { label: 'Max altitude', quantity: format.altitude(getVerticalFigures(draft).maxAltM) },
         ]}
       />

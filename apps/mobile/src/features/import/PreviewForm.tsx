@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount, useServices } from '../../RuntimeContext';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/formatCount';
+import { FormFooter } from '../../ui/FormFooter';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Caption } from '../../ui/Text';
@@ -20,7 +21,6 @@ import {
 import { saveFlight } from '../flights/flightDraft';
 import { findDuplicates } from './duplicates';
 import { formatFlightStart } from './formatFlightStart';
-import { FormFooter } from './FormFooter';
 import { NamedWingNotice } from './NamedWingNotice';
 import type { Preview, PreviewFlight } from './preview';
 import { PreviewFlightCard } from './PreviewFlightCard';

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount, useServices } from '../../RuntimeContext';
 import { getChangedFields } from '../../sync/getChangedFields';
 import { Button } from '../../ui/Button';
+import { FormFooter } from '../../ui/FormFooter';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Caption } from '../../ui/Text';
@@ -72,33 +73,37 @@ export function SaveFlightScreen({
   }
 
   return (
-    <Screen>
-      <LandingPrompt />
-      {!segments.some(({ isLikelyFlight }) => isLikelyFlight) && (
-        <Notice tone="warning" message="No takeoff was detected. You can still keep the track." />
-      )}
-      {choices.map((choice, choiceIndex) => (
-        <PreviewFlightCard
-          key={choice.draft.startAt}
-          flight={choice}
-          hasSwitch={choices.length > 1}
-          isSelected={choice.isSelected}
-          onChange={(isSelected) => setSelected(choiceIndex, isSelected)}
+    <>
+      <Screen>
+        <LandingPrompt />
+        {!segments.some(({ isLikelyFlight }) => isLikelyFlight) && (
+          <Notice tone="warning" message="No takeoff was detected. You can still keep the track." />
+        )}
+        {choices.map((choice, choiceIndex) => (
+          <PreviewFlightCard
+            key={choice.draft.startAt}
+            flight={choice}
+            hasSwitch={choices.length > 1}
+            isSelected={choice.isSelected}
+            onChange={(isSelected) => setSelected(choiceIndex, isSelected)}
+          />
+        ))}
+        <OverdueReserveNotice />
+        <FlightDetailsFields form={form} takeoff={getTakeoffPosition(segments[0].draft)} />
+        <Caption>
+          If you close this without saving, the flight stays in your logbook as private.
+        </Caption>
+        <Button label="Delete recording" variant="danger" onPress={deleteRecording.run} />
+      </Screen>
+      <FormFooter>
+        <ErrorNotice error={save.error ?? deleteRecording.error} />
+        <Button
+          label="Save"
+          isDisabled={!choices.some(({ isSelected }) => isSelected)}
+          isPending={save.isPending}
+          onPress={save.run}
         />
-      ))}
-      <OverdueReserveNotice />
-      <FlightDetailsFields form={form} takeoff={getTakeoffPosition(segments[0].draft)} />
-      <ErrorNotice error={save.error ?? deleteRecording.error} />
-      <Button
-        label="Save"
-        isDisabled={!choices.some(({ isSelected }) => isSelected)}
-        isPending={save.isPending}
-        onPress={save.run}
-      />
-      <Caption>
-        If you close this without saving, the flight stays in your logbook as private.
-      </Caption>
-      <Button label="Delete recording" variant="danger" onPress={deleteRecording.run} />
-    </Screen>
+      </FormFooter>
+    </>
   );
 }
