@@ -1,5 +1,11 @@
 import { routes, type Site } from '@flight-logger/contract';
-import { getForecastDays, MINUTE_MS, type Forecast, type ForecastDay } from '@flight-logger/core';
+import {
+  getForecastDays,
+  MINUTE_MS,
+  SPEED_UNITS,
+  type Forecast,
+  type ForecastDay,
+} from '@flight-logger/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
@@ -14,6 +20,7 @@ import { Caption } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useAction } from '../../ui/useAction';
 import { useNowMs } from '../../ui/useNowMs';
+import { useFormat } from '../profile/useFormat';
 import { describeWindMatch } from './describeWindMatch';
 import { ForecastTable } from './ForecastTable';
 
@@ -80,8 +87,9 @@ function ForecastContent({ site }: { site: Site }): ReactNode {
 }
 
 export function ForecastSection({ site }: { site: Site }): ReactNode {
+  const { symbol } = SPEED_UNITS[useFormat().units.speed];
   return (
-    <Section title="Forecast" trailing={<Caption>local time, km/h</Caption>}>
+    <Section title="Forecast" trailing={<Caption>local time, {symbol}</Caption>}>
       <ForecastContent site={site} />
     </Section>
   );

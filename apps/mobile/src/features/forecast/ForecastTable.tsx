@@ -13,6 +13,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Row } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { RADIUS, useTheme, type ColorName } from '../../ui/theme';
+import { useFormat, type Format } from '../profile/useFormat';
 
 const ROW_LABELS = ['Hour', '', 'From', 'Wind', 'Gusts', 'Cloud %', 'Rain %'];
 const FIRST_VISIBLE_TIME = '10:00';
@@ -21,7 +22,7 @@ const CELL_HEIGHT_PT = 34;
 const STRONG_GUST_KMH = 25;
 const SEVERE_GUST_KMH = 35;
 
-function formatValue(value: number | null): string {
+function formatPercentage(value: number | null): string {
   return value === null ? '–' : formatNumber(value);
 }
 
@@ -33,15 +34,15 @@ function getGustColor(gustKmh: number | null): ColorName {
   return shownKmh >= STRONG_GUST_KMH ? 'warning' : 'text';
 }
 
-function describeHour(hour: ForecastHour, isMatch: boolean): string {
+function describeHour(hour: ForecastHour, isMatch: boolean, format: Format): string {
   return [
     getTimeOfDay(hour),
     hour.wind_dir && `from ${hour.wind_dir}`,
     isMatch && 'direction matches',
-    `wind ${formatValue(hour.wind_kph)} km/h`,
-    `gusts ${formatValue(hour.gust_kph)} km/h`,
-    `cloud ${formatValue(hour.cloud)}%`,
-    `rain ${formatValue(hour.chance_of_rain)}%`,
+    `wind ${format.speed(hour.wind_kph).text}`,
+    `gusts ${format.speed(hour.gust_kph).text}`,
+    `cloud ${formatPercentage(hour.cloud)}%`,
+    `rain ${formatPercentage(hour.chance_of_rain)}%`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -89,6 +90,7 @@ interface ForecastTableProps {
 }
 
 export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNode {
+  const format = useFormat();
   const scrollView = useRef<ScrollView>(null);
   const minColumnWidth = MIN_COLUMN_WIDTH_PT * Math.max(1, useWindowDimensions().fontScale);
   const [viewWidth, setViewWidth] = useState(minColumnWidth);
@@ -103,16 +105,20 @@ export function ForecastTable({ hours, windDirs }: ForecastTableProps): ReactNod
       <View
         key={hour.time}
         accessible
-        aria-label={describeHour(hour, isMatch)}
+        aria-label={describeHour(hour, isMatch, format)}
         style={[styles.column, { width }]}
       >
         <Cell text={getTimeOfDay(hour).replace(':00', '')} />
         {hour.wind_dir ? <WindArrow windDir={hour.wind_dir} isMatch={isMatch} /> : <Cell text="" />}
         <Cell text={hour.wind_dir ?? '–'} />
-        <Cell text={formatValue(hour.wind_kph)} isBold />
-        <Cell text={formatValue(hour.gust_kph)} color={gustColor} isBold={gustColor !== 'text'} />
-        <Cell text={formatValue(hour.cloud)} />
-        <Cell text={formatValue(hour.chance_of_rain)} />
+        <Cell text={format.speed(hour.wind_kph).value} isBold />
+        <Cell
+          text={format.speed(hour.gust_kph).value}
+          color={gustColor}
+          isBold={gustColor !== 'text'}
+        />
+        <Cell text={formatPercentage(hour.cloud)} />
+        <Cell text={formatPercentage(hour.chance_of_rain)} />
       </View>
     );
   }

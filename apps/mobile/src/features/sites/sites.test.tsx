@@ -78,6 +78,16 @@ test('a site marks the hours whose wind direction matches', async () => {
   expect(screen.getByLabelText(/^12:00, from SW, direction matches, wind 9 km\/h/)).toBeVisible();
 });
 
+test("the forecast shows wind in the pilot's speed unit", async () => {
+  const phone = await openExplore();
+  act(() => phone.account.data.settings.update({ speedUnit: 'kt' }));
+  await pressButton('Planfait');
+
+  await pressButton('Tomorrow', 'radio');
+
+  expect(screen.getByLabelText(/^12:00, .* wind 5 kt, gusts 8 kt/)).toBeVisible();
+});
+
 test("a site lists another pilot's public flight", async () => {
   await openExplore();
 
