@@ -59,7 +59,7 @@ export function PlannerControls(props: PlannerControlsProps): ReactNode {
         footer={
           canAddTurnpoint(task) && (
             <Button
-              label="Add a takeoff"
+              label="Choose from takeoffs"
               variant="plain"
               icon={MapPinPlus}
               onPress={props.onAddSite}

@@ -6,6 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import type { MapPress } from '../../services/mapView';
+import { NearMeNotice } from '../sites/NearMeNotice';
 import { SitePickerSheet } from '../sites/SitePickerSheet';
 import { ImportTaskSheet } from './ImportTaskSheet';
 import { PlannerControls } from './PlannerControls';
@@ -110,6 +111,9 @@ export function PlannerScreen({ route: { params } }: StaticScreenProps<PlannerPa
         onGestureStart={releaseCamera}
       />
       <TaskPanel>
+        {task.turnpoints.length === 0 && (
+          <NearMeNotice message="Start where you are." onPosition={() => showTask(task)} />
+        )}
         {selectedIndex === undefined ? (
           <PlannerControls
             history={history}

@@ -1,5 +1,5 @@
 import { parseXctsk, writeCompressedXctskQr, writeXctskFile } from '@flight-logger/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createExternalFile } from '../../../../../dev/fakes/fakeExternalFiles';
 import { FakeQrScanner } from '../../../../../dev/fakes/FakeQrScanner';
@@ -109,7 +109,7 @@ describe('planner', () => {
     await createSite(pilot, { name: 'Planfait', lat: 45.85, lon: 6.22 });
     await pressButton('Plan');
 
-    await pressButton('Add a takeoff');
+    await pressButton('Choose from takeoffs');
     await pressButton(/Planfait/);
 
     expect(await screen.findByLabelText('Turnpoint 1: Planfait')).toBeOnTheScreen();
@@ -311,5 +311,20 @@ describe('flight computer', () => {
 
     const { sources } = screen.getByLabelText('Moving map').props;
     expect(sources.map(({ id }) => id)).not.toContain('task-cylinders');
+  });
+});
+
+test("Near me moves a new pilot's empty planner to the phone's position", async () => {
+  const { phone } = await launchApp();
+  phone.services.location.access = 'denied';
+  await pressButton('Plan');
+  await screen.findByText('Start where you are.');
+  Object.assign(phone.services.location, { access: 'granted', position: { lat: 44, lon: 6 } });
+
+  await pressButton('Near me');
+
+  await waitFor(() => {
+    const { south, north } = screen.getByLabelText('Task map').props.camera.bounds;
+    expect((south + north) / 2).toBeCloseTo(44);
   });
 });

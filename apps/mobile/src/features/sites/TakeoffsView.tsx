@@ -12,6 +12,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { MapButton, MapControls } from '../maps/MapControls';
+import { NearMeNotice } from './NearMeNotice';
 import { SiteList } from './SiteList';
 import { SiteMap } from './SiteMap';
 import { findPressedSiteId } from './siteSources';
@@ -83,20 +84,24 @@ export function TakeoffsView(): ReactNode {
           searchText={searchText}
           origin={origin?.position}
           header={
-            <Row>
-              <Column isFlexible>
-                <Caption>{origin ? `Nearest to ${origin.label}` : 'By name'}</Caption>
-              </Column>
-              {!phonePosition && (
-                <Button
-                  label="Near me"
-                  variant="plain"
-                  icon={LocateFixed}
-                  isPending={positionRequest.isPending}
-                  onPress={positionRequest.run}
-                />
-              )}
-            </Row>
+            origin ? (
+              <Row>
+                <Column isFlexible>
+                  <Caption>Nearest to {origin.label}</Caption>
+                </Column>
+                {!phonePosition && (
+                  <Button
+                    label="Near me"
+                    variant="plain"
+                    icon={LocateFixed}
+                    isPending={positionRequest.isPending}
+                    onPress={positionRequest.run}
+                  />
+                )}
+              </Row>
+            ) : (
+              <NearMeNotice message="Sorted by name. Show the nearest takeoffs instead?" />
+            )
           }
           onSelect={(site) => openSite(site.id)}
         />
