@@ -1,11 +1,12 @@
 import { execSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import manifest from '../../package.json';
 import { createFlight } from '../support/flights';
 import { HttpClient } from '../support/httpClient';
 import { createPilot } from '../support/pilots';
@@ -22,6 +23,7 @@ async function createDeployment() {
   const env = {
     ...Object.fromEntries(postgresSettings),
     ...environment.settings,
+    PATH: process.env.PATH,
     TOKEN_SECRET: 'a-secret-of-at-least-32-characters',
     MAIL_FROM: 'no-reply@flight-logger.example',
     LISTEN_ADDRESS: '127.0.0.1',
@@ -34,9 +36,12 @@ function runScript({ options }, fileName, ...args) {
   return spawnSync(process.execPath, [path.join(BUNDLE_DIRECTORY, fileName), ...args], options);
 }
 
+/** Runs the start script in a shell, as npm does. npm forwards signals to that shell alone. */
 async function startProductionServer({ environment, options }) {
-  const child = spawn(process.execPath, [path.join(BUNDLE_DIRECTORY, 'main.js')], {
+  symlinkSync(path.resolve('apps'), path.join(options.cwd, 'apps'));
+  const child = spawn(manifest.scripts.start, {
     ...options,
+    shell: true,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   onTestFinished(() => void child.kill('SIGKILL'));
