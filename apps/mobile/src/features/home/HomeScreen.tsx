@@ -30,8 +30,8 @@ export function HomeScreen(): ReactNode {
           <ImportButton />
           <PlanButton />
         </Row>
-        <ProfilePrompt />
         <FlyingNow />
+        <ProfilePrompt />
         <NextPlan />
         <LastFlights />
       </Screen>

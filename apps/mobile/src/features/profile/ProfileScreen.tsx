@@ -16,6 +16,8 @@ import { Avatar } from '../../ui/Avatar';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, TabScreen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Caption } from '../../ui/Text';
 import { OverdueReserveNotice } from '../equipment/OverdueReserveNotice';
 import { useSite } from '../sites/queries';
 import { SignOutButton } from './SignOutButton';
@@ -34,27 +36,45 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             leading={<Avatar name={profile.displayName} size={56} />}
             title={profile.displayName || 'Add your name'}
-            subtitle={`${details.join(' · ')}\n${email}`}
+            subtitle={details.join(' · ')}
             onPress={() => navigate('EditProfile')}
+          />
+          <ListRow
+            icon={Settings}
+            title="Settings"
+            subtitle="Privacy, live sharing and units"
+            onPress={() => navigate('Settings')}
           />
         </RowGroup>
         <OverdueReserveNotice />
-        <RowGroup>
-          <ListRow icon={Backpack} title="Equipment" onPress={() => navigate('Equipment')} />
-          <ListRow icon={Layers} title="Airspace" onPress={() => navigate('Airspace')} />
-          <ListRow icon={Download} title="Offline areas" onPress={() => navigate('OfflineAreas')} />
-          <ListRow icon={Satellite} title="Trackers" onPress={() => navigate('Trackers')} />
-          <ListRow
-            icon={Bluetooth}
-            title="Bluetooth vario"
-            onPress={() => navigate('BluetoothVario')}
-          />
-          <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
-        </RowGroup>
-        <RowGroup>
-          <ListRow icon={RefreshCw} title="Sync" onPress={() => navigate('Sync')} />
-          <ListRow icon={FileDown} title="Export" onPress={() => navigate('Export')} />
-        </RowGroup>
+        <Section title="Gear">
+          <RowGroup>
+            <ListRow icon={Backpack} title="Equipment" onPress={() => navigate('Equipment')} />
+            <ListRow
+              icon={Bluetooth}
+              title="Bluetooth vario"
+              onPress={() => navigate('BluetoothVario')}
+            />
+            <ListRow icon={Satellite} title="Trackers" onPress={() => navigate('Trackers')} />
+          </RowGroup>
+        </Section>
+        <Section title="Maps">
+          <RowGroup>
+            <ListRow icon={Layers} title="Airspace" onPress={() => navigate('Airspace')} />
+            <ListRow
+              icon={Download}
+              title="Offline areas"
+              onPress={() => navigate('OfflineAreas')}
+            />
+          </RowGroup>
+        </Section>
+        <Section title="Your data">
+          <RowGroup>
+            <ListRow icon={RefreshCw} title="Sync" onPress={() => navigate('Sync')} />
+            <ListRow icon={FileDown} title="Export" onPress={() => navigate('Export')} />
+          </RowGroup>
+        </Section>
+        <Caption>Signed in as {email}</Caption>
         <SignOutButton />
       </Screen>
     </TabScreen>
