@@ -43,7 +43,7 @@ function ShareOptions({ flight, points }: LoadedTrack): ReactNode {
       <Screen>
         <FlightPicture ref={pictureRef} flight={flight} points={points} />
         <Caption>
-          The IGC file runs from takeoff to landing and names no pilot or glider. It is unsigned, so
+          The IGC file runs from takeoff to landing and names no pilot or wing. It is unsigned, so
           an online contest needs the original file from the pilot’s export.
         </Caption>
       </Screen>

@@ -19,14 +19,14 @@ export function RetrieveSwitch({ friend }: { friend: Pilot }): ReactNode {
     <>
       <RowGroup>
         <SwitchRow
-          title="In my retrieve team"
+          title="Retrieve member"
           subtitle="Gets your SOS, and follows you live when you share with retrieve only."
           isOn={friend.isRetrieve}
           onChange={setRetrieve.run}
         />
         {friend.isCallerRetrieve && (
           <ListRow
-            title="You are in their retrieve team"
+            title="You are their retrieve member"
             subtitle="You get their SOS and their safety alerts."
           />
         )}

@@ -29,7 +29,7 @@ async function openFriendPage() {
   await pressButton('Accept: Ben');
   await screen.findByText('Your friends');
   await pressButton('Paraglider');
-  await screen.findByText('In my retrieve team');
+  await screen.findByText('Retrieve member');
 }
 
 test('finds a pilot by name and sends a request', async () => {
@@ -73,12 +73,12 @@ test('accepting while offline says that there is no connection', async () => {
   expect(await screen.findByText(/No connection to the server/)).toBeOnTheScreen();
 });
 
-test('adds a friend to the retrieve team', async () => {
+test('makes a friend a retrieve member', async () => {
   await openFriendPage();
 
-  fireEvent(screen.getByLabelText('In my retrieve team'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Retrieve member'), 'valueChange', true);
 
-  await waitFor(() => expect(screen.getByLabelText('In my retrieve team')).toBeChecked());
+  await waitFor(() => expect(screen.getByLabelText('Retrieve member')).toBeChecked());
 });
 
 test("blocking removes the pilot's flights from their page", async () => {

@@ -67,7 +67,7 @@ export function EditProfileScreen(): ReactNode {
         control={control}
         name="phoneNumber"
         label="Phone number (optional)"
-        hint="Seen only by your retrieve team and the pilots you retrieve."
+        hint="Seen only by your retrieve members and the pilots you retrieve."
         inputMode="tel"
         autoComplete="tel"
       />

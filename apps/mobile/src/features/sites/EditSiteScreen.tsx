@@ -94,7 +94,7 @@ export function EditSiteScreen({
       <FormTextField
         control={control}
         name="altitude"
-        label={`Altitude in ${altitudeUnit.symbol} (optional)`}
+        label={`Altitude (${altitudeUnit.symbol}, optional)`}
         inputMode="numeric"
       />
       <Controller
