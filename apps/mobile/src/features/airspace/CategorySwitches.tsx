@@ -39,7 +39,9 @@ export function CategorySwitches({
             title={CATEGORY_LABELS[category]}
             subtitle={CATEGORY_DESCRIPTIONS[category]}
             leading={
-              <View style={[styles.swatch, { borderColor: colors[CATEGORY_COLORS[category]] }]} />
+              <View
+                style={[styles.swatch, { backgroundColor: colors[CATEGORY_COLORS[category]] }]}
+              />
             }
             isOn={selectedCategories.includes(category)}
             onChange={(isOn) => setCategory.run(category, isOn)}
@@ -52,5 +54,6 @@ export function CategorySwitches({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 20, height: 20, borderWidth: 3, borderRadius: SPACING.xs },
+  // A line, as on the map. An outlined square would look like an unticked checkbox.
+  swatch: { width: 20, height: 5, borderRadius: SPACING.xs },
 });

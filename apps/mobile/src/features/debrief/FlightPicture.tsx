@@ -8,7 +8,12 @@ import { DARK_THEME, SPACING, type ColorName, type TYPOGRAPHY } from '../../ui/t
 import { getFlightTitle } from '../flights/FlightRow';
 import { useFormat } from '../profile/useFormat';
 import type { LoadedTrack } from '../replay/TrackLoader';
-import { describeXcRoute, getHeadlineStats, getVerticalFigures } from './labels';
+import {
+  formatRouteFigures,
+  getHeadlineStats,
+  getVerticalFigures,
+  LABEL_BY_ROUTE_TYPE,
+} from './labels';
 import { TrackDrawing } from './TrackDrawing';
 
 const MAX_WIDTH_PT = 350;
@@ -65,7 +70,8 @@ export function FlightPicture({
       </Row>
       {flight.xcRoute && (
         <PictureText variant="captionBold" color="accent">
-          {describeXcRoute(flight.xcRoute, format)}
+          {LABEL_BY_ROUTE_TYPE[flight.xcRoute.routeType]} ·{' '}
+          {formatRouteFigures(flight.xcRoute, format)}
         </PictureText>
       )}
     </View>

@@ -1,12 +1,19 @@
 import type { Flight, SharedFlight } from '@flight-logger/contract';
 import type { FlightSummary } from '@flight-logger/core';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Stack';
 import { StatGrid, type Stat } from '../../ui/StatGrid';
 import { Text } from '../../ui/Text';
 import { useFormat, type Format } from '../profile/useFormat';
-import { describeXcRoute, getHeadlineStats, getVerticalFigures } from './labels';
+import {
+  formatRouteFigures,
+  getHeadlineStats,
+  getVerticalFigures,
+  LABEL_BY_ROUTE_TYPE,
+} from './labels';
 
 function getTrackStats(flight: FlightSummary, format: Format): Stat[] {
   const { maxAltM, gainM, maxClimbMs, maxSinkMs } = getVerticalFigures(flight);
@@ -28,8 +35,17 @@ export function SummaryCard({ flight }: { flight: Flight | SharedFlight }): Reac
   return (
     <Card>
       {isManual && <Text variant="label">Entered by hand</Text>}
-      {flight.xcRoute && <Text variant="label">{describeXcRoute(flight.xcRoute, format)}</Text>}
+      {flight.xcRoute && (
+        <Row gap="xs" style={styles.route}>
+          <Text variant="label">{LABEL_BY_ROUTE_TYPE[flight.xcRoute.routeType]}</Text>
+          <Text variant="label">{formatRouteFigures(flight.xcRoute, format)}</Text>
+        </Row>
+      )}
       <StatGrid stats={[...getHeadlineStats(flight, format), ...trackStats]} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  route: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});

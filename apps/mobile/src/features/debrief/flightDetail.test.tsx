@@ -45,7 +45,8 @@ test('the header shows the date and the local times', async () => {
 test('shows the route type, distance and points', async () => {
   await openFlightDetail();
 
-  expect(await screen.findByText('Free flight · 18.0 km · 18.0 pts')).toBeOnTheScreen();
+  expect(await screen.findByText('Free flight')).toBeOnTheScreen();
+  expect(screen.getByText('18.0 km · 18.0 pts')).toBeOnTheScreen();
 });
 
 test('a track recorded without altitude shows a dash, not 0 m', async () => {

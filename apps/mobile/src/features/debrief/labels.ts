@@ -15,7 +15,7 @@ import type { Format } from '../profile/useFormat';
 
 type VerticalFigures = Pick<FlightSummary, 'maxAltM' | 'gainM' | 'maxClimbMs' | 'maxSinkMs'>;
 
-const LABEL_BY_ROUTE_TYPE: Record<RouteType, string> = {
+export const LABEL_BY_ROUTE_TYPE: Record<RouteType, string> = {
   free_flight: 'Free flight',
   flat_triangle: 'Flat triangle',
   closed_flat_triangle: 'Closed flat triangle',
@@ -31,10 +31,10 @@ export function formatFlightTimes(flight: Flight | SharedFlight): string {
     .join('–');
 }
 
-/** Formats "Flat triangle · 49.2 km · 68.8 pts". */
-export function describeXcRoute({ routeType, distanceM, score }: XcRoute, format: Format): string {
+/** Formats "49.2 km · 68.8 pts". */
+export function formatRouteFigures({ distanceM, score }: XcRoute, format: Format): string {
   const distance = format.distance(distanceM).text;
-  return `${LABEL_BY_ROUTE_TYPE[routeType]} · ${distance} · ${formatNumber(score, 1)}\u00a0pts`;
+  return `${distance} · ${formatNumber(score, 1)}\u00a0pts`;
 }
 
 /** Returns the figures that every flight has, with or without a track. */

@@ -1,8 +1,12 @@
-import { DEFAULT_WING_PERFORMANCE, SPEED_UNITS, VARIO_UNITS } from '@flight-logger/core';
+import {
+  DEFAULT_WING_PERFORMANCE,
+  SPEED_UNITS,
+  VARIO_UNITS,
+  type UnitDefinition,
+} from '@flight-logger/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { formatDecimalText } from '../../ui/decimalText';
 import { ChoiceField } from '../../ui/Field';
 import { FieldRow } from '../../ui/FieldRow';
 import { FormTextField } from '../../ui/FormTextField';
@@ -15,6 +19,11 @@ import { OptionalDateField } from './OptionalDateField';
 
 interface KindFieldsProps {
   control: EquipmentFormControl;
+}
+
+/** Two significant digits, so that a converted value reads 240 ft/min, not 236.22. */
+function formatTypicalValue(value: number, unit: UnitDefinition): string {
+  return String(Number((value / unit.size).toPrecision(2)));
 }
 
 export function WingFields({ control }: KindFieldsProps): ReactNode {
@@ -37,14 +46,14 @@ export function WingFields({ control }: KindFieldsProps): ReactNode {
             control={control}
             name="trimSpeedKmh"
             label={`Trim speed (${speedUnit.symbol})`}
-            placeholder={formatDecimalText(defaults.trimSpeedKmh, speedUnit)}
+            placeholder={formatTypicalValue(defaults.trimSpeedKmh, speedUnit)}
             inputMode="decimal"
           />
           <FormTextField
             control={control}
             name="sinkRateMps"
             label={`Sink at trim (${varioUnit.symbol})`}
-            placeholder={formatDecimalText(defaults.sinkRateMps, varioUnit)}
+            placeholder={formatTypicalValue(defaults.sinkRateMps, varioUnit)}
             inputMode="decimal"
           />
         </FieldRow>

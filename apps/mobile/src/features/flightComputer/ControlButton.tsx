@@ -11,6 +11,8 @@ export interface ControlButtonProps extends ComponentProps<typeof Touchable> {
   icon: LucideIcon;
   /** The colour that fills the button. */
   tone?: Tone;
+  /** For a button that has a whole row to itself. */
+  isLarge?: boolean;
   /** Drawn behind the icon and the label. */
   children?: ReactNode;
 }
@@ -20,6 +22,7 @@ export function ControlButton({
   label,
   icon: Icon,
   tone,
+  isLarge,
   children,
   ...props
 }: ControlButtonProps): ReactNode {
@@ -33,8 +36,13 @@ export function ControlButton({
       {...props}
     >
       {children}
-      <Icon size={26} color={INSTRUMENT_COLORS[color]} />
-      <InstrumentText variant="captionBold" color={color} numberOfLines={2} style={styles.label}>
+      <Icon size={isLarge ? 40 : 26} color={INSTRUMENT_COLORS[color]} />
+      <InstrumentText
+        variant={isLarge ? 'figure' : 'captionBold'}
+        color={color}
+        numberOfLines={2}
+        style={[styles.label, !isLarge && styles.smallLabel]}
+      >
         {label}
       </InstrumentText>
     </Touchable>
@@ -50,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.l,
     overflow: 'hidden',
   },
-  label: { paddingHorizontal: 3, textAlign: 'center', lineHeight: 15, userSelect: 'none' },
+  label: { paddingHorizontal: 3, textAlign: 'center', userSelect: 'none' },
+  smallLabel: { lineHeight: 15 },
 });

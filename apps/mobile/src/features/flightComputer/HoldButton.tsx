@@ -9,7 +9,10 @@ import { useTimeout } from './useTimeout';
 const HOLD_DURATION_MS = 1500;
 const PRESS_RETENTION_PT = 40;
 
-interface HoldButtonProps extends Pick<ControlButtonProps, 'label' | 'icon' | 'tone' | 'disabled'> {
+interface HoldButtonProps extends Pick<
+  ControlButtonProps,
+  'label' | 'icon' | 'tone' | 'isLarge' | 'disabled'
+> {
   accessibilityLabel: string;
   onHold(): void;
 }

@@ -31,7 +31,7 @@ export function FilterFields({ filter, onChange }: FilterFieldsProps): ReactNode
   return (
     <>
       <SearchField
-        label="Search sites, notes and wings"
+        label="Search takeoffs, notes, wings"
         value={filter.text}
         onChange={(text) => onChange({ ...filter, text })}
         autoFocus
@@ -44,7 +44,7 @@ export function FilterFields({ filter, onChange }: FilterFieldsProps): ReactNode
           onChange={(year) => onChange({ ...filter, year })}
         />
         <PickerField
-          label="Site"
+          label="Takeoff"
           options={siteOptions}
           value={filter.siteName}
           onChange={(siteName) => onChange({ ...filter, siteName })}

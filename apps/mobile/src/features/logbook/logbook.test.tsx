@@ -65,7 +65,7 @@ test('combines the search text with a filter', async () => {
   await openLogbook(addTwoYears);
   await pressButton('Search flights');
 
-  await enterText('Search sites, notes and wings', 'ai');
+  await enterText('Search takeoffs, notes, wings', 'ai');
   await pressButton('Year: All');
   await pressButton('2025');
 
@@ -91,6 +91,15 @@ test('a personal best opens its flight', async () => {
   await pressButton(/Free distance/);
 
   expect(await screen.findByText('Free distance best')).toBeOnTheScreen();
+});
+
+test('a first flight sums up most of its bests in one tag', async () => {
+  await openLogbook((_writer, phone) => phone.saveFlight());
+  await pressButton('Stats', 'radio');
+
+  await pressButton(/Free distance/);
+
+  expect(await screen.findByText(/^\d more bests$/)).toBeOnTheScreen();
 });
 
 test('deleting the flight locks its badge again', async () => {

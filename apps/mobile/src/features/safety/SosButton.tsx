@@ -7,7 +7,7 @@ import { HoldButton } from '../flightComputer/HoldButton';
 import { useLive } from '../live/useLive';
 
 /** Sends an SOS and shows its status. While one is active, it only shows the status. */
-export function SosHoldButton(): ReactNode {
+export function SosHoldButton({ isLarge }: { isLarge?: boolean }): ReactNode {
   const { navigate } = useNavigation();
   const live = useLive();
   return (
@@ -16,6 +16,7 @@ export function SosHoldButton(): ReactNode {
       accessibilityLabel="Hold to send SOS"
       icon={Siren}
       tone="danger"
+      isLarge={isLarge}
       onHold={() => {
         live.raiseSos();
         navigate('Sos');

@@ -58,7 +58,7 @@ export function SosScreen(): ReactNode {
         <Column style={styles.trigger}>
           <Text variant="heading">Hold the button to alert your retrieve members</Text>
           <View style={styles.holdButton}>
-            <SosHoldButton />
+            <SosHoldButton isLarge />
           </View>
         </Column>
       )}

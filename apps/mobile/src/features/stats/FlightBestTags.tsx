@@ -7,13 +7,20 @@ import { Tag } from '../../ui/Tag';
 import { BEST_LABELS } from './metrics';
 import { usePersonalBests } from './usePersonalBests';
 
-/** One tag for each personal best that a flight holds. Renders nothing if it holds none. */
+// A pilot's first flight holds every best.
+const MAX_TAG_COUNT = 3;
+
+/** Tags for the personal bests that a flight holds. Renders nothing if it holds none. */
 export function FlightBestTags({ flightId }: { flightId: string }): ReactNode {
   const labels = usePersonalBests()
     .filter(({ flight }) => flight.id === flightId)
     .map(({ category }) => `${BEST_LABELS[category]} best`);
   if (labels.length === 0) {
     return null;
+  }
+  if (labels.length > MAX_TAG_COUNT) {
+    const otherCount = labels.splice(MAX_TAG_COUNT - 1).length;
+    labels.push(`${otherCount} more bests`);
   }
   return (
     <Row gap="xs" style={styles.tags}>
