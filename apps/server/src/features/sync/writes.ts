@@ -1,5 +1,3 @@
-import { and } from 'drizzle-orm';
-
 import type { Database } from '../../db/database';
 import { findDatabaseError, UNIQUE_VIOLATION } from '../../db/errors';
 import { createNotFoundError } from '../../http/errors';
