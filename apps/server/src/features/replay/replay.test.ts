@@ -23,7 +23,7 @@ beforeEach(() => {
   dayStartMs += 7 * DAY_MS;
 });
 
-function createFlightAt(
+function createReplayFlight(
   pilot,
   { lat = 45.85, lon = 6.22, delayMs = 0, visibility = 'public', notes = '' } = {},
 ) {
@@ -48,8 +48,8 @@ test.each([
   ['friend', 'private', 0],
   ['blocked', 'public', 0],
 ])("lists a %s pilot's %s flight %i times", async (relation, visibility, expectedCount) => {
-  const flight = await createFlightAt(viewer);
-  await createFlightAt(pilots[relation], { visibility });
+  const flight = await createReplayFlight(viewer);
+  await createReplayFlight(pilots[relation], { visibility });
 
   expect(await fetchNearbyIds(flight)).toHaveLength(expectedCount);
 });
@@ -60,30 +60,30 @@ test.each([
   ['6 hours later', 1, { delayMs: 6 * HOUR_MS }],
   ['the next morning', 0, { delayMs: 20 * HOUR_MS }],
 ])('lists a takeoff %s %i times', async (_description, expectedCount, takeoff) => {
-  const flight = await createFlightAt(viewer);
-  await createFlightAt(pilots.stranger, takeoff);
+  const flight = await createReplayFlight(viewer);
+  await createReplayFlight(pilots.stranger, takeoff);
 
   expect(await fetchNearbyIds(flight)).toHaveLength(expectedCount);
 });
 
 test("lists a friend's flight before a stranger's closer one", async () => {
-  const flight = await createFlightAt(viewer);
-  const strangerFlight = await createFlightAt(pilots.stranger);
-  const friendFlight = await createFlightAt(pilots.friend, { lat: 46 });
+  const flight = await createReplayFlight(viewer);
+  const strangerFlight = await createReplayFlight(pilots.stranger);
+  const friendFlight = await createReplayFlight(pilots.friend, { lat: 46 });
 
   expect(await fetchNearbyIds(flight)).toEqual([friendFlight.id, strangerFlight.id]);
 });
 
 test("lists the viewer's private flight beside another pilot's", async () => {
-  const flight = await createFlightAt(pilots.stranger);
-  const ownFlight = await createFlightAt(viewer, { visibility: 'private' });
+  const flight = await createReplayFlight(pilots.stranger);
+  const ownFlight = await createReplayFlight(viewer, { visibility: 'private' });
 
   expect(await fetchNearbyIds(flight)).toEqual([ownFlight.id]);
 });
 
 test('leaves out the notes of listed flights', async () => {
-  const flight = await createFlightAt(viewer);
-  await createFlightAt(pilots.stranger, { notes: 'Personal note' });
+  const flight = await createReplayFlight(viewer);
+  await createReplayFlight(pilots.stranger, { notes: 'Personal note' });
 
   const { body } = await viewer.client.get(`${flight.path}/nearby`);
 
@@ -91,7 +91,7 @@ test('leaves out the notes of listed flights', async () => {
 });
 
 test('returns 404 for a flight that the viewer may not see', async () => {
-  const flight = await createFlightAt(pilots.stranger, { visibility: 'private' });
+  const flight = await createReplayFlight(pilots.stranger, { visibility: 'private' });
 
   expect((await viewer.client.get(`${flight.path}/nearby`)).status).toBe(404);
 });
