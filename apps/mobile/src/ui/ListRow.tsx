@@ -74,7 +74,6 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
