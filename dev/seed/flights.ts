@@ -22,7 +22,7 @@ const PROFILES: FlightProfile[] = ['triangle', 'local', 'outAndReturn', 'downwin
 const DAYS_BETWEEN_FLIGHTS = 11;
 
 /** Simulates a flight and stores it as an upload would. Returns its id. */
-export async function seedFlight(
+async function seedFlight(
   context: ServerContext,
   pilotId: string,
   simulation: SimulationOptions,

@@ -1,4 +1,9 @@
-import { createQuantity, parseDecimal, type UnitDefinition } from '@flight-logger/core';
+import {
+  clampNumber,
+  createQuantity,
+  parseDecimal,
+  type UnitDefinition,
+} from '@flight-logger/core';
 import { z } from 'zod';
 
 const NO_UNIT: UnitDefinition = { symbol: '', size: 1 };
@@ -36,6 +41,6 @@ export function createDecimalTextSchema(
       return z.NEVER;
     }
     // The bounds that the pilot sees are rounded, so they can lie just outside the stored ones.
-    return Math.min(maximum, Math.max(minimum, value * unit.size));
+    return clampNumber(value * unit.size, minimum, maximum);
   });
 }

@@ -1,3 +1,4 @@
+import { interpolateNumber } from '@flight-logger/core';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
@@ -32,7 +33,7 @@ export function ChartTouchArea(props: ChartTouchHandlers & { timesMs: number[] }
     const { left, right } = PLOT_INSETS_PT;
     const { startMs, endMs } = getTrackTimeRange(timesMs);
     const fraction = (locationX - left) / (widthPt.current - left - right);
-    return findFixIndex(timesMs, startMs + fraction * (endMs - startMs));
+    return findFixIndex(timesMs, interpolateNumber(startMs, endMs, fraction));
   }
 
   // On Android, locationX is relative to whichever view is under the finger, so a move uses pageX.

@@ -1,4 +1,4 @@
-import { formatLocalTime, type IndexRange } from '@flight-logger/core';
+import { clampNumber, formatLocalTime, type IndexRange } from '@flight-logger/core';
 import { useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -38,7 +38,7 @@ function CursorReadout({ track }: { track: ChartTrack }): ReactNode {
     const lastIndex = track.points.length - 1;
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
     const nextIndex = (fixIndex ?? 0) + direction * Math.ceil(lastIndex / SCREEN_READER_STEP_COUNT);
-    track.cursor.setState({ fixIndex: Math.max(0, Math.min(lastIndex, nextIndex)) });
+    track.cursor.setState({ fixIndex: clampNumber(nextIndex, 0, lastIndex) });
   }
 
   return (

@@ -13,7 +13,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Caption } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useAction } from '../../ui/useAction';
-import { yieldToEventLoop } from '../flights/flightDraft';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 import { getFlightTitle } from '../flights/FlightRow';
 import { TrackLoader, type LoadedTrack } from '../replay/TrackLoader';
 import { FlightPicture } from './FlightPicture';

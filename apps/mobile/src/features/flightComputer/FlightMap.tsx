@@ -1,3 +1,4 @@
+import { clampNumber } from '@flight-logger/core';
 import Circle from 'lucide-react-native/icons/circle';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -63,7 +64,7 @@ export function FlightMap({ readings, isLocked, onTaskPress }: FlightMapProps): 
   const [dismissedThermalMs, setDismissedThermalMs] = useState<number>();
   const recentreTimeout = useTimeout(() => setIsFollowing(true), RECENTRE_DELAY_MS);
   const changeZoom = useAction((step: number) =>
-    preferences.setState({ mapZoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, mapZoom + step)) }),
+    preferences.setState({ mapZoom: clampNumber(mapZoom + step, MIN_ZOOM, MAX_ZOOM) }),
   );
   const thermal = readings.thermal?.startMs === dismissedThermalMs ? undefined : readings.thermal;
   const backgroundSources = thermal ? [THERMAL_BACKGROUND_SOURCE] : [];

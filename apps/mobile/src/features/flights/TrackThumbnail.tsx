@@ -31,7 +31,7 @@ export function projectPositions(positions: LatLon[], size: number, margin: numb
 }
 
 /** The outline of a track or a route, for a list row. */
-export function ShapeThumbnail({ positions }: { positions: LatLon[] }): ReactNode {
+function ShapeThumbnail({ positions }: { positions: LatLon[] }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.accentSoft }]}>

@@ -13,16 +13,13 @@ import type { RuntimeServices } from '../../services';
 import type { Bytes } from '../../services/fileStore';
 import { getSha256 } from '../../storage/sha256';
 import type { PilotData } from '../../sync/pilotData';
+import { yieldToEventLoop } from '../../yieldToEventLoop';
 
 // About 30 ms on a phone, after which screens and the recorder get their turn.
 const SEARCH_ITERATIONS_PER_SLICE = 150;
 
 /** The times and summary of a flight that is not saved yet, or the changes that correct its times. */
 export type FlightDraft = FlightSummary & Pick<Flight, 'startAt' | 'endAt'>;
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** Analyses a time range of a filtered track, without blocking the thread. */
 export async function createFlightDraft(

@@ -1,4 +1,4 @@
-import type { OptimisedRoute, Turnpoint } from '@flight-logger/core';
+import { clampNumber, type OptimisedRoute, type Turnpoint } from '@flight-logger/core';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
@@ -35,7 +35,7 @@ export function TurnpointList(props: TurnpointListProps): ReactNode {
 
   function getDropIndex({ index, offsetY }: Drag): number {
     const dropIndex = index + Math.round(offsetY / rowHeightPt);
-    return Math.min(Math.max(dropIndex, 0), turnpoints.length - 1);
+    return clampNumber(dropIndex, 0, turnpoints.length - 1);
   }
 
   function createDragHandlers(index: number): ViewProps {

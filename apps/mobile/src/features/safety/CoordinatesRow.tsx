@@ -1,5 +1,5 @@
 import type { LiveFix } from '@flight-logger/contract';
-import { formatAge } from '@flight-logger/core';
+import { formatAge, formatCoordinates } from '@flight-logger/core';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +11,6 @@ import { ListRow } from '../../ui/ListRow';
 import { ErrorNotice } from '../../ui/Notice';
 import { useAction } from '../../ui/useAction';
 import { useFormat } from '../profile/useFormat';
-import { formatCoordinates } from './contactUrls';
 
 export function CoordinatesRow({ fix, nowMs }: { fix: LiveFix; nowMs: number }): ReactNode {
   const { system } = useServices();

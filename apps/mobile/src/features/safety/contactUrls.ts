@@ -1,5 +1,5 @@
 import type { LiveFix } from '@flight-logger/contract';
-import { formatAge, type LatLon } from '@flight-logger/core';
+import { formatAge, formatCoordinates } from '@flight-logger/core';
 
 /** Mobile networks route it to the local emergency services in most countries. */
 export const EMERGENCY_NUMBER = '112';
@@ -19,10 +19,6 @@ export function getSmsUrl(phoneNumber: string, body: string, platform: string): 
   return `sms:${normalizePhoneNumber(phoneNumber)}${separator}body=${encodeURIComponent(body)}`;
 }
 
-export function formatCoordinates({ lat, lon }: LatLon): string {
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-}
-
 /** Stays within one SMS of 160 ASCII characters, which needs only a moment of signal. */
 export function formatSosMessage(fix: LiveFix | undefined, nowMs: number): string {
   if (!fix) {
@@ -30,6 +26,6 @@ export function formatSosMessage(fix: LiveFix | undefined, nowMs: number): strin
   }
   const coordinates = formatCoordinates(fix);
   const age = formatAge(nowMs - Date.parse(fix.t));
-  const mapUrl = `https://maps.google.com/?q=${coordinates.replace(' ', '')}`;
+  const mapUrl = `https://maps.google.com/?q=${formatCoordinates(fix, ',')}`;
   return `SOS. I need help. My position ${age}: ${coordinates} ${mapUrl}`;
 }

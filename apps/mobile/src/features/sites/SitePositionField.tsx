@@ -1,4 +1,4 @@
-import type { LatLon } from '@flight-logger/core';
+import { formatCoordinates, type LatLon } from '@flight-logger/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -52,9 +52,7 @@ export function SitePositionField(props: PositionProps & { errorMessage?: string
     <>
       <PickerButton
         label="Position"
-        valueLabel={
-          position ? `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}` : 'Choose on the map'
-        }
+        valueLabel={position ? formatCoordinates(position) : 'Choose on the map'}
         errorMessage={errorMessage}
         onPress={() => setIsOpen(true)}
       />
