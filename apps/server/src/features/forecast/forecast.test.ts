@@ -133,6 +133,14 @@ test('recovers a minute after a failure', async () => {
   expect((await pilot.client.get(path)).status).toBe(200);
 });
 
+test('rejects a response over 1 MiB', async () => {
+  upstream.response = { status: 200, body: BODY.padEnd(1_048_577) };
+
+  const forecast = createOpenMeteoProvider(upstream.url).getForecast(46, 7);
+
+  await expect(forecast).rejects.toThrow('exceeds 1048576 bytes');
+});
+
 test('a request with no response times out', async () => {
   upstream.response = undefined;
 

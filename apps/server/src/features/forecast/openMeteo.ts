@@ -11,7 +11,10 @@ import {
 } from '@flight-logger/core';
 import { z } from 'zod';
 
+import { readResponseText } from '../../http/readResponseText';
+
 const DEFAULT_TIMEOUT_MS = 6000;
+const MAX_RESPONSE_BYTES = 1024 * 1024;
 const ATTRIBUTION = { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' };
 
 const speedUnitSchema = z.enum(['km/h', 'm/s', 'mp/h', 'kn']).default('km/h');
@@ -82,7 +85,10 @@ export function createOpenMeteoProvider(
       // In the evening, the days shown start with tomorrow.
       url.searchParams.set('forecast_days', String(FORECAST_DAY_COUNT + 1));
       const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
-      const body = await response.text();
+      const body = await readResponseText(response, MAX_RESPONSE_BYTES);
+      if (body === undefined) {
+        throw new Error(`Open-Meteo's response exceeds ${MAX_RESPONSE_BYTES} bytes`);
+      }
       if (!response.ok) {
         throw new Error(`Open-Meteo returned status ${response.status}: ${body.slice(0, 200)}`);
       }

@@ -3,6 +3,7 @@ import { formatInstant } from '@flight-logger/core';
 import { and, eq, lt, lte } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
+import { readResponseText } from '../../http/readResponseText';
 import { ProviderError } from './providerError';
 import { trackerProviders } from './tables';
 
@@ -55,16 +56,11 @@ async function readText(response: Response, maxResponseBytes: number): Promise<s
       response.headers.get('Retry-After') ?? undefined,
     );
   }
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of response.body ?? []) {
-    byteCount += chunk.length;
-    if (byteCount > maxResponseBytes) {
-      throw new ProviderError('feed_unreadable', `Response exceeds ${maxResponseBytes} bytes`);
-    }
-    chunks.push(chunk);
+  const text = await readResponseText(response, maxResponseBytes);
+  if (text === undefined) {
+    throw new ProviderError('feed_unreadable', `Response exceeds ${maxResponseBytes} bytes`);
   }
-  return new TextDecoder().decode(Buffer.concat(chunks));
+  return text;
 }
 
 /** Follows no redirect, so it contacts only the host that the operator configured. */
