@@ -16,6 +16,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: MAX_CONNECTION_COUNT,
+    // After overestimating a join, PostgreSQL spends most of a second compiling a short query.
+    options: '-c jit=off',
     keepAlive: true,
   });
   // Without listeners, a dropped connection would end the process. The pool reconnects by itself.
