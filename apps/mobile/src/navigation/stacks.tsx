@@ -19,8 +19,10 @@ import { liveScreens } from '../features/live/screens';
 import { logbookScreens } from '../features/logbook/screens';
 import { profileScreens } from '../features/profile/screens';
 import { siteScreens } from '../features/sites/screens';
+import { AirspaceWarningBar } from '../features/airspace/AirspaceWarningBar';
 import { airspaceScreens } from '../features/airspace/screens';
 import { offlineAreaScreens } from '../features/offlineAreas/screens';
+import { RecordingBar } from '../features/recording/RecordingBar';
 import { recordingScreens } from '../features/recording/screens';
 import { replayScreens } from '../features/replay/screens';
 import { settingsScreens } from '../features/settings/screens';
@@ -42,7 +44,19 @@ const SignedOutStack = createNativeStackNavigator({
 
 const SignedInStack = createNativeStackNavigator({
   screenOptions: SCREEN_OPTIONS,
-  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  // The tabs and the flight computer, which have no header, place these bars themselves. A sheet
+  // has none, because iOS would open the flight computer as a second sheet.
+  screenLayout: ({ options, children }) => (
+    <>
+      {options.headerShown !== false && options.presentation !== 'modal' && (
+        <>
+          <AirspaceWarningBar />
+          <RecordingBar />
+        </>
+      )}
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </>
+  ),
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false, title: 'Back' } },
     // An expired session is renewed here, without leaving the pilot's data or a recording.

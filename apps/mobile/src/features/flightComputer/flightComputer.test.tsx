@@ -122,6 +122,17 @@ test('leaving keeps the flight, and the bar leads back to it', async () => {
   expect(await screen.findByLabelText('Flight time: 0:02:00')).toBeVisible();
 });
 
+test('the bar also leads back from a screen above the tabs', async () => {
+  await launchAndFly();
+  await pressButton('Leave and keep recording');
+  await pressButton('Plan');
+  await screen.findByRole('button', { name: 'Save plan' });
+
+  await pressButton('Return to the recording');
+
+  expect(await screen.findByLabelText('Flight time: 0:02:00')).toBeVisible();
+});
+
 test('a short recording is discarded after a warning', async () => {
   await launchAndFly(TRACK.slice(0, 20));
 

@@ -34,7 +34,7 @@ function ActiveRecordingBar({ recording }: { recording: Recording }): ReactNode 
   return (
     <Touchable
       aria-label="Return to the recording"
-      onPress={() => navigate('FlightComputer')}
+      onPress={() => navigate('FlightComputer', undefined, { pop: true })}
       style={[styles.bar, { backgroundColor: colors.danger }]}
     >
       <CircleDot size={20} color={colors.onFill} />
@@ -49,7 +49,7 @@ function ActiveRecordingBar({ recording }: { recording: Recording }): ReactNode 
 /** Leads back to the flight computer while the pilot's recording runs. */
 export function RecordingBar(): ReactNode {
   const recording = useRecording();
-  // The View has no height of its own, so a fallback cannot cover the tabs.
+  // The View has no height of its own, so a fallback cannot cover the screen.
   return (
     <View>
       <ErrorBoundary>{recording && <ActiveRecordingBar recording={recording} />}</ErrorBoundary>
