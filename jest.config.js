@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -34,6 +36,8 @@ function createProject(displayName, preset, directories) {
 }
 
 export default {
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

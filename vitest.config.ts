@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 const DATABASE_SETUP = 'test/support/globalSetup.ts';
@@ -5,6 +7,8 @@ const DATABASE_SETUP = 'test/support/globalSetup.ts';
 // Vitest runs *.test.ts. Jest runs *.test.tsx, which render React Native components.
 export default defineConfig({
   test: {
+    // Each worker runs servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
