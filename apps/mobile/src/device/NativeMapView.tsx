@@ -77,9 +77,9 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   }
 
   useEffect(() => {
-    const listener = (): void => onLoadError?.('tiles');
-    tileErrorListeners.add(listener);
-    return () => void tileErrorListeners.delete(listener);
+    const reportTileError = (): void => onLoadError?.('tiles');
+    tileErrorListeners.add(reportTileError);
+    return () => void tileErrorListeners.delete(reportTileError);
   }, [onLoadError]);
 
   async function reportPress({ lngLat, point: [x, y] }: PressEvent): Promise<void> {
