@@ -11,6 +11,7 @@ const MAX_ZOOM = 11;
 const KM_PER_LAT_DEGREE = 111.2;
 const KM_PER_LON_DEGREE = 77.4;
 const HILLS_RADIUS_KM = 150;
+const RIDGE_BEND_RAD = 3;
 
 // Sine waves that are all zero at the takeoff, which therefore lies on a west-facing slope.
 const WAVES = [
@@ -27,9 +28,12 @@ function getGeneratedAltitudeM({ lat, lon }: LatLon): number {
   const eastKm = (lon - DEFAULT_TAKEOFF.lon) * KM_PER_LON_DEGREE;
   const northKm = (lat - DEFAULT_TAKEOFF.lat) * KM_PER_LAT_DEGREE;
   let altitudeM = DEFAULT_TAKEOFF.altM;
-  for (const wave of WAVES) {
-    altitudeM +=
-      wave.amplitudeM * Math.sin(wave.eastRadPerKm * eastKm + wave.northRadPerKm * northKm);
+  for (const { amplitudeM, eastRadPerKm, northRadPerKm } of WAVES) {
+    const acrossRidgeRad = eastRadPerKm * eastKm + northRadPerKm * northKm;
+    const alongRidgeRad = eastRadPerKm * northKm - northRadPerKm * eastKm;
+    // Straight ridges would cross in a regular pattern.
+    const bendRad = RIDGE_BEND_RAD * Math.sin(alongRidgeRad / 3) * Math.sin(acrossRidgeRad / 7);
+    altitudeM += amplitudeM * Math.sin(acrossRidgeRad + bendRad);
   }
   return altitudeM * Math.max(0, 1 - (eastKm ** 2 + northKm ** 2) / HILLS_RADIUS_KM ** 2);
 }
