@@ -3,15 +3,14 @@ import { rm, writeFile } from 'node:fs/promises';
 import { request as sendRequest } from 'node:http';
 import path from 'node:path';
 
-import { MINUTE_MS } from '@flight-logger/core';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { releaseStalledJobs } from '../../apps/server/src/features/operations/stalledJobs';
 import { createLogger } from '../../apps/server/src/logger';
 import { createPhone } from '../support/createPhone';
 import { startDatabaseProxy } from '../support/databaseProxy';
 import { buildFlight, createFlight } from '../support/flights';
 import { HttpClient } from '../support/httpClient';
+import { releaseStalledJobsAfter } from '../support/jobs';
 import { createEmail, createPilot, TEST_PASSWORD } from '../support/pilots';
 import { createRestartableServer } from '../support/restartableServer';
 import { startServerProcess } from '../support/serverProcess';
@@ -115,7 +114,7 @@ describe('database outage', () => {
   test('repeats the interrupted job after 10 minutes', async () => {
     const { context, sendMail } = await interruptMailJob();
 
-    await releaseStalledJobs(context.database, Date.now() + 11 * MINUTE_MS);
+    await releaseStalledJobsAfter(context.database, 11);
 
     await expect.poll(() => sendMail.mock.calls.length).toBe(2);
   });

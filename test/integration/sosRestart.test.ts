@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { MINUTE_MS } from '@flight-logger/core';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { connectClient, createDatabase } from '../../apps/server/src/db/database';
-import { releaseStalledJobs } from '../../apps/server/src/features/operations/stalledJobs';
 import { createFriendship } from '../support/friendships';
+import { releaseStalledJobsAfter } from '../support/jobs';
 import { createFlyingGroup, fetchLivePilot, sendSos } from '../support/live';
 import { createPilot } from '../support/pilots';
 import { startServerProcess } from '../support/serverProcess';
@@ -31,7 +30,7 @@ async function sendSosBeforeCrash(environment, port, pilot) {
 
 async function releaseJobsAfterTimeout(environment) {
   const client = await connectClient(environment.settings.DATABASE_URL);
-  await releaseStalledJobs(createDatabase(client), Date.now() + 2 * MINUTE_MS);
+  await releaseStalledJobsAfter(createDatabase(client), 2);
   await client.end();
 }
 

@@ -31,7 +31,7 @@ async function isReady({ database, events, logger }: ServerContext): Promise<boo
 }
 
 export function createOperationsFeature(context: ServerContext): ServerFeature {
-  const { config, database, clock, metrics } = context;
+  const { config, database, metrics } = context;
   let openApiDocument: object | undefined;
 
   return {
@@ -58,6 +58,6 @@ export function createOperationsFeature(context: ServerContext): ServerFeature {
         response.json(openApiDocument);
       }),
     ],
-    jobs: [handleJob(releaseStalledJobsJob, () => releaseStalledJobs(database, clock.getTimeMs()))],
+    jobs: [handleJob(releaseStalledJobsJob, () => releaseStalledJobs(database))],
   };
 }
