@@ -1,9 +1,10 @@
 /** Runs at real speed, from a time that a test or a simulation can move. */
 export class FakeClock {
   private offsetMs = 0;
+  private pausedAtMs?: number;
 
   getTimeMs(): number {
-    return Date.now() + this.offsetMs;
+    return this.getBaseTimeMs() + this.offsetMs;
   }
 
   advanceTime(durationMs: number): void {
@@ -11,6 +12,15 @@ export class FakeClock {
   }
 
   setTime(timeMs: number): void {
-    this.offsetMs = timeMs - Date.now();
+    this.offsetMs = timeMs - this.getBaseTimeMs();
+  }
+
+  /** From now on only advanceTime and setTime move the clock, however slow the machine is. */
+  pauseTime(): void {
+    this.pausedAtMs = this.getBaseTimeMs();
+  }
+
+  private getBaseTimeMs(): number {
+    return this.pausedAtMs ?? Date.now();
   }
 }

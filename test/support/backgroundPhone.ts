@@ -35,6 +35,7 @@ class BackgroundPhone extends TestPhone {
     super(server);
     const startMs = Math.floor(Date.now() / SECOND_MS) * SECOND_MS - START_AGE_MS;
     [this.lastPoint] = createStraightTrack({ startMs, durationMs: 0, speedKmh: 0 });
+    this.services.clock.pauseTime();
     this.services.clock.setTime(startMs);
     this.services.appState.setState({ isForeground: false });
     this.services.location.access = 'granted';

@@ -61,6 +61,7 @@ class RecordingPhone {
 export async function startRecordingPhone(): Promise<RecordingPhone> {
   const phone = new RecordingPhone();
   onTestFinished(() => phone.runtime.stop());
+  phone.services.clock.pauseTime();
   phone.services.clock.setTime(DEFAULT_START_MS);
   phone.services.location.access = 'granted';
   phone.signIn(PILOT_ID);
