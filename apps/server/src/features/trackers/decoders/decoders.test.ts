@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { DEVICE_DATABASE_HEADER } from '../../../../../../dev/fakes/fakeTrackerProviders';
 import { mutateText } from '../../../../../../test/support/mutations';
@@ -142,6 +142,9 @@ test.each([
   ['OGN device', decodeDeviceDatabase, `${DEVICE_DATABASE_HEADER}\n'F','11A2F3','','','','Y','Y'`],
   ['OsmAnd', decodeOsmAndQuery, 'id=a&lat=46.5&lon=7.9&timestamp=1777727050&altitude=9&speed=3'],
 ])('the %s decoder returns valid numbers or a typed error for mutated input', (_, decode, text) => {
+  // Papa Parse prints a warning for each repeated header.
+  vi.spyOn(console, 'warn').mockImplementation(() => {});
+  onTestFinished(() => void vi.restoreAllMocks());
   const property = fc.property(mutateText(text), (mutatedText) => {
     let result;
     try {
