@@ -6,6 +6,8 @@ import { createInterface } from 'node:readline';
 
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import { connectClient } from '../../apps/server/src/db/database';
+import { sendDueAlertsJob } from '../../apps/server/src/features/safety/jobDefinitions';
 import manifest from '../../package.json';
 import { createFlight } from '../support/flights';
 import { HttpClient } from '../support/httpClient';
@@ -86,6 +88,17 @@ test('analyses an upload in a worker thread', async () => {
   const flight = await createFlight(pilot);
 
   expect((await pilot.client.get(flight.path)).body.avgSpeedKmh).toBe(30);
+});
+
+test('schedules the periodic jobs', async () => {
+  const { environment } = await startProductionServer(await createDeployment());
+  const client = await connectClient(environment.settings.DATABASE_URL);
+  onTestFinished(() => client.end());
+  const query = 'select identifier from graphile_worker._private_known_crontabs';
+
+  await expect
+    .poll(async () => (await client.query(query)).rows)
+    .toContainEqual({ identifier: sendDueAlertsJob.name });
 });
 
 test('exits with status 0 on SIGTERM', async () => {

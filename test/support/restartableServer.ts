@@ -8,7 +8,11 @@ import { startServer, type RunningServer } from '../../apps/server/src/server';
 import { getDatabaseName } from '../../dev/database';
 import { createDevelopmentDependencies } from '../../dev/serverDependencies';
 import { createTestDatabase, dropTestDatabase } from './testDatabase';
-import { createTestEnvironment, type TestEnvironment } from './testEnvironment';
+import {
+  createTestEnvironment,
+  TEST_SERVER_OPTIONS,
+  type TestEnvironment,
+} from './testEnvironment';
 
 /** A server in the Vitest process that keeps its address across restarts and restores. */
 class RestartableServer {
@@ -28,10 +32,11 @@ class RestartableServer {
 
   async restart(settings: Environment = {}): Promise<RunningServer> {
     await this.stop();
-    this.running = await startServer({
+    const dependencies = {
       ...createDevelopmentDependencies({ ...this.settings, ...settings }),
       ...this.dependencies,
-    });
+    };
+    this.running = await startServer(dependencies, TEST_SERVER_OPTIONS);
     this.settings = { ...this.settings, ...settings, PORT: String(this.running.port) };
     this.url = `http://127.0.0.1:${this.running.port}`;
     return this.running;

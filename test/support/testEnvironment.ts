@@ -7,6 +7,9 @@ import { startSmtpServer } from '../../dev/fakes/smtpServer';
 import { createTestDatabase, dropTestDatabase } from './testDatabase';
 import { waitUntil } from './waitUntil';
 
+/** A job that the wall clock starts would change a test's data at an arbitrary moment. */
+export const TEST_SERVER_OPTIONS = { shouldScheduleJobs: false };
+
 /** What the server processes of one deployment share: a database, a data directory and SMTP. */
 export interface TestEnvironment {
   settings: { DATABASE_URL: string; DATA_DIRECTORY: string; SMTP_URL: string; PORT: string };

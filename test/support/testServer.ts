@@ -9,7 +9,11 @@ import { startServer } from '../../apps/server/src/server';
 import { FakeClock } from '../../dev/fakes/fakeClock';
 import { createDevelopmentDependencies } from '../../dev/serverDependencies';
 import { HttpClient } from './httpClient';
-import { createTestEnvironment, type TestEnvironment } from './testEnvironment';
+import {
+  createTestEnvironment,
+  TEST_SERVER_OPTIONS,
+  type TestEnvironment,
+} from './testEnvironment';
 import { waitUntil } from './waitUntil';
 
 export interface TestServer {
@@ -36,11 +40,12 @@ interface TestServerOptions {
 export async function createTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const environment = options.peer?.environment ?? (await createTestEnvironment());
   const clock = options.peer?.clock ?? new FakeClock();
-  const server = await startServer({
+  const dependencies = {
     ...createDevelopmentDependencies({ ...environment.settings, ...options.settings }),
     clock,
     ...options.dependencies,
-  });
+  };
+  const server = await startServer(dependencies, TEST_SERVER_OPTIONS);
   afterAll(async () => {
     await server.stop();
     if (!options.peer) {

@@ -12,7 +12,7 @@ import { createFeatures } from './features';
 import { PositionPipeline } from './features/live/positionPipeline';
 import { createMetrics } from './features/operations/metrics';
 import { RateLimiter } from './http/rateLimiter';
-import { JobRunner } from './jobs/runner';
+import { createCronItems, JobRunner } from './jobs/runner';
 import { ChannelHub } from './socket/channelHub';
 import { startSocketServer } from './socket/socketServer';
 import { TrackStorage } from './storage/trackStorage';
@@ -28,6 +28,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+interface ServerOptions {
+  /** With false, a periodic job runs only when it is enqueued. */
+  shouldScheduleJobs?: boolean;
+}
+
 async function closeHttpServer(httpServer: Server): Promise<void> {
   const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await new Promise((resolve) => httpServer.close(resolve));
@@ -35,7 +40,10 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 }
 
 /** Starts HTTP, the socket endpoint and the job runner on a migrated database. */
-export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+export async function startServer(
+  dependencies: ServerDependencies,
+  { shouldScheduleJobs = true }: ServerOptions = {},
+): Promise<RunningServer> {
   const { config, logger } = dependencies;
   const pool = createPool(config.DATABASE_URL, logger);
   const database = createPooledDatabase(pool);
@@ -55,7 +63,8 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const features = createFeatures(context);
   const routeHandlers = features.flatMap((feature) => feature.routes);
   const jobHandlers = features.flatMap((feature) => feature.jobs ?? []);
-  const jobRunner = new JobRunner(jobHandlers, pool, logger);
+  const cronItems = shouldScheduleJobs ? createCronItems(jobHandlers) : [];
+  const jobRunner = new JobRunner(jobHandlers, cronItems, pool, logger);
   await jobRunner.start();
   const app = createApp(context, routeHandlers);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app);

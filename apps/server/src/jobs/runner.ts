@@ -2,6 +2,7 @@ import {
   Logger as QueueLogger,
   parseCronItems,
   run,
+  type ParsedCronItem,
   type Runner,
   type Task,
 } from 'graphile-worker';
@@ -25,11 +26,20 @@ function createTask({ job, run: runJob }: JobHandler, logger: Logger): Task {
   };
 }
 
-function runQueue(handlers: JobHandler[], pool: pg.Pool, logger: Logger): Promise<Runner> {
+export function createCronItems(handlers: JobHandler[]): ParsedCronItem[] {
   const cronItems = handlers.flatMap(({ job }) => {
     const options = { priority: job.priority, maxAttempts: job.maxAttemptCount, jobKey: job.name };
     return job.schedule ? [{ task: job.name, match: job.schedule, options }] : [];
   });
+  return parseCronItems(cronItems);
+}
+
+function runQueue(
+  handlers: JobHandler[],
+  cronItems: ParsedCronItem[],
+  pool: pg.Pool,
+  logger: Logger,
+): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency: CONCURRENT_JOB_COUNT,
@@ -38,7 +48,7 @@ function runQueue(handlers: JobHandler[], pool: pg.Pool, logger: Logger): Promis
     taskList: Object.fromEntries(
       handlers.map((handler) => [handler.job.name, createTask(handler, logger)]),
     ),
-    parsedCronItems: parseCronItems(cronItems),
+    parsedCronItems: cronItems,
     // Without batching, a failure to store a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
@@ -53,12 +63,13 @@ export class JobRunner {
 
   constructor(
     private readonly handlers: JobHandler[],
+    private readonly cronItems: ParsedCronItem[],
     private readonly pool: pg.Pool,
     private readonly logger: Logger,
   ) {}
 
   async start(): Promise<void> {
-    this.runner = await runQueue(this.handlers, this.pool, this.logger);
+    this.runner = await runQueue(this.handlers, this.cronItems, this.pool, this.logger);
     this.runner.events.once('stop', () => this.scheduleRestart());
   }
 
