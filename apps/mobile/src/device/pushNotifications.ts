@@ -19,13 +19,21 @@ async function createChannels(): Promise<void> {
   });
 }
 
+/** Android lets the pilot switch off one channel. iOS has no channels and returns null. */
+async function isEmergencyChannelBlocked(): Promise<boolean> {
+  const channel = await Notifications.getNotificationChannelAsync(PUSH_CHANNEL_IDS.emergency);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 export const pushNotifications: PushNotifications = {
   async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) {
-      return 'granted';
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted) {
+      return canAskAgain ? 'requestable' : 'denied';
     }
-    return canAskAgain ? 'requestable' : 'denied';
+    // From Android 13, granted is the runtime permission; only status includes the app's switch.
+    const isDisabled = status === Notifications.PermissionStatus.DENIED;
+    return isDisabled || (await isEmergencyChannelBlocked()) ? 'denied' : 'granted';
   },
 
   async registerDevice() {
