@@ -45,3 +45,15 @@ test('after a restart, the grid shows the badge with the date of the flight', as
 
   expect(await screen.findByLabelText('First flight: Earned on 2 May 2026')).toBeOnTheScreen();
 });
+
+test.each([
+  ['km', '50 km flight'],
+  ['mi', '31.1 mi flight'],
+])('with distances in %s, a badge is named "%s"', async (distanceUnit, expectedName) => {
+  const { phone } = await launchApp();
+  phone.account.data.settings.update({ distanceUnit });
+
+  await openBadges();
+
+  expect(await screen.findByText(expectedName)).toBeOnTheScreen();
+});

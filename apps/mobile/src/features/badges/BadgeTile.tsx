@@ -14,6 +14,7 @@ import { useAction } from '../../ui/useAction';
 import { useFormat } from '../profile/useFormat';
 import { METRICS } from '../stats/metrics';
 import { BadgeIcon } from './BadgeIcon';
+import { formatBadgeName } from './badgeName';
 
 const RULE_FORMATTERS: Record<BadgeMetric, (target: string) => string> = {
   flightCount: (target) => (target === '1' ? 'Log a flight.' : `Log ${target} flights.`),
@@ -35,7 +36,8 @@ export function BadgeTile({ badge }: { badge: BadgeStatus }): ReactNode {
   const { dialogs } = useServices();
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { name, metric, target, value, earningFlight } = badge;
+  const { metric, target, value, earningFlight } = badge;
+  const name = formatBadgeName(badge, format);
   const { icon, formatValue, isCount } = METRICS[metric];
   const progressText = isCount ? `${value} of ${target}` : formatValue(value, format);
   const caption = earningFlight ? formatDate(earningFlight.localDate, 'date') : progressText;

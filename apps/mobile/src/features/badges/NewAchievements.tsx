@@ -11,6 +11,7 @@ import { Column } from '../../ui/Stack';
 import { useFormat } from '../profile/useFormat';
 import { BEST_LABELS, METRICS } from '../stats/metrics';
 import { BadgeIcon } from './BadgeIcon';
+import { formatBadgeName } from './badgeName';
 
 function renderRow(icon: LucideIcon, noun: string, names: string[], separator: string): ReactNode {
   return (
@@ -37,7 +38,7 @@ export function NewAchievements({ flightIds }: { flightIds: readonly string[] })
   if (badges.length === 0 && bests.length === 0) {
     return null;
   }
-  const badgeNames = badges.map(({ name }) => name);
+  const badgeNames = badges.map((badge) => formatBadgeName(badge, format));
   const bestNames = bests.map(
     ({ category, value }) =>
       `${BEST_LABELS[category]} ${METRICS[category].formatValue(value, format)}`,
