@@ -13,6 +13,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { PickerField } from '../../ui/PickerField';
 import { useAction } from '../../ui/useAction';
 import { useOpenFriends } from '../safety/useOpenFriends';
+import { TrackerSharingNotice } from '../trackers/TrackerSharingNotice';
 import { AudienceField } from './AudienceField';
 import { formatNames } from './labels';
 import { useOwnStatus } from './useLive';
@@ -34,6 +35,7 @@ export function LiveSettings(): ReactNode {
       <Card>
         <AudienceField />
       </Card>
+      <TrackerSharingNotice />
       <ErrorNotice error={update.error} />
       <RowGroup>
         <SwitchRow

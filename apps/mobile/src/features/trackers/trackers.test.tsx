@@ -87,3 +87,27 @@ test('the server rejects a device after it is unpaired', async () => {
 
   expect((await sendFix(tracker)).status).toBe(404);
 });
+
+async function openLiveSettings(phone) {
+  phone.account.data.settings.update({ liveShare: 'friends' });
+  await openTab('Profile');
+  await pressButton(/Settings/);
+}
+
+test('the live sharing settings say that a tracker shares without the phone', async () => {
+  const { pilot, phone } = await launchApp();
+  await createTracker(pilot);
+
+  await openLiveSettings(phone);
+
+  expect(await screen.findByText(/tracker shares your position/)).toBeOnTheScreen();
+});
+
+test('the live sharing settings mention trackers when offline with no tracker list', async () => {
+  const { phone } = await launchApp();
+  phone.services.network.setOnline(false);
+
+  await openLiveSettings(phone);
+
+  expect(await screen.findByText(/tracker shares your position/)).toBeOnTheScreen();
+});
