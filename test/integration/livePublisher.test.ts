@@ -85,6 +85,15 @@ describe('in flight', () => {
     expect(phone.sentPositions.map(({ t }) => t)).toEqual([phone.lastFixAt]);
   });
 
+  test('continues after the clock is set back', async () => {
+    const { phone } = await startFlight();
+    phone.setClockBack(3_600_000);
+
+    await phone.moveLevel(30);
+
+    expect(getIntervalsS(phone.sentPositions)).toEqual([10, 10]);
+  });
+
   test('continues after a restart', async () => {
     const { phone } = await startFlight();
 

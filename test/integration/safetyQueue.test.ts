@@ -107,6 +107,20 @@ describe('SOS', () => {
     expect((await fetchLivePilot(retrieveMember, pilot)).position.lat).toBeCloseTo(45.8587, 3);
   });
 
+  test('has the current position after the clock is set back', async () => {
+    const { phone, pilot, retrieveMember } = await createGroup('off');
+    await phone.startRecording();
+    await phone.moveLevel(30);
+    phone.setClockBack(3_600_000);
+    await phone.moveLevel(30);
+
+    phone.live.raiseSos();
+    await phone.waitForResponses();
+
+    // 600 m north of the takeoff at 45.8533.
+    expect((await fetchLivePilot(retrieveMember, pilot)).position.lat).toBeCloseTo(45.8587, 3);
+  });
+
   test('shows no position to other friends when the pilot is not sharing', async () => {
     const { phone, pilot, friend } = await createGroup('friends');
 

@@ -83,6 +83,11 @@ class BackgroundPhone extends TestPhone {
     return this.playLeg(durationS, 0, 0);
   }
 
+  /** Takes effect with the next fix, whose time follows the clock. */
+  setClockBack(durationMs: number): void {
+    this.lastPoint = { ...this.lastPoint, timeMs: this.lastPoint.timeMs - durationMs };
+  }
+
   async waitForResponses(): Promise<void> {
     do {
       await Promise.allSettled(this.pendingResponses);

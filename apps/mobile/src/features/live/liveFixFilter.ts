@@ -8,7 +8,7 @@ import {
 } from '@flight-logger/core';
 
 import type { RuntimeServices } from '../../services';
-import type { GpsFix } from '../recording/fixValidator';
+import { MAX_TIME_DIFFERENCE_MS, type GpsFix } from '../recording/fixValidator';
 import type { LocationUpdates } from '../recording/locationUpdates';
 
 // A value out of range must not make the server reject the position.
@@ -42,11 +42,16 @@ export async function getCurrentFix(
 
 /** Applies the jump filter, which the recorder's own cannot do after Stop. */
 export class LiveFixFilter {
-  private readonly filter = new TrackFilter();
+  private filter = new TrackFilter();
   private lastPoint?: TrackPoint;
 
-  /** Returns the newest of fixes that passes, if any does. */
-  addFixes(fixes: GpsFix[]): LiveFix | undefined {
+  /** Returns the newest of fixes that passes, if any does. nowMs is on the clock of the fixes. */
+  addFixes(fixes: GpsFix[], nowMs: number): LiveFix | undefined {
+    // After the clock is set back, the filter would drop every fix as older than lastPoint.
+    if (this.lastPoint && this.lastPoint.timeMs - nowMs > MAX_TIME_DIFFERENCE_MS) {
+      this.filter = new TrackFilter();
+      this.lastPoint = undefined;
+    }
     let liveFix: LiveFix | undefined;
     for (const fix of fixes) {
       const points = this.filter.addPoint({ ...fix, gpsAltM: fix.gpsAltM ?? 0 });

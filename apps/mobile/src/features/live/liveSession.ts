@@ -152,7 +152,8 @@ export class LiveSession {
   }
 
   private handleFixes(fixes: GpsFix[]): void {
-    this.lastFix = this.fixFilter.addFixes(fixes) ?? this.lastFix;
+    const nowMs = this.runtime.location.getTimeMs();
+    this.lastFix = this.fixFilter.addFixes(fixes, nowMs) ?? this.lastFix;
     this.poll();
   }
 

@@ -86,7 +86,8 @@ export class PositionPublisher {
     if (!lastSent) {
       return true;
     }
-    const elapsedMs = Date.parse(this.position.t) - Date.parse(lastSent.t);
+    // The difference is negative after the clock is set back.
+    const elapsedMs = Math.abs(Date.parse(this.position.t) - Date.parse(lastSent.t));
     const isUrgent = this.isUrgent || this.position.state !== lastSent.state;
     return isUrgent ? elapsedMs > 0 : elapsedMs >= intervalMs - FIX_TIME_TOLERANCE_MS;
   }

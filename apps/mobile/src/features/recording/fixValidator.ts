@@ -3,7 +3,7 @@ import { getGeoidHeightM, MINUTE_MS, type LatLon } from '@flight-logger/core';
 import type { RawFix } from '../../services/location';
 
 const MAX_ACCURACY_M = 50;
-const MAX_TIME_DIFFERENCE_MS = MINUTE_MS;
+export const MAX_TIME_DIFFERENCE_MS = MINUTE_MS;
 
 export interface GpsFix extends LatLon {
   timeMs: number;
