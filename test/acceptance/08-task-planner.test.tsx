@@ -24,6 +24,7 @@ test('a saved triangle shows its next turnpoint and the distance in the flight c
   await pressButton('Save');
   await pressButton('Fly this plan');
   await screen.findByLabelText('Hold to stop');
+  phone.services.clock.pauseTime();
   const pointsAtTakeoff = createStraightTrack({
     start: { ...POSITIONS[0], altM: 950 },
     startMs: phone.services.clock.getTimeMs(),
@@ -31,9 +32,6 @@ test('a saved triangle shows its next turnpoint and the distance in the flight c
     speedKmh: 0,
   });
   await act(() => playTrack(phone.services, pointsAtTakeoff));
-  // Stops the clock, so that the last fix does not become stale on a slow machine.
-  const nowMs = phone.services.clock.getTimeMs();
-  jest.spyOn(phone.services.clock, 'getTimeMs').mockReturnValue(nowMs);
 
   expect(await screen.findByLabelText('Next: Point B (2 of 4): 10.7 km')).toBeOnTheScreen();
 });

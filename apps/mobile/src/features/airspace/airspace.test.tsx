@@ -190,6 +190,7 @@ describe('the flight computer', () => {
     const { phone } = await launchApp();
     datasets.forEach((dataset) => phone.runtime.airspace.imports.addFile(dataset));
     act(() => phone.services.network.setOnline(false));
+    phone.services.clock.pauseTime();
     await recordTrack(phone, []);
     const points = createStraightTrack({ durationMs: MINUTE_MS, speedKmh: 36 });
     await act(() => playTrack(phone.services, points));

@@ -53,6 +53,7 @@ async function startOfflineFlight() {
   phone.services.network.setOnline(false);
   phone.restart();
   renderApp(phone);
+  phone.services.clock.pauseTime();
   await recordTrack(phone, []);
   await flyPoints(phone, CIRCLES);
   return phone;
