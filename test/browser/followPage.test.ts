@@ -1,4 +1,4 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { publishPosition, setLiveShare } from '../support/live';
 import { createPilot } from '../support/pilots';
@@ -15,6 +15,7 @@ async function openFollowPage(displayName) {
   await publishPosition(pilot);
   const { body: link } = await pilot.client.post('/follow-links', { label: '', durationHours: 1 });
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+  onTestFinished(() => page.close());
   await page.goto(server.url + link.path);
   await page.getByText('46.51000, 7.92000').waitFor();
   return { pilot, link, page };
