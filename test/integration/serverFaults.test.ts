@@ -86,7 +86,8 @@ describe('database outage', () => {
     await pollStatus(client, '/ready').toBe(503);
     proxy.setAvailable(true);
 
-    const { id } = await createFlight(pilot);
+    // A request fails if it gets a pooled connection whose closure has not been noticed yet.
+    const { id } = await vi.waitFor(() => createFlight(pilot), 20_000);
 
     await expect.poll(() => phone.account.data.flights.get(id)).toBeDefined();
   });
